@@ -1,0 +1,96 @@
+import { z } from "zod";
+
+import { idSchema, lineSchema, momentSchema, subspecialtyIdSchema } from "../fields";
+import { defineRoute } from "../route";
+
+export const TOPIC_NAME_MAX_LENGTH = 60;
+export const TOPIC_QUERY_MAX_LENGTH = 500;
+
+/** Phones and word processors swap in characters that PubMed does not read as syntax. */
+function straightenSyntax(query: string): string {
+  return query
+    .replace(/[“”„‟«»″]/g, '"')
+    .replace(/[‘’]/g, "'")
+    .replace(/[∗＊]/g, "*")
+    .replaceAll("&amp;", "&");
+}
+
+export const topicQuerySchema = lineSchema("query", TOPIC_QUERY_MAX_LENGTH).overwrite(
+  straightenSyntax,
+);
+
+export const topicDraftSchema = z.object({
+  name: lineSchema("name", TOPIC_NAME_MAX_LENGTH),
+  query: topicQuerySchema,
+  subspecialtyId: subspecialtyIdSchema.nullable().optional(),
+});
+export type TopicDraft = z.infer<typeof topicDraftSchema>;
+
+export const topicFaultSchema = z.object({
+  /** Whether the query is at fault or PubMed was down. */
+  kind: z.enum(["query", "outage"]),
+  message: z.string(),
+});
+export type TopicFault = z.infer<typeof topicFaultSchema>;
+
+export const topicSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  query: z.string(),
+  subspecialtyId: z.string().nullable(),
+  /** The last run that ended well. */
+  lastRunAt: momentSchema.nullable(),
+  weekMatchCount: z.number(),
+  status: z.enum(["active", "error", "paused"]),
+  fault: topicFaultSchema.nullable(),
+  /** True until the query's first run ends. */
+  searching: z.boolean(),
+});
+export type Topic = z.infer<typeof topicSchema>;
+
+export const queryTestSchema = z.object({
+  count: z.number(),
+  /** How PubMed read the query. */
+  translation: z.string(),
+});
+export type QueryTest = z.infer<typeof queryTestSchema>;
+
+const topicParamsSchema = z.object({ id: idSchema });
+
+export const topicRoutes = {
+  listTopics: defineRoute({
+    method: "GET",
+    path: "/topics",
+    summary: "List the user's tracked topics, oldest first",
+    response: z.object({ items: z.array(topicSchema) }),
+  }),
+  createTopic: defineRoute({
+    method: "POST",
+    path: "/topics",
+    summary: "Track a topic and run it at once",
+    body: topicDraftSchema,
+    response: topicSchema,
+    status: 201,
+  }),
+  updateTopic: defineRoute({
+    method: "PATCH",
+    path: "/topics/:id",
+    summary: "Change a topic",
+    params: topicParamsSchema,
+    body: topicDraftSchema.partial(),
+    response: topicSchema,
+  }),
+  deleteTopic: defineRoute({
+    method: "DELETE",
+    path: "/topics/:id",
+    summary: "Stop tracking a topic",
+    params: topicParamsSchema,
+  }),
+  testQuery: defineRoute({
+    method: "POST",
+    path: "/topics/test",
+    summary: "Count a query's hits in PubMed",
+    body: z.object({ query: topicQuerySchema }),
+    response: queryTestSchema,
+  }),
+};
