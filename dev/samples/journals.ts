@@ -1,0 +1,168 @@
+export interface SampleJournal {
+  /** An invented NLM catalog id. */
+  id: string;
+  name: string;
+  abbreviation: string;
+  issns: string[];
+  scope: "core" | "adjacent" | "general";
+  subspecialtyIds: string[];
+  impactFactor: number | null;
+}
+
+export const JOURNALS_BY_KEY = {
+  boneJoint: {
+    id: "999000001",
+    name: "Sample Journal of Bone and Joint Research",
+    abbreviation: "Sample J Bone Joint Res",
+    issns: ["9990-0017"],
+    scope: "core",
+    subspecialtyIds: [],
+    impactFactor: 5.1,
+  },
+  sports: {
+    id: "999000002",
+    name: "Sample Journal of Sports Medicine",
+    abbreviation: "Sample J Sports Med",
+    issns: ["9990-0025"],
+    scope: "core",
+    subspecialtyIds: ["sports"],
+    impactFactor: 4.6,
+  },
+  knee: {
+    id: "999000003",
+    name: "Sample Knee Journal",
+    abbreviation: "Sample Knee J",
+    issns: ["9990-0033"],
+    scope: "core",
+    subspecialtyIds: ["knee"],
+    impactFactor: 2.4,
+  },
+  arthroplasty: {
+    id: "999000004",
+    name: "Sample Journal of Arthroplasty",
+    abbreviation: "Sample J Arthroplasty",
+    issns: ["9990-0041"],
+    scope: "core",
+    subspecialtyIds: ["arthroplasty"],
+    impactFactor: 3.8,
+  },
+  trauma: {
+    id: "999000005",
+    name: "Sample Journal of Orthopaedic Trauma",
+    abbreviation: "Sample J Orthop Trauma",
+    issns: ["9990-005X"],
+    scope: "core",
+    subspecialtyIds: ["trauma"],
+    impactFactor: 2.2,
+  },
+  shoulder: {
+    id: "999000006",
+    name: "Sample Shoulder and Elbow Surgery",
+    abbreviation: "Sample Shoulder Elbow Surg",
+    issns: ["9990-0068"],
+    scope: "core",
+    subspecialtyIds: ["shoulder-elbow"],
+    impactFactor: 2.9,
+  },
+  hand: {
+    id: "999000007",
+    name: "Sample Journal of Hand Surgery",
+    abbreviation: "Sample J Hand Surg",
+    issns: ["9990-0076"],
+    scope: "core",
+    subspecialtyIds: ["hand-wrist"],
+    impactFactor: 1.8,
+  },
+  foot: {
+    id: "999000008",
+    name: "Sample Foot and Ankle Journal",
+    abbreviation: "Sample Foot Ankle J",
+    issns: ["9990-0084"],
+    scope: "core",
+    subspecialtyIds: ["foot-ankle"],
+    impactFactor: 2.3,
+  },
+  spine: {
+    id: "999000009",
+    name: "Sample Spine Journal",
+    abbreviation: "Sample Spine J",
+    issns: ["9990-0092"],
+    scope: "core",
+    subspecialtyIds: ["spine"],
+    impactFactor: 3.4,
+  },
+  pediatrics: {
+    id: "999000010",
+    name: "Sample Journal of Pediatric Orthopaedics",
+    abbreviation: "Sample J Pediatr Orthop",
+    issns: ["9990-0106"],
+    scope: "core",
+    subspecialtyIds: ["pediatrics"],
+    impactFactor: 1.5,
+  },
+  oncology: {
+    id: "999000011",
+    name: "Sample Musculoskeletal Oncology",
+    abbreviation: "Sample Musculoskelet Oncol",
+    issns: ["9990-0114"],
+    scope: "core",
+    subspecialtyIds: ["oncology"],
+    impactFactor: null,
+  },
+  infection: {
+    id: "999000012",
+    name: "Sample Bone and Joint Infection",
+    abbreviation: "Sample Bone Joint Infect",
+    issns: ["9990-0122"],
+    scope: "core",
+    subspecialtyIds: ["infection"],
+    impactFactor: null,
+  },
+  research: {
+    id: "999000013",
+    name: "Sample Orthopaedic Science and Biomechanics",
+    abbreviation: "Sample Orthop Sci Biomech",
+    issns: ["9990-0130"],
+    scope: "core",
+    subspecialtyIds: ["basic-science"],
+    impactFactor: 2.7,
+  },
+  open: {
+    id: "999000014",
+    name: "Sample Orthopaedics Open",
+    abbreviation: "Sample Orthop Open",
+    issns: ["9990-0149"],
+    scope: "core",
+    subspecialtyIds: [],
+    impactFactor: null,
+  },
+  rehabilitation: {
+    id: "999000015",
+    name: "Sample Journal of Rehabilitation",
+    abbreviation: "Sample J Rehabil",
+    issns: ["9990-0157"],
+    scope: "adjacent",
+    subspecialtyIds: [],
+    impactFactor: 3.1,
+  },
+  medicine: {
+    id: "999000016",
+    name: "Sample Medical Journal",
+    abbreviation: "Sample Med J",
+    issns: ["9990-0165"],
+    scope: "general",
+    subspecialtyIds: [],
+    impactFactor: 38.5,
+  },
+  preprints: {
+    id: "999000017",
+    name: "Sample Health Preprints",
+    abbreviation: "Sample Health Prepr",
+    issns: ["9990-0173"],
+    scope: "general",
+    subspecialtyIds: [],
+    impactFactor: null,
+  },
+} satisfies Record<string, SampleJournal>;
+
+export const SAMPLE_JOURNALS: SampleJournal[] = Object.values(JOURNALS_BY_KEY);
