@@ -1,0 +1,59 @@
+import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
+
+const APP_ID = "app.lamella";
+const PAGE_COLOR = { light: "#FAFAF8", dark: "#131817" };
+const ANDROID_STORAGE_MB = 64;
+
+/** Android caps AsyncStorage at 6 MB, too little for a cache and a library. */
+function withLargerStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      "AsyncStorage_db_size_in_MB",
+      String(ANDROID_STORAGE_MB),
+    );
+    return gradle;
+  });
+}
+
+/** `assets` is the path of the assets folder from the project that Expo runs in. */
+export function describeApp(assets: string): ExpoConfig {
+  return withLargerStorage({
+    name: "Lamella",
+    slug: "lamella",
+    scheme: "lamella",
+    version: "0.1.0",
+    userInterfaceStyle: "automatic",
+    icon: `${assets}/icon.png`,
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: `${assets}/adaptive-icon.png`,
+        backgroundColor: "#0A6E6A",
+      },
+    },
+    web: { output: "single", favicon: `${assets}/favicon.png` },
+    plugins: [
+      ["expo-secure-store", { faceIDPermission: false }],
+      "expo-localization",
+      [
+        "expo-splash-screen",
+        {
+          image: `${assets}/splash-light.png`,
+          imageWidth: 160,
+          backgroundColor: PAGE_COLOR.light,
+          dark: { image: `${assets}/splash-dark.png`, backgroundColor: PAGE_COLOR.dark },
+        },
+      ],
+    ],
+    extra: { apiUrl: process.env.LAMELLA_API_URL },
+  });
+}
+
+export default (): ExpoConfig => describeApp("./assets");

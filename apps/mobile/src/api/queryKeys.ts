@@ -1,0 +1,11 @@
+/**
+ * How each subject's query keys begin, as in `[...queryKeys.paper, pmid]`. Every query is stored on
+ * the device, so raise a subject's number when the shape of its data changes.
+ */
+export const queryKeys = {
+  me: ["me", 1],
+  subspecialties: ["subspecialties", 1],
+  topics: ["topics", 1],
+  feed: ["feed", 1],
+  paper: ["paper", 1],
+} as const;

@@ -1,0 +1,34 @@
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import auth from "./en/auth.json";
+import common from "./en/common.json";
+import errors from "./en/errors.json";
+import evidence from "./en/evidence.json";
+import feed from "./en/feed.json";
+import onboarding from "./en/onboarding.json";
+import paper from "./en/paper.json";
+import topics from "./en/topics.json";
+import you from "./en/you.json";
+
+const en = { auth, common, errors, evidence, feed, onboarding, paper, topics, you };
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    defaultNS: "common";
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en },
+  lng: getLocales()[0]?.languageTag,
+  fallbackLng: "en",
+  defaultNS: "common",
+  initAsync: false,
+  // React already treats every value as text.
+  interpolation: { escapeValue: false },
+});

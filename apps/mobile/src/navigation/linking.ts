@@ -1,0 +1,24 @@
+import type { LinkingOptions } from "@react-navigation/native";
+
+import type { RootStackParamList } from "./types";
+
+/** Every screen lives under /app, because the web build shares its origin with the API. */
+export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: ["lamella://", apiUrl].filter(Boolean),
+    config: {
+      path: "app",
+      initialRouteName: "Tabs",
+      screens: {
+        SignIn: "sign-in",
+        Onboarding: "welcome",
+        Tabs: { screens: { Feed: "feed", You: "you" } },
+        PaperDetail: "papers/:pmid",
+        FilteredFeed: "weeks/:week",
+        Topics: "topics",
+        TopicEditor: "topics/edit/:topicId?",
+        Interests: "you/interests",
+      },
+    },
+  };
+}

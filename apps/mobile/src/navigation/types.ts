@@ -1,0 +1,33 @@
+import type { IsoDate } from "@lamella/contract";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParamList = {
+  Feed: undefined;
+  You: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  PaperDetail: { pmid: string };
+  FilteredFeed: { week: IsoDate };
+  Topics: undefined;
+  /** With no `topicId` it makes a new topic. */
+  TopicEditor: { topicId?: string } | undefined;
+  Interests: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how useNavigation() gets its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,5 @@
+import "./api/configureZod";
+
+export { App } from "./App";
+export type { AppServices } from "./services/appServices";
+export { createDeviceServices } from "./services/deviceServices";

@@ -1,0 +1,22 @@
+import type { Connectivity } from "./connectivity";
+import type { Links } from "./links";
+import type { TokenStore } from "./tokenStore";
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** All that the app needs from the world around it. An entry point hands it in. */
+export interface AppServices {
+  /** The server's address, with no slash at the end. Empty means the page's own origin. */
+  apiUrl: string;
+  tokenStore: TokenStore;
+  storage: KeyValueStorage;
+  connectivity: Connectivity;
+  links: Links;
+  /** A quiet line about this build, shown with the papers. */
+  notice?: string;
+}

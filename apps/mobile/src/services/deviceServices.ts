@@ -1,0 +1,24 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import type { AppServices } from "./appServices";
+import { browserConnectivity, phoneConnectivity } from "./connectivity";
+import { browserLinks, phoneLinks } from "./links";
+import { browserTokenStore, phoneTokenStore } from "./tokenStore";
+
+function readApiUrl(): string {
+  const apiUrl: string = Constants.expoConfig?.extra?.apiUrl ?? "";
+  if (!apiUrl && Platform.OS !== "web") {
+    throw new Error("Set LAMELLA_API_URL to the server's address when building for a phone.");
+  }
+  return apiUrl.trim().replace(/\/+$/, "");
+}
+
+export function createDeviceServices(): AppServices {
+  const adapters =
+    Platform.OS === "web"
+      ? { tokenStore: browserTokenStore, connectivity: browserConnectivity, links: browserLinks }
+      : { tokenStore: phoneTokenStore, connectivity: phoneConnectivity, links: phoneLinks };
+  return { apiUrl: readApiUrl(), storage: AsyncStorage, ...adapters };
+}
