@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton, Text } from "@/components/primitives";
+import { themedStyles } from "@/theme";
+
+import { Overlay, type OverlayProps } from "./Overlay";
+
+interface SheetProps extends OverlayProps {
+  children: ReactNode;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ children, footer, ...overlay }: SheetProps): ReactElement {
+  const { t } = useTranslation("common");
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const slide = { inputRange: [0, 1], outputRange: [useWindowDimensions().height, 0] };
+  return (
+    <Overlay {...overlay}>
+      {(presence) => (
+        <Animated.View
+          onAccessibilityEscape={overlay.onClose}
+          style={[
+            styles.sheet,
+            { paddingBottom: bottom, transform: [{ translateY: presence.interpolate(slide) }] },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {overlay.title}
+            </Text>
+            <IconButton icon="close" tone="quiet" label={t("close")} onPress={overlay.onClose} />
+          </View>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      )}
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  sheet: {
+    width: "100%",
+    maxWidth: size.column,
+    maxHeight: "88%",
+    marginTop: "auto",
+    alignSelf: "center",
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingLeft: space.xl,
+    paddingRight: space.sm + space.xxs,
+  },
+  title: { flex: 1 },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.lg },
+  footer: { gap: space.xs, paddingHorizontal: space.xl, paddingBottom: space.lg },
+}));

@@ -1,0 +1,46 @@
+import { type DatePrecision, type IsoDate, shiftDate } from "@lamella/contract";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
+import { parseISO } from "date-fns/parseISO";
+import type { TFunction } from "i18next";
+
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+// A season's month differs by hemisphere, so only its year is certain.
+const PATTERN_OF_PRECISION: Record<DatePrecision, string> = {
+  day: "d MMM yyyy",
+  month: "MMM yyyy",
+  season: "yyyy",
+  year: "yyyy",
+};
+
+/** Shows no more of a date than is known, and the same day in every time zone. */
+export function formatDate(date: IsoDate, precision: DatePrecision): string {
+  return format(parseISO(date), PATTERN_OF_PRECISION[precision]);
+}
+
+/** "4–10 Jan", or "28 Dec – 3 Jan". */
+export function formatWeek(weekStart: IsoDate): string {
+  const monday = parseISO(weekStart);
+  const sunday = parseISO(shiftDate(weekStart, 6));
+  const opening = format(monday, monday.getMonth() === sunday.getMonth() ? "d–" : "d MMM – ");
+  return opening + format(sunday, "d MMM");
+}
+
+/** The local time for a moment of today, and the day for an earlier one. */
+export function formatMoment(moment: number, now = new Date()): string {
+  return format(moment, isSameDay(moment, now) ? "p" : "d MMM");
+}
+
+/** "just now", "2 h ago". */
+export function formatAgo(moment: string, t: TFunction<"common">, now = new Date()): string {
+  const minutes = differenceInMinutes(now, moment);
+  if (minutes < 1) return t("ago.now");
+  if (minutes < MINUTES_PER_HOUR) return t("ago.minutes", { count: minutes });
+  if (minutes < MINUTES_PER_DAY) {
+    return t("ago.hours", { count: Math.floor(minutes / MINUTES_PER_HOUR) });
+  }
+  return t("ago.days", { count: Math.floor(minutes / MINUTES_PER_DAY) });
+}
