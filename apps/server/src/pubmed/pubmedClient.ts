@@ -1,9 +1,9 @@
 import type { IsoDate } from "@lamella/contract";
 
+import type { CallPriority } from "../outside/callSlots";
 import type { PubmedRecord } from "./record";
 
-/** A person is waiting for an interactive call, so it goes first and gives up sooner. */
-export type CallPriority = "interactive" | "background";
+export type { CallPriority };
 
 /** Both days are included. A record matches if any one of the fields falls inside. */
 export interface DateWindow {
