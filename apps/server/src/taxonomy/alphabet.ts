@@ -1,0 +1,25 @@
+/** Spaces, hyphens, slashes and the like, which a phrase may span. */
+export const GAP = 0;
+/** Punctuation that counts as a word of its own, so that no phrase runs across it. */
+export const STOP = 1;
+
+const OTHER_LETTER = 2;
+const FIRST_PLAIN = 3;
+const PLAIN = "abcdefghijklmnopqrstuvwxyz0123456789";
+const END_OF_CYRILLIC = 0x500;
+
+export const ALPHABET_SIZE = FIRST_PLAIN + PLAIN.length;
+
+const SYMBOLS = Uint8Array.from({ length: END_OF_CYRILLIC }, (_, code) => {
+  const character = String.fromCharCode(code);
+  const plain = PLAIN.indexOf(character.normalize("NFD").charAt(0).toLowerCase());
+  if (plain >= 0) return FIRST_PLAIN + plain;
+  if (/\p{L}/u.test(character)) return OTHER_LETTER;
+  return ".,;:?!".includes(character) ? STOP : GAP;
+});
+
+/** A character as a small number that ignores its case and accent. */
+export function symbolAt(text: string, index: number): number {
+  const code = text.charCodeAt(index);
+  return code < END_OF_CYRILLIC ? (SYMBOLS[code] ?? GAP) : GAP;
+}
