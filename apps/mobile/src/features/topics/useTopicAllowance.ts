@@ -1,0 +1,18 @@
+import { type Plan, PLAN_LIMITS } from "@lamella/contract";
+
+import { useMe } from "@/features/account/useMe";
+
+import { useTopics } from "./useTopics";
+
+export interface TopicAllowance {
+  plan: Plan;
+  used: number;
+  limit: number;
+}
+
+/** Null until the plan and the topics are known. */
+export function useTopicAllowance(): TopicAllowance | null {
+  const plan = useMe().data?.plan;
+  const topics = useTopics().data;
+  return plan && topics ? { plan, used: topics.length, limit: PLAN_LIMITS[plan].topics } : null;
+}
