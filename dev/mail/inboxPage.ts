@@ -1,5 +1,5 @@
+import { element, textElement } from "../samples/xml";
 import type { CaughtMessage } from "./mailCatcher";
-import { escapeMarkup } from "./markup";
 
 const SHOWN_MESSAGES = 100;
 
@@ -20,11 +20,11 @@ const EMPTY_INBOX = `<article>
 </article>`;
 
 function renderMessage({ to, subject, text }: CaughtMessage): string {
-  return `<article>
-  <h2>${escapeMarkup(subject)}</h2>
-  <p>To ${escapeMarkup(to)}</p>
-  <pre>${escapeMarkup(text)}</pre>
-</article>`;
+  return element("article", [
+    textElement("h2", subject),
+    textElement("p", `To ${to}`),
+    textElement("pre", text),
+  ]);
 }
 
 export function renderInboxPage(messages: readonly CaughtMessage[]): string {
