@@ -1,0 +1,86 @@
+import { WHOLE_NUMBER, parseWholeNumber } from "../text/numberWords";
+
+/** A count of people in an abstract, and what its wording says that it counts. */
+export interface Headcount {
+  count: number;
+  kind: "screened" | "total" | "followed" | "arm" | "part" | "plain";
+}
+
+const PEOPLE =
+  "patients|participants|subjects|individuals|people|persons|adults|children|adolescents|infants|" +
+  "athletes|players|runners|pitchers|dancers|volunteers|veterans|members|respondents|surgeons|" +
+  "residents|students|women|men|males|females|controls|cases";
+const NOT_A_MODIFIER =
+  "of|in|to|for|with|the|a|and|or|were|was|had|on|at|by|from|among|than|all|when|as|" +
+  "(?:year|month|week|day|hour|group|level|stage|point|time|center|type)s?|percent|mm|cm|mg";
+
+const PEOPLE_WORD = new RegExp(` (?:${PEOPLE})\\b`, "g");
+/** Read backwards from the noun, which is far cheaper than trying every word as a number. */
+const COUNT_BEFORE = new RegExp(
+  String.raw`(?<=(?:^|[\s(=[]|[a-z)]\.)(${WHOLE_NUMBER})((?: \([^()]{1,20}\))?(?: (?!(?:${NOT_A_MODIFIER}|hundred|thousand) |${WHOLE_NUMBER} )[a-z][\w/-]*,?){0,4}))`,
+  "iy",
+);
+const LONGER_NUMBER = new RegExp(`\\b${WHOLE_NUMBER}$`, "i");
+const CONTEXT = 170;
+const SENTENCE_BREAK = /\. ?(?=[A-Z])|\. (?=\d)(?<!vs\. )/;
+
+const NOT_A_COUNT =
+  /(?:\b(?:per|type|grade|stage|group|level|than|least|aged?|approximately|about|over|nearly)|[<>≥≤±]) ?$/i;
+const YEAR_FOLLOWS =
+  /(?:\b(?:in|and|to|from|through|until|since|[a-z]+(?:uary|ber)|march|april|may|june|july|august)|\d,) $/i;
+const CALLED_TOTAL =
+  /(?:total of|in total,?|in all,|overall,|altogether,?|\b(?:includ|enroll|recruit|review|analy[sz]|evaluat|stud[iy]|identifi|randomi[sz]|assign|compris|involv|examin|assess|follow|leav)(?:ed|ing|es)|(?:series|cohort|study|review|analysis|sample|records|charts|data|trial|consisted|conducted|performed) (?:of|on|from|in|with)) $/i;
+const ENTERED =
+  /^[^;]*?\b(?:(?:were|was|been) (?:\w+ly |then )?(?:includ|enroll|recruit|review|analy[sz]|studi|random|assign|allocat|divid|identifi|select|evaluat)|participated|met (?:the |our )?(?:inclusion|criteria|study)|comprised the)/;
+const SCREENED = /^[^;,]*?\b(?:screened|for eligibility|invited|approached)/;
+const FOLLOWED =
+  /^(?: \w+)? (?:completed|(?:were|was) (?:still )?available|remained (?:for|in|avail)|responded|returned (?:for|the)|attended|(?:were|was|could be) (?:followed|re-?examined|contacted|reached)|(?:had|with) (?:\S+ ){0,4}follow-up|had complete)/;
+const LEFT_OUT = /^(?: \w+){0,3} (?:excluded|lost|died|withdrew|dropped|declined|refused)/;
+const IN_AN_ARM =
+  /^(?: were| was)?(?: \w+ed)? (?:(?:in|into|to) (?:the (?:\S+ ){1,4}(?:group|arm|cohort)(?<!(?:final|study|overall) cohort)|[Gg]roup |each)|each\b|per )/;
+const ARM_OPENS =
+  /(?:groups of|group(?: \w{1,2})?(?:,| included| consisted of| comprised| had)|matched (?:\S+ )?(?:to|with)|compared (?:to|with)) $/i;
+const AGAINST_ANOTHER = new RegExp(
+  String.raw`^([^;:]*?)\b(?:and|versus|vs\.?|while|whereas|(?:matched|compared) (?:\S+ ){0,3}(?:to|with)(?: \w+){0,4}) (${WHOLE_NUMBER}) (?:[\w-]+ ){0,3}?(?:${PEOPLE}|with|without|who|underwent|treated|received)\b`,
+  "i",
+);
+const BREAKS_DOWN = new RegExp(
+  String.raw`(?:,|including|whom|which|with|into|\bof) ${WHOLE_NUMBER} `,
+  "i",
+);
+
+function kindOf(before: string, modifiers: string, after: string): Headcount["kind"] {
+  const clause = after.replace(/ ?\([^()]*\)?/g, "");
+  if (SCREENED.test(clause) || /screen(?:ed|ing) $/.test(before)) return "screened";
+  if (LEFT_OUT.test(clause)) return "part";
+  if (FOLLOWED.test(clause) || /(?:available|obtained|complete) (?:for|in|on) $/.test(before))
+    return "followed";
+  if (IN_AN_ARM.test(clause) || ARM_OPENS.test(before)) return "arm";
+  const between = AGAINST_ANOTHER.exec(clause)?.[1];
+  if (between !== undefined && !BREAKS_DOWN.test(between) && !ENTERED.test(between)) return "arm";
+  if (/^ ?[([][\d.]+ ?%[)\]]/.test(modifiers.includes("%") ? modifiers : after)) {
+    return ENTERED.test(clause.slice(0, 30)) ? "followed" : "part";
+  }
+  return CALLED_TOTAL.test(before) || ENTERED.test(clause) ? "total" : "plain";
+}
+
+export function findHeadcounts(text: string): Headcount[] {
+  const headcounts: Headcount[] = [];
+  PEOPLE_WORD.lastIndex = 0;
+  for (let noun = PEOPLE_WORD.exec(text); noun; noun = PEOPLE_WORD.exec(text)) {
+    COUNT_BEFORE.lastIndex = noun.index;
+    const [, ending, modifiers = ""] = COUNT_BEFORE.exec(text) ?? [];
+    if (!ending || modifiers.endsWith(",")) continue;
+    const end = noun.index - modifiers.length;
+    const lead = text.slice(Math.max(0, end - 60), end);
+    const number = /\d/.test(ending) ? ending : (LONGER_NUMBER.exec(lead)?.[0] ?? ending);
+    const before = lead.slice(0, -number.length).slice(-26);
+    if (NOT_A_COUNT.test(before) || (/^(?:19|20)\d\d$/.test(number) && YEAR_FOLLOWS.test(before)))
+      continue;
+    const [after = ""] = text
+      .slice(PEOPLE_WORD.lastIndex, PEOPLE_WORD.lastIndex + CONTEXT)
+      .split(SENTENCE_BREAK, 1);
+    headcounts.push({ count: parseWholeNumber(number), kind: kindOf(before, modifiers, after) });
+  }
+  return headcounts;
+}

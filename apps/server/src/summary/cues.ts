@@ -1,0 +1,93 @@
+/** The wording that shows what a sentence of an abstract is doing. */
+
+/** Matches any of the alternatives at the start of a word, in any case. */
+function wordCue(...alternatives: string[]): RegExp {
+  return new RegExp(String.raw`\b(?:${alternatives.join("|")})`, "i");
+}
+
+export const STATES_AIM = new RegExp(
+  [
+    "^To [a-z]+ ",
+    String.raw`\b(?:aims?|purposes?|objectives?|goals?) (?:of (?:this|the|our)|was|were|is)\b`,
+    String.raw`\b(?:aim(?:ed|s)?|sought) (?:to|at)\b`,
+    String.raw`\b(?:[Tt]his|[Tt]he (?:present|current)) (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|meta-analysis|[Nn]ote|chapter|work)\b`,
+    String.raw`\b(?:[Ww]e|authors) (?:\w+ly |here\w* )?(?:report|present|describ|review|compar|evaluat|investigat|examin|assess|stud|analy|conduct|propos|discuss|summari|develop)`,
+  ].join("|"),
+);
+
+export const PRESENTS_CASE =
+  /[- ](?:years?|months?)[- ]old (?!\()|\b(?:report|present|describe)s? (?:on |here )?(?:an?|the|two|three) (?:\w+ ){0,2}(?:cases?|patients?)\b/;
+
+export const CASE_COURSE = wordCue(
+  "underwent|treated|managed|performed|recover|resol[uv]|heal(?:ed|ing)|union|follow-up",
+  "returned|pain-free|asymptomatic|improve|recurrence|uneventful|died",
+);
+
+export const DESCRIBES_METHOD = wordCue(
+  String.raw`(?:was|were) (?:\w+ly |then |also )?(?:assess|evaluat|measur|record|collect|analy[sz]|compar|calculat|search|review|us|conduct|perform|extract|examin|defin|divid|determin|test|randomi[sz]|assign|allocat|categori[sz]|stratifi|queri|appli|investigat|studi|carri|employ|utili[sz])ed`,
+  "outcomes? (?:measures? )?(?:included|was the|were the)|we (?:searched|used|performed)|hypothesi[sz]",
+);
+
+/** Who was studied, and how many. */
+export const DESCRIBES_SAMPLE = wordCue(
+  String.raw`(?:were|was|we|study|review|analysis|cohort) (?:\w+ly )?(?:includ|enroll|recruit|randomi[sz]|assign|allocat|analy[sz]|review|studi|select)ed`,
+  "(?:met|meeting|fulfilled) (?:the |our |all )?(?:inclusion|eligibility|study|selection|criteria)|were eligible",
+  String.raw`(?:studies|trials|articles|RCTs),? (?:involving|comprising|including|encompassing|with a total|(?:with|of) \d|were identified)`,
+);
+
+/** Bookkeeping that a results section opens with. */
+export const DESCRIBES_BASELINE = wordCue(
+  String.raw`(?:mean|median|average) (?:\S+ ){0,2}(?:age\b|follow-?up (?:\w+ )?(?:was|were))|demographic|characteristics`,
+  String.raw`(?:similar|comparable|balanced|differences?|groups) at baseline|lost to follow|were excluded|screen(?:ed|ing)|search`,
+  String.raw`were (?:fe)?male|were (?:wo)?men|risk of bias|methodologic|publication bias|heterogeneity|available for|completed the`,
+);
+
+export const HAS_STATISTIC =
+  /\d ?%|\b[Pp] ?(?:-?values? )?[<=>≤≥]|\b(?:CI|a?[OHR]R|[SW]?MD)\b|±|\d\.\d|\d ?°/;
+
+/** A quantity other than a P value or the 95 of a confidence interval. */
+export const HAS_MAGNITUDE =
+  /\d ?%(?! ?(?:CI|[Cc]onfidence))|\.\d(?<![Pp](?:[- ]values?)?\s?[<=>≤≥]\s?\d?\.\d)|\d ?(?:°|(?:degrees|mm|cm|m[lL]|N|points|min|minutes|times|of \d+|vs)\b|-fold)/;
+
+export const HAS_CONTRAST =
+  /\b(?:vs|versus|than|[Cc]ompared|a?[OHR]R|[SW]?MD|ratio|difference|from \d)/;
+
+export const REPORTS_FINDING = wordCue(
+  "significan|higher|lower|greater|better|worse|poorer|fewer|less|more|longer|shorter|superior|inferior",
+  "improv|reduc|increas|decreas|associated|correlat|predict|similar|comparable|equivalent|differ(?:ed|ence)",
+  String.raw`not?\b|effective|safe|occurred|achiev|surviv|rates?\b|risk factor|reliabl|accura|excellent|good`,
+);
+
+export const NAMES_MAIN_OUTCOME = wordCue("(?:primary|main) (?:outcome|end ?point)|pooled|overall");
+
+export const SIDE_FINDING = wordCue(
+  String.raw`also\b|other\b|secondary (?:outcome|end)|subgroup|sensitivity analys|post hoc|meta-regression|remaining`,
+);
+
+export const CONCLUDES = wordCue(
+  "in (?:conclusion|summary)|conclude|taken together",
+  String.raw`(?:findings|results|data|study|evidence|analysis|review) (?:\w+ly )?(?:suggest|indicate|support|shows?\b|demonstrates?\b|confirms?\b|provides?\b)`,
+);
+
+export const GENERALIZES =
+  /\b(?:is|are|may|might|can|could|should|must|does|appears?|seems?|provides?|offers?|recommend\w*)\b/;
+
+export const CALLS_FOR_RESEARCH = wordCue(
+  String.raw`(?:further|future|additional) (?:\S+ ){0,3}(?:research|stud|trial|investigat|work|validat|RCT)`,
+  String.raw`(?:research|studies|trials|RCTs|investigations?|data|follow-up)\b[^.]{0,90}(?:needed|required|warranted|necessary|should)`,
+  "limitations?|with caution|cautiously|to our knowledge",
+);
+
+/** Names that mean nothing without the methods: "Group A", "the second cohort". */
+export const UNNAMED_GROUP =
+  /\b(?:[Gg]roups?|[Cc]ohorts?|[Mm]odels?|[Cc]ases?|Patient|[Cc]lusters?|Experiment)[ -](?:[A-Z]{1,2}\d?|III|\d)\b(?![.,]\d|%)|\b(?:[A-Z]|first|second|third) group|\bG[1-4]\b|\b(?:former|latter|aforementioned)\b|\babove[- ]mentioned|\b[Tt]he above\b/;
+
+export const VAGUE_GROUP =
+  /\b(?:experimental|observation|study|intervention|test|treatment|research) group\b/;
+
+/** An opening that leans on the sentence before. */
+export const LEANS_BACK =
+  /^(?:(?:This|These|Those|That|Such)\b(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|case|[Nn]ote|work)\b| (?:findings|results|data|who|with)\b)|They|Their|Its|It\b(?! (?:is|was|seems|appears|may be|can be|should be) \w+ (?:that|to|for)\b)|(?:Of|Among|In|For|With|Despite|Given|Based on|All|Both|All of|Both of) (?:these|this(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|cohort))|them|those,)|Similar (?:results|findings|trends)|The (?:same|other|remaining|rest|corresponding)|Another|Others?\b|Then|But|And|Yet|Or\b)/;
+
+export const POINTS_BACK =
+  /\b(?:these(?! (?:findings|results|data|patients))|this (?:difference|effect|association|finding|group|subgroup|relationship))\b/;

@@ -1,0 +1,73 @@
+const LOOK_BACK = 120;
+const LINKING_WORD = /^(?:of|the|and|or|for|in|on|to|with|an?|after|by|at|from)$/i;
+const CLAUSE_WORD =
+  /\b(?:was|were|is|are|had|has|who|that|than|underwent|received|versus|vs|either|using|included?)\b/;
+const EPONYM =
+  /^(?:Achilles|Harris|Oxford|Cobb|Kirschner|Latarjet|Bankart|Charlson|Constant|Lysholm|Tegner|Kellgren|Hounsfield|Schatzker|Ewing|Charcot|Dupuytren|Staphylococcus|Cutibacterium|Japanese|Chinese|American|\w+['’]s)\b/;
+
+function isWordStart(text: string, index: number): boolean {
+  return index === 0 || ' -/‐"“'.includes(text.charAt(index - 1));
+}
+
+/** Where the words begin whose initials are the letters, in any order: "hamstring tendon". */
+function findByInitials(phrase: string, letters: string): number {
+  let missing = letters;
+  let end = phrase.length;
+  for (let start = end - 1; start >= 0; start--) {
+    if (!isWordStart(phrase, start)) continue;
+    const word = phrase.slice(start, end);
+    end = start - 1;
+    if (LINKING_WORD.test(word)) continue;
+    if (!missing.includes(phrase.charAt(start))) return -1;
+    missing = missing.replace(phrase.charAt(start), "");
+    if (!missing) return start;
+  }
+  return -1;
+}
+
+/** Schwartz and Hearst's rule: the letters occur in order, the first at the start of a word. */
+function findByLetters(phrase: string, letters: string): number {
+  let index = phrase.length;
+  for (let position = letters.length - 1; position >= 0; position--) {
+    do {
+      index = index > 0 ? phrase.lastIndexOf(letters.charAt(position), index - 1) : -1;
+    } while (position === 0 && index > 0 && !isWordStart(phrase, index));
+    if (index < 0) return -1;
+  }
+  return index;
+}
+
+function findDefinition(abbreviation: string, text: string): number {
+  for (let at = text.indexOf(abbreviation); at >= 0; at = text.indexOf(abbreviation, at + 1)) {
+    const isOpened = text[at - 1] === "(" || text[at - 1] === "[";
+    if (isOpened && /[)\];,]/.test(text.charAt(at + abbreviation.length))) return at - 1;
+  }
+  return -1;
+}
+
+/** The words that a text defines an abbreviation by, cased for the middle of a sentence. */
+export function findLongForm(abbreviation: string, text: string): string | null {
+  const bracket = findDefinition(abbreviation, text);
+  if (bracket < 0) return null;
+  const before = text.slice(Math.max(0, bracket - LOOK_BACK), bracket).trimEnd();
+  const phrase = before.replace(/ \([A-Z]{2,6}\)|["“”]/g, "");
+  const letters = abbreviation.replace(/s$|[^A-Za-z\d]/g, "").toLowerCase();
+  let start = findByInitials(phrase.toLowerCase(), letters);
+  if (start < 0) start = findByLetters(phrase.toLowerCase(), letters);
+  if (start < 0) return null;
+  // The whole of a hyphenated word, or "non-weight-bearing" would lose its negation.
+  start = phrase.lastIndexOf(" ", start) + 1;
+
+  const longForm = phrase.slice(start);
+  const words = longForm.split(" ");
+  const isPlausible =
+    words.length <= letters.length + 3 &&
+    !LINKING_WORD.test(words[0] ?? "") &&
+    !/[()[\];:]|\. /.test(longForm) &&
+    !CLAUSE_WORD.test(longForm) &&
+    !longForm.includes(abbreviation);
+  if (!isPlausible) return null;
+  const opensSentence = start === 0 || ".:?".includes(phrase.charAt(start - 2));
+  const isName = EPONYM.test(longForm) || /^.[^a-z]|^\w+[A-Z]|[ -][A-Z][a-z]/.test(longForm);
+  return opensSentence && !isName ? longForm.charAt(0).toLowerCase() + longForm.slice(1) : longForm;
+}

@@ -1,0 +1,52 @@
+import { findBrackets, isInsideBrackets } from "../text/brackets";
+
+const LIST_MARK = String.raw`[•·➤»▪:*-]+ ?|\(?\d\) |\d\. `;
+const CONNECTIVE =
+  "(?:However|Moreover|Furthermore|Additionally|Therefore|Thus(?! far)|Hence|Consequently|Nevertheless|Nonetheless|Meanwhile|Conversely|In conclusion|In summary|Herein|Here),? " +
+  "|(?:In addition|Also|Further|Overall|Finally|Lastly|Similarly|Likewise|Notably|Importantly|Interestingly|Surprisingly|Specifically|In particular|Accordingly|Collectively|Together|Altogether|Taken together|Taken as a whole|(?:In|By) (?:contrast|comparison)|On the (?:other hand|contrary)|As (?:a result|such|expected)|To conclude|To summari[sz]e|Indeed|Yet|Still|Instead|First|Second|Third|Subsequently|Ultimately|At the same time|For example|For this (?:reason|purpose)|To this end), ";
+/** "Suggests" is left in place: it is the authors' hedge. */
+const REPORTING_FRAME =
+  String.raw`(?:(?:(?:The|These|Our|This) )?(?:present |current |pooled )?(?:[Rr]esults?|[Ff]indings|[Dd]ata|study|(?:systematic )?review|[Mm]eta-analysis)(?: (?:of|from) (?:this|the|our) (?:present |current )?(?:study|meta-analysis|review))?|We|The authors|It (?:was|is|can be))` +
+  " (?:also |has |have )?(?:show(?:s|ed|n)?|demonstrate[sd]?|reveal(?:s|ed)?|found|conclude[sd]?|indicate[sd]?) that,? (?!.* and that )";
+const MONTH =
+  "(?:(?:Jan|Febr)uary|March|April|May|June|July|August|(?:Septem|Octo|Novem|Decem)ber)";
+const DATE = String.raw`(?:(?:\d\d? )?${MONTH},? (?:\d\d?,? )?)?(?:19|20)\d\d`;
+const PERIOD = `(?:[Bb]etween|[Ff]rom) (?:${DATE}|${MONTH}) (?:and|to|through|until) ${DATE}`;
+
+const OPENING = new RegExp(`^(?:${LIST_MARK}|${CONNECTIVE}|${REPORTING_FRAME})`);
+const INNER_CONNECTIVE =
+  /^([^,;]{3,60}), (?:however|therefore|on the other hand|in contrast),(?= )/;
+const STUDY_PERIOD = new RegExp(`^${PERIOD},? |,? ${PERIOD}(?:,(?= were))?`);
+
+export function capitalize(text: string): string {
+  return text.replace(/^[a-z](?![a-z]*[A-Z\d])/, (letter) => letter.toUpperCase());
+}
+
+/** Drops the words that only tie a sentence to its neighbors: "However,", "We found that". */
+export function trimOpening(sentence: string): string {
+  const opening = OPENING.exec(sentence)?.[0];
+  if (opening) return trimOpening(capitalize(sentence.slice(opening.length)));
+  return sentence
+    .replace(INNER_CONNECTIVE, "$1")
+    .replace(/^These (?=(?:findings|results|data) )/, "The ");
+}
+
+/** For a sentence about who was studied. In a finding, the years may be the point. */
+export function trimStudyPeriod(sentence: string): string {
+  return capitalize(sentence.replace(STUDY_PERIOD, ""));
+}
+
+const COMMENT =
+  /, (?:thus |thereby |which )?(?:suggest|indicat|highlight|underscor|emphasi[sz]|support|reflect|warrant)(?:ing|e?s) /g;
+const QUALIFIES = /\b(?:not?|but|however|although|though|except|only|without)\b/;
+const SHORTEST_CLAUSE = 60;
+
+/** Cuts the authors' closing comment on a finding, unless it limits that finding. */
+export function trimComment(sentence: string): string {
+  COMMENT.lastIndex = SHORTEST_CLAUSE;
+  const cut = COMMENT.exec(sentence)?.index;
+  if (cut === undefined || QUALIFIES.test(sentence.slice(cut))) return sentence;
+  const isMidSentence = /, (?:is|are|was|were|had|has|have)\b/.test(sentence.slice(cut));
+  if (isMidSentence || isInsideBrackets(findBrackets(sentence), cut)) return sentence;
+  return `${sentence.slice(0, cut)}.`;
+}

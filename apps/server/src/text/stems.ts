@@ -1,0 +1,47 @@
+/** A word's first letters packed into an integer, so comparing texts allocates no strings. */
+export type Stem = number;
+
+const STEM_LETTERS = 6;
+const SHORTEST_WORD = 3;
+const LOWER_CASE_BIT = 32;
+const BEFORE_A = 96;
+
+function readStems(text: string, ignored: Set<Stem>): Stem[] {
+  const stems: Stem[] = [];
+  let stem = 0;
+  let letters = 0;
+  let letter = 0;
+  for (let index = 0; index <= text.length; index++) {
+    const isPlural = letter === 19 && letters > SHORTEST_WORD && letters <= STEM_LETTERS;
+    letter = index < text.length ? (text.charCodeAt(index) | LOWER_CASE_BIT) - BEFORE_A : 0;
+    if (letter >= 1 && letter <= 26) {
+      if (letters++ < STEM_LETTERS) stem = (stem << 5) | letter;
+      continue;
+    }
+    if (isPlural) stem >>= 5;
+    if (letters >= SHORTEST_WORD && !ignored.has(stem) && !stems.includes(stem)) stems.push(stem);
+    stem = letters = 0;
+  }
+  return stems;
+}
+
+const EMPTY_WORDS = new Set(
+  readStems(
+    `the and for with was were are had has have been this that these those their there from than
+    not but who which when while after between among both all also may can our into during more
+    patient study studies group result significant compared versus showed using following
+    systematic review meta analysis randomized controlled trial`,
+    new Set(),
+  ),
+);
+
+/** The distinct stems of the words that carry a text's subject. */
+export function contentStems(text: string): Stem[] {
+  return readStems(text, EMPTY_WORDS);
+}
+
+export function countShared(stems: Stem[], others: Stem[]): number {
+  let shared = 0;
+  for (const stem of stems) if (others.includes(stem)) shared++;
+  return shared;
+}
