@@ -1,0 +1,84 @@
+import { type Cue, cue } from "../cue";
+import { DECLARED, HEADLINE, METHODS, type Place, STUDY } from "../passages";
+import type { Mention, Wording } from "../wording";
+
+const COHORT = cue`cohort (?:study|analysis|design|comparison); retrospective cohort(?: study)?; prospective cohort(?: study)?; prognos(?:tic|is) (?:study|level)`;
+const SERIES = cue`case series; consecutive series; series of; single (?:arm|group); (?<=(?:this|our|retrospective|prospective) )series; uncontrolled`;
+
+/** Positive weights speak for groups compared by treatment or exposure, negative for one group. */
+const SIGNS: [weight: number, places: Place[], cue: Cue][] = [
+  [-9, DECLARED, SERIES],
+  [-4, METHODS, SERIES],
+  [2, DECLARED, COHORT],
+  [1, METHODS, COHORT],
+  [
+    4,
+    STUDY,
+    cue`
+    comparative (?:\w+ )?(?:study|analysis|cohort|trial|series); propensity(?: score)?(?: match\w+)?; matched (?:cohorts?|controls?|pairs?|groups?|\d|to|for|by|on|with)
+    control (?:group|cohort|subjects)s?; between (?:the )?(?:\w+ ){0,2}(?:groups|cohorts); between group; both (?:groups|cohorts)
+    two (?:\w+ )?(?:groups|cohorts); three (?:\w+ )?(?:groups|cohorts); four groups; \d (?:groups|cohorts); group (?:b|2|ii); among (?:the )?groups`,
+  ],
+  [
+    3,
+    HEADLINE,
+    cue`versus; vs; compar(?:ed|ison|ing|able|ative); than; risk factors?; predict\w+; associat(?:ed|ions?); risk of; with (?:and|or) without`,
+  ],
+  [
+    3,
+    STUDY,
+    cue`
+    multivaria\w+(?: \w+ regression| analysis)?; logistic regression; cox (?:regression|proportional); odds ratios?; hazard ratios?; relative risk; adjust(?:ed|ing) for; controlling for
+    independent (?:risk factors?|predictors?); independently associated`,
+  ],
+  [
+    2,
+    STUDY,
+    cue`
+    compared (?:with|to) (?:those|patients|controls); than (?:in )?(?:those|patients|controls); those (?:without|who did not); with and without; controls
+    (?<=(?:were|was) )compared (?:between|with|across|among); stratified (?:by|into|according); divided into; categori[sz]ed (?:into|by|as); grouped (?:by|according|into)
+    in the (?:\w+ ){1,3}(?:group|cohort)`,
+  ],
+  [1, METHODS, cue`compar(?:e|ed|es|ing)`],
+  [1, STUDY, cue`versus; vs`],
+  [
+    1,
+    STUDY,
+    cue`risk factors?; predictors?; factors associated; associations? between; regression; prognostic factors?`,
+  ],
+  [
+    1,
+    HEADLINE,
+    cue`effects? of; impact; influenc\w+; affects?; increase[sd]; higher; lower; greater; similar; worse; superior; inferior; relationship; correlat\w+; differences?`,
+  ],
+  [
+    2,
+    METHODS,
+    cue`registry; register; nationwide; population based; national ~ (?:database|sample); claims; pearldiver; trinetx; nsqip; medicare`,
+  ],
+  [
+    -1,
+    STUDY,
+    cue`improved (?:significantly )?from; (?<=(?:final|last|latest) )follow up; all patients (?:had|were|achieved|returned|showed); in all (?:patients|cases); one patient; two patients`,
+  ],
+];
+const COMPARATIVE_FROM = 3;
+
+export interface Comparison {
+  comparesGroups: boolean;
+  /** The weightiest words on the winning side. */
+  sign: Mention | undefined;
+}
+
+/** Authors call almost any group a cohort, so the name counts for less than what they did. */
+export function weighComparison(wording: Wording): Comparison {
+  const signs = SIGNS.flatMap(([weight, places, phrases]) => {
+    const mention = wording.find(phrases, places);
+    return mention ? [{ weight, mention }] : [];
+  }).sort((a, b) => Math.abs(b.weight) - Math.abs(a.weight));
+  const comparesGroups = signs.reduce((sum, { weight }) => sum + weight, 0) >= COMPARATIVE_FROM;
+  return {
+    comparesGroups,
+    sign: signs.find(({ weight }) => (comparesGroups ? weight > 0 : weight < -1))?.mention,
+  };
+}

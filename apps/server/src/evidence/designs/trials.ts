@@ -1,0 +1,40 @@
+import { cue } from "../cue";
+import { because, type DesignFinding } from "../finding";
+import { ANYWHERE, HEADLINE, STUDY } from "../passages";
+import type { Wording } from "../wording";
+
+const AFFIRMED = "(?<!(?:non|not|without|mendelian) )";
+
+const NAMED_TRIAL = cue`
+  ${AFFIRMED}randomi[sz]ed,? (?:[\w/]+,? ){0,7}?(?:trial|study|comparison|design|investigation|evaluation|experiment)
+  (?<=(?:an?|this|pilot|blind|blinded|cent(?:er|re)|prospective|pragmatic) )rct(?! (?:repair|size|group))`;
+const THIS_TRIAL = cue`(?<=(?:this|present|we (?:conducted|performed|did) a) (?:[\w,]+ ){0,4})${AFFIRMED}randomi[sz]ed ~ (?:trial|study)`;
+const ALLOCATION = cue`
+  ${AFFIRMED}randomly (?:and \w+ )?(?:assigned|allocated|divided|distributed|separated|placed|received?|treated|grouped|split|allotted|categori[sz]ed|classified|to|into)
+  (?<=(?:were|was|we|been|and|then|being|patients|participants) (?:\w+ly |then |block |cluster )?)randomi[sz]ed(?! (?:\w+ ){0,2}(?:trials|studies))
+  ${AFFIRMED}randomi[sz]ed (?:to|into|\d+|in a|fashion|manner); ${AFFIRMED}randomi[sz]ation
+  ${AFFIRMED}random (?:allocation|assignment|number table); assigned (?:randomly|at random); allocated (?:randomly|at random); divided randomly`;
+const BLINDED_TRIAL = cue`double blind(?:ed)? ~ (?:trial|study|comparison); placebo controlled ~ (?:trial|study)`;
+const ROTATOR_CUFF_TEAR = cue`cuff tears? \(rcts?\)`;
+const OBSERVATIONAL = cue`
+  retrospective\w*; cohort study; case control; case series; cross sectional; observational; non ?randomi[sz]ed`;
+const NONRANDOMIZED = cue`
+  non ?randomi[sz]ed ~ (?:trial|study|comparison); quasi experimental; controlled clinical trial
+  controlled before (?:and )?after; prospective,? controlled (?:\w+ )?(?:trial|study)`;
+
+/** People were allocated by chance, and the paper reports that comparison. */
+export function readRandomizedTrial(wording: Wording): DesignFinding {
+  const name = wording.findOwn(NAMED_TRIAL) ?? wording.find(THIS_TRIAL, ANYWHERE);
+  const named =
+    name?.words === "RCT" && wording.find(ROTATOR_CUFF_TEAR, ANYWHERE) ? undefined : name;
+  const allocation = wording.findOwn(ALLOCATION, STUDY);
+  const trial =
+    because("rct", named, allocation) ??
+    because("rct", allocation ?? wording.findOwn(BLINDED_TRIAL));
+  if (!trial || wording.find(NAMED_TRIAL, HEADLINE)) return trial;
+  return wording.find(OBSERVATIONAL, HEADLINE) ? undefined : trial;
+}
+
+export function readNonrandomizedTrial(wording: Wording): DesignFinding {
+  return because("nonrandomized-trial", wording.findOwn(NONRANDOMIZED));
+}
