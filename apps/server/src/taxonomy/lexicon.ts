@@ -1,10 +1,12 @@
 import { ALPHABET_SIZE, GAP, STOP, symbolAt } from "./alphabet";
 
+/** The ids of the whole and truncated words that one word of a text matches. */
+export type WordIds = readonly number[];
+
 export interface Lexicon {
   /** Each phrase as the ids of its words. */
   phrases: number[][];
-  /** For each word of a text, the ids of the whole and truncated words that it matches. */
-  read: (text: string) => (readonly number[])[];
+  read: (text: string) => WordIds[];
 }
 
 interface Word {
@@ -13,7 +15,7 @@ interface Word {
 }
 
 const ROOT = 0;
-const NO_IDS: readonly number[] = [];
+const NO_IDS: WordIds = [];
 
 /** A letter trie over the phrases' words, which reads a text in one pass and copies none of it. */
 export function createLexicon(phraseTexts: string[]): Lexicon {
@@ -36,18 +38,17 @@ export function createLexicon(phraseTexts: string[]): Lexicon {
   for (const [edge, node] of edges) next[edge] = node;
 
   // What a word matches if it leaves the trie at a node, and if it ends there.
-  const onLeaving: (readonly number[])[] = [];
-  const onEnding: (readonly number[])[] = [];
-  const plus = (ids: readonly number[], id: number): readonly number[] =>
-    usedIds.has(id) ? [...ids, id] : ids;
+  const onLeaving: WordIds[] = [];
+  const onEnding: WordIds[] = [];
+  const plus = (ids: WordIds, id: number): WordIds => (usedIds.has(id) ? [...ids, id] : ids);
   parents.forEach((parent, node) => {
     const stems = plus(onLeaving[parent] ?? NO_IDS, wordId(node, true));
     onLeaving.push(stems);
     onEnding.push(plus(stems, wordId(node, false)));
   });
 
-  function read(text: string): (readonly number[])[] {
-    const words: (readonly number[])[] = [];
+  function read(text: string): WordIds[] {
+    const words: WordIds[] = [];
     let node = ROOT;
     let hasLeft = false;
     for (let index = 0; index <= text.length; index++) {

@@ -1,17 +1,21 @@
-import { createLexicon } from "./lexicon";
+import { createLexicon, type WordIds } from "./lexicon";
 
-export interface PhraseMatch<Entry> {
-  entry: Entry;
+export interface PhraseMatch<Entry> extends Listed<Entry> {
   /** Word positions; the end is exclusive. */
   start: number;
   end: number;
 }
 
-/** Every occurrence of every phrase, overlapping ones included, in the order of their starts. */
+/** Every occurrence, overlaps included: earliest first, then longest, then in the entries' order. */
 export type PhraseFinder<Entry> = (text: string) => PhraseMatch<Entry>[];
 
+interface Listed<Entry> {
+  entry: Entry;
+  rank: number;
+}
+
 interface PhraseNode<Entry> {
-  entries: Entry[];
+  endingHere: Listed<Entry>[];
   children: Map<number, PhraseNode<Entry>>;
 }
 
@@ -19,16 +23,16 @@ export function createPhraseFinder<Entry extends { phrase: string }>(
   entries: Entry[],
 ): PhraseFinder<Entry> {
   const lexicon = createLexicon(entries.map((entry) => entry.phrase));
-  const newNode = (): PhraseNode<Entry> => ({ entries: [], children: new Map() });
+  const newNode = (): PhraseNode<Entry> => ({ endingHere: [], children: new Map() });
   const root = newNode();
-  entries.forEach((entry, index) => {
+  entries.forEach((entry, rank) => {
     let node = root;
-    for (const wordId of lexicon.phrases[index] ?? []) {
+    for (const wordId of lexicon.phrases[rank] ?? []) {
       const child = node.children.get(wordId) ?? newNode();
       node.children.set(wordId, child);
       node = child;
     }
-    node.entries.push(entry);
+    node.endingHere.push({ entry, rank });
   });
 
   return (text) => {
@@ -43,7 +47,7 @@ export function createPhraseFinder<Entry extends { phrase: string }>(
 
 function collect<Entry>(
   node: PhraseNode<Entry>,
-  words: (readonly number[])[],
+  words: WordIds[],
   start: number,
   position: number,
   matches: PhraseMatch<Entry>[],
@@ -52,7 +56,20 @@ function collect<Entry>(
   for (const wordId of words[position] ?? []) {
     const child = node.children.get(wordId);
     if (!child) continue;
-    for (const entry of child.entries) matches.push({ entry, start, end });
     if (end < words.length && child.children.size > 0) collect(child, words, start, end, matches);
+    for (const { entry, rank } of child.endingHere)
+      insertInOrder(matches, { entry, rank, start, end });
   }
+}
+
+/** Matches arrive nearly in order, so this is far cheaper than sorting them afterwards. */
+function insertInOrder<Entry>(matches: PhraseMatch<Entry>[], match: PhraseMatch<Entry>): void {
+  let index = matches.length;
+  for (; index > 0; index--) {
+    const before = matches[index - 1];
+    if (before?.start !== match.start) break;
+    if ((before.end - match.end || match.rank - before.rank) > 0) break;
+    matches[index] = before;
+  }
+  matches[index] = match;
 }

@@ -1,12 +1,15 @@
 import type { PubmedRecord } from "../pubmed/record";
 import { createJournalFinder } from "./journalFinder";
-import { createSignalReader, type Signals, type Subject } from "./signals";
+import { mainSubjects } from "./mainSubjects";
+import { createSignalReader, type Signals, type Subject, TITLE_WEIGHT } from "./signals";
 import { GENERAL_SUBSPECIALTY_ID, type JournalDefinition, type Taxonomy } from "./taxonomy";
 
 export type Tagger = (record: PubmedRecord) => { orthopedic: boolean; subspecialtyIds: string[] };
 
-const ORTHOPEDIC_WEIGHT_NEEDED = { adjacent: 2, general: 3 };
-const JOURNAL_WEIGHT = { core: 2, adjacent: 1, general: 1 };
+/** In a general or unlisted journal, one orthopedic term in the title or three in the abstract. */
+const WEIGHT_NEEDED = { general: TITLE_WEIGHT, adjacent: 2 };
+/** What a journal's own subspecialty adds to each of its papers. */
+const JOURNAL_WEIGHT = { core: 1.5, adjacent: 0.75, general: 0.75 };
 
 export function createTagger({ subspecialties, journals }: Taxonomy): Tagger {
   const readSignals = createSignalReader(subspecialties.toSorted((a, b) => a.order - b.order));
@@ -19,29 +22,34 @@ export function createTagger({ subspecialties, journals }: Taxonomy): Tagger {
     if (!isOrthopedic(signals, journal?.scope ?? "general")) {
       return { orthopedic: false, subspecialtyIds: [] };
     }
-    for (const subject of signals.subjects) {
-      if (journal?.subspecialtyIds.includes(subject.subspecialty.id))
-        subject.weight += JOURNAL_WEIGHT[journal.scope];
-    }
-    const subspecialtyIds = mainSubjects(signals.subjects).map(
-      ({ subspecialty }) => subspecialty.id,
-    );
+    const subjects = mainSubjects(candidates(signals.subjects, journal));
+    const subspecialtyIds = subjects.map(({ subspecialty }) => subspecialty.id);
     if (subspecialtyIds.length === 0 && hasFallback) subspecialtyIds.push(GENERAL_SUBSPECIALTY_ID);
     return { orthopedic: true, subspecialtyIds };
   };
 }
 
 function isOrthopedic(
-  { orthopedic, otherField }: Signals,
+  { orthopedic, otherField, subjects }: Signals,
   scope: JournalDefinition["scope"],
 ): boolean {
   if (scope === "core") return true;
-  return orthopedic >= ORTHOPEDIC_WEIGHT_NEEDED[scope] && orthopedic > otherField;
+  if (orthopedic <= otherField) return false;
+  // "Knee" in a title proves nothing alone, but it backs up a little other evidence.
+  const namesRegion = subjects.some(
+    ({ inTitle, subspecialty }) => inTitle && subspecialty.isRegion,
+  );
+  return orthopedic + Number(namesRegion) >= WEIGHT_NEEDED[scope];
 }
 
-function mainSubjects(subjects: Subject[]): Subject[] {
-  const named = subjects.filter(
-    ({ subspecialty, weight }) => weight > 0 && subspecialty.id !== GENERAL_SUBSPECIALTY_ID,
-  );
-  return named.filter(({ inTitle, weight }) => inTitle || weight >= 3);
+function candidates(subjects: Subject[], journal: JournalDefinition | undefined): Subject[] {
+  return subjects
+    .map((subject) =>
+      journal?.subspecialtyIds.includes(subject.subspecialty.id)
+        ? { ...subject, weight: subject.weight + JOURNAL_WEIGHT[journal.scope] }
+        : subject,
+    )
+    .filter(
+      ({ subspecialty, weight }) => weight > 0 && subspecialty.id !== GENERAL_SUBSPECIALTY_ID,
+    );
 }

@@ -17,31 +17,41 @@ export const SPORTS: SeedSubspecialty = {
     inField("majr", "Athletic Injuries; Tendon Injuries; Arthroscopy"),
   ),
   terms: list(`
-    arthroscop*; cruciate; ACL; ACLR; ACLRs; MPFL*; meniscal; meniscus; menisci; meniscectom*
-    ligament* reconstruction*|injur*|repair*|tear*|rupture*; multiligament*; posterolateral corner
-    collateral|patellofemoral|anterolateral|talofibular ligament*; rotator cuff*; cuff tear*|repair*
-    supraspinatus|subscapularis tear*|tendon*; superior capsul* reconstruction*; labral; labrum
-    Bankart; Latarjet; Hill Sachs; remplissage; SLAP tear*|lesion*|repair*; tenodesis; Brostrom
-    tendon rupture*|repair*|injur*|tear*|reconstruction*; Achilles rupture*|repair*; distal biceps
-    tendinopath*; tendinitis; tendonitis; tendinosis; epicondylitis; tennis elbow; jumper's knee
-    shoulder|glenohumeral|patellar|patellofemoral|ankle|elbow|anterior instabilit*; ankle sprain*
-    patellar|recurrent-shoulder|anterior-shoulder dislocation*; trochleoplast*; shoulder stabili*
+    arthroscop*; cruciate; ACLR; ACLRs; MPFL*; meniscal; meniscus; menisci; meniscectom*
+    ligament* reconstruction*|injur*|repair*|tear*|rupture*; multiligament*
+    posterolateral corner; collateral|patellofemoral|anterolateral|talofibular ligament*
+    rotator cuff*; cuff tear*|repair*; supraspinatus|subscapularis tear*|tendon*
+    superior capsul* reconstruction*; labral; labrum; Bankart; Latarjet; Hill Sachs; remplissage
+    SLAP tear*|lesion*|repair*; tenodesis; Brostrom
+    tendon rupture*|repair*|injur*|tear*|reconstruction*; Achilles rupture*|repair*
+    distal biceps; tendinopath*; tendinitis; tendonitis; tendinosis; epicondylitis; tennis elbow
+    jumper's knee; shoulder|glenohumeral|patellar|patellofemoral|ankle|elbow|anterior instabilit*
+    ankle sprain*; trochleoplast*; shoulder stabili*
     femoroacetabular|subacromial|shoulder|hip|ankle impingement; patellofemoral pain
     cartilage repair*|defect*|injur*|restoration|lesion*; chondral; osteochondral; microfractur*
     osteochondritis; chondrocyte implantation|transplantation; mosaicplasty; athletic pubalgia
     sport|sports|athletic|overuse|hamstring|running|groin|throwing injur*; hamstring strain*
-    sport*|running related injur*; proximal hamstring*; tibial stress syndrome; Tommy John`),
+    sport*|running related injur*; proximal hamstring*; tibial stress syndrome; Tommy John
+    ACL reconstruct*|injur*|tear*|rupture*|graft*|deficien*|repair*|surg*; patellar dislocation*
+    recurrent|anterior shoulder dislocation*; hip microinstability; native hip instability
+    rupture* of the Achilles; ruptured Achilles
+    muscle|calf|adductor|quadriceps injur*|strain*|tear*; bone stress injur*; ligament* surg*
+    tubercle osteotom*; musculotendinous|myotendinous injur*|tear*; extensor mechanism rupture*
+    injury prevention program*; time loss injur*
+    injur* in athletes|runners|sport|sports|football|soccer|elite|professional|collegiate
+    football|soccer|rugby|basketball|ski|skiing|match injur*; plantar plate injur*|tear*`),
   weakTerms: list(`
-    athlet*; sport; sports; sporting; players; return to play; football; soccer; basketball; rugby
-    baseball; pitchers; hockey; runners; dancers; skiers; gymnast*; FAI; FAIS; RCR; ARCR; PCL; UCL
-    hamstring*`),
+    athlet*; sport; sports; sporting; players; return to play; football; soccer; basketball
+    rugby; baseball; pitchers; hockey; runners; dancers; skiers; gymnast*; FAI; FAIS; RCR; ARCR
+    PCL; UCL; hamstring*; ACL; volleyball; handball; tennis; golf*; skating; swimmers; climbers
+    wrestl*; pitching; throwers`),
   excludedTerms: list(`
     cruciate retaining|substituting|sacrificing|stabili*|retention; tear|lens|liquid meniscus
     cruciate ligament retaining|retention|substituting|sacrific*|resection; ACL TOP
     rotator cuff arthropathy; rotator cuff tear arthropathy; cuff tear arthropathy
     intact rotator cuff; flexor|extensor tendon repair*|injur*|rupture*|reconstruction*
     ligament reconstruction and|with tendon interposition; cruciate ligament transection
-    destabili* of the medial meniscus`),
+    destabili* of the medial meniscus; total hip impingement; sport* and recreation`),
   meshHeadings: list(`
     Athletic Injuries; Sports Medicine; Return to Sport; Athletes; Arthroscopy; Tendinopathy
     Anterior Cruciate Ligament Injuries|Reconstruction; Tibial Meniscus Injuries; Bankart Lesions
@@ -73,8 +83,11 @@ export const TRAUMA: SeedSubspecialty = {
     dynamic|sliding hip screw*; pelvic ring; polytrauma*; Masquelet; Gustilo; mangled
     orthopedic|orthopaedic|extremity|musculoskeletal|skeletal|limb|spine|spinal|hand trauma*
     acute compartment syndrome*; Lisfranc|syndesmo*|thoracolumbar|physeal|perilunate injur*
-    elbow|knee|perilunate|traumatic|acromioclavicular|facet dislocation*; Monteggia; terrible triad
-    acromioclavicular|sternoclavicular joint dislocation*|injur*`),
+    elbow|knee|perilunate|traumatic|acromioclavicular|facet dislocation*; Monteggia
+    terrible triad; acromioclavicular|sternoclavicular joint dislocation*|injur*
+    orthopedic|orthopaedic injur*; fingertip amputation*|injur*
+    traumatic shoulder|hip|posterior dislocation*; degloving; Morel Lavallee
+    bony|osseous avulsion*`),
   weakTerms: list(`
     trauma; nailing; plating; closed reduction; gunshot; compartment syndrome*; replant*
     spine|spinal|crush|blast injur*; traumatic amputation*|spinal; injury severity; DRF; DRFs; OVCF*`),
@@ -82,7 +95,8 @@ export const TRAUMA: SeedSubspecialty = {
     fracture toughness|resistance|mechanics|strength|surface*|energy; trauma and orthop*
     stent|penile|root|tooth|catheter|lead|rod|stem|ceramic|liner|implant|instrument fractur*
     hydraulic fractur*; surgical|psychological|childhood|tissue trauma; history of trauma
-    orthop* and trauma`),
+    orthop* and trauma; pathologic|pathological|impending fractur*; minor|without|no trauma
+    graft* and internal fixation; fusion and internal fixation; debridement and internal fixation`),
   meshHeadings: list(`
     Fractures, Bone|Open|Ununited|Malunited|Comminuted|Compression; Fracture Fixation|Healing
     Fracture Fixation, Internal|Intramedullary; Fracture Dislocation; Open Fracture Reduction

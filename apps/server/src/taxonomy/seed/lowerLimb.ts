@@ -18,20 +18,26 @@ export const KNEE: SeedSubspecialty = {
   ),
   terms: list(`
     knee ${AILMENT}; knee arthro*; total|unicompartmental|unicondylar|painful|arthritic knee*
-    cruciate; ACL; ACLR; ACLRs; TKA; TKAs; TKR; TKRs; UKA; UKAs; UKR; rTKA; gonarthr*
-    meniscal; menisci; meniscectom*; menisco*; meniscus; patell*; peripatellar; parapatellar
-    infrapatellar; prepatellar; tibiofemoral; femorotibial; tibio femoral; MPFL*; trochleoplast*
+    cruciate; ACLR; ACLRs; TKA; TKAs; TKR; TKRs; UKA; UKAs; UKR; rTKA; gonarthr*; meniscal
+    menisci; meniscectom*; menisco*; meniscus; patell*; peripatellar; parapatellar; infrapatellar
+    prepatellar; tibiofemoral; femorotibial; tibio femoral; MPFL*; trochleoplast*
     trochlear dysplasia|groove; tibial plateau*|tubercle|tuberosity|slope*|spine|eminence
-    tibial component*|insert*|tray*|baseplate*|tunnel*; high|proximal tibial osteotom*; OWHTO; MOWHTO
-    distal femur*|femoral; proximal tibia*; femoral condyl*; supracondylar femur|femoral
+    tibial component*|insert*|tray*|baseplate*|tunnel*; high|proximal tibial osteotom*; OWHTO
+    MOWHTO; distal femur*|femoral; proximal tibia*; femoral condyl*; supracondylar femur|femoral
     genu var*|valg*|recurvatum; anterolateral ligament*; posterolateral corner; multiligament*
     extra-articular|extraarticular tenodesis; quadriceps tendon*; iliotibial band syndrome
-    Osgood Schlatter; Blount*; popliteal|Baker|Baker's cyst*; popliteus; jumper's|runner's knee`),
+    Osgood Schlatter; Blount*; popliteal|Baker|Baker's cyst*; popliteus; jumper's|runner's knee
+    ACL reconstruct*|injur*|tear*|rupture*|graft*|deficien*|repair*|surg*
+    knee ligament*|cartilage|brac*|stiffness|condition*; knee extensor mechanism
+    hamstring|semitendinosus autograft*|graft*|harvest*; hamstring tendon autograft*|harvest*
+    Segond; Schatzker; tibial osteotom*`),
   weakTerms: list(`
     knee; knees; KOA; HTO; PCL; MCL; medial collateral ligament*; extensor mechanism
-    kinematic|mechanical alignment; adductor canal; genicular`),
+    kinematic|mechanical alignment; adductor canal; genicular; ACL; quadriceps; semitendinosus
+    pes anserin*; Hoffa*; proximal tibiofibular`),
   excludedTerms: list(`
-    below|above knee; below|above the knee; tear|lens|liquid meniscus; knee chest; ACL TOP`),
+    below|above knee; below|above the knee; tear|lens|liquid meniscus; knee chest; ACL TOP
+    hip knee and|or ankle; Achilles and patellar reflex*`),
   meshHeadings: list(`
     Knee; Knee Joint; Knee Injuries; Knee Dislocation; Knee Fractures; Knee Prosthesis; Patella
     Osteoarthritis, Knee; Arthroplasty, Replacement, Knee; Anterior|Posterior Cruciate Ligament
@@ -58,18 +64,25 @@ export const HIP: SeedSubspecialty = {
     inField("majr", "Hip Joint; Hip Injuries"),
   ),
   terms: list(`
-    hip ${AILMENT}; hip arthro*|hemiarthro*|dysplasia|resurfacing|preserv*|impingement|displacement
-    dysplasia|dislocation of the hip*; dysplastic|snapping|painful hip*; THA; THAs; rTHA; coxarthr*
+    hip ${AILMENT}
+    hip arthro*|hemiarthro*|dysplasia|resurfacing|preserv*|impingement|displacement
+    dysplasia|dislocation of the hip*; dysplastic|snapping|painful hip*; THAs; rTHA; coxarthr*
     acetabul*; periacetabular; femoroacetabular; femoro acetabular; cam|pincer morpholog*|lesion*
     femoral head*|stem*|offset; femoral neck fractur*|system; neck of femur; neck of the femur
     proximal femur*|femoral; trochanter*; intertrochanter*; pertrochanter*; subtrochanter*
     peritrochanter*; cephalomedullary; Perthes; capital|upper femoral epiphys*; SCFE; ONFH
     coxa vara|valga; dual mobility; ligamentum teres tear*|reconstruction; ischiofemoral
-    gluteal|abductor tendin*|tendon*; gluteus medius tear*|repair*|tendon*; proximal hamstring*`),
+    gluteal|abductor tendin*|tendon*; gluteus medius tear*|repair*|tendon*; proximal hamstring*
+    total hip*; primary|revision THA; hip labr*|capsul*|cartilage; Vancouver B|B1|B2|B3|C; Pavlik
+    Dorr; Crowe; Pipkin`),
   weakTerms: list(`
     hip; hips; THR; THRs; DDH; FAI; FAIS; PAO; PFNA; femoral neck; direct anterior; iliopsoas
-    groin pain; fascia iliaca; pericapsular nerve`),
-  excludedTerms: list("waist hip; waist to|and hip; hip circumference*|ratio*|hop; hip knee ankle"),
+    groin pain; fascia iliaca; pericapsular nerve; THA; femoral anteversion|version; piriformis
+    gluteal`),
+  excludedTerms: list(`
+    waist hip; waist to|and hip; hip circumference*|ratio*|hop; hip knee ankle
+    hip knee and|or ankle; hip exercise*|strengthening; iliopsoas abscess*
+    iliopsoas muscle abscess*; total hip BMD|bone`),
   meshHeadings: list(`
     Hip; Hip Joint|Injuries|Fractures|Dislocation|Prosthesis; Osteoarthritis, Hip; Acetabulum
     Arthroplasty, Replacement, Hip; Femoral Neck Fractures; Proximal Femoral Fractures; Femur Head
@@ -94,15 +107,19 @@ export const FOOT_ANKLE: SeedSubspecialty = {
     inField("majr", "Ankle Injuries; Foot Injuries; Foot Deformities"),
   ),
   terms: list(`
-    ankle|foot|toe|forefoot ${AILMENT}; ankle arthro*|fusion*|ligament*; foot and ankle; foot ankle
-    Achilles; tendoachilles; hallux; bunion*; metatars*; tarsometatars*; calcane*; talus; talar
-    subtalar; tibiotal*; talofibular; talonavicular; talocalcaneal; talocrural; malleol*; bimalleolar
-    trimalleolar; pilon; plafond; Lisfranc; Chopart; syndesmo*; hindfoot; midfoot; flatfoot; flatfeet
-    flat|club|cavus|Charcot foot|feet; clubfoot; clubfeet; talipes; equinovarus; equinus; cavovarus
-    planovalgus; pes planus|cavus; Ponseti; plantar fasci*|plate; heel pain; hammertoe*; Lapidus
-    hammer|claw|lesser|turf toe*; tarsal tunnel|coalition*|navicular; Brostrom; ATFL; Haglund*
-    peroneal|fibularis tendon*; posterior tibial tendon*; tibialis posterior|anterior tendon*
-    Morton|Morton's neuroma*; Charcot neuroarthropath*|arthropath*|neuro*; Freiberg*; os trigonum`),
+    ankle|foot|toe|forefoot ${AILMENT}; ankle arthro*|fusion*|ligament*; foot and ankle
+    foot ankle; Achilles; tendoachilles; hallux; bunion*; metatars*; tarsometatars*; calcane*
+    talus; talar; subtalar; tibiotal*; talofibular; talonavicular; talocalcaneal; talocrural
+    malleol*; bimalleolar; trimalleolar; pilon; plafond; Lisfranc; Chopart; syndesmo*; hindfoot
+    midfoot; flatfoot; flatfeet; flat|club|cavus|Charcot foot|feet; clubfoot; clubfeet; talipes
+    equinovarus; equinus; cavovarus; planovalgus; pes planus|cavus; Ponseti; plantar fasci*|plate
+    heel pain; hammertoe*; Lapidus; hammer|claw|lesser|turf toe*
+    tarsal tunnel|coalition*|navicular; Brostrom; ATFL; Haglund*; peroneal|fibularis tendon*
+    posterior tibial tendon*; tibialis posterior|anterior tendon*; Morton|Morton's neuroma*
+    Charcot neuroarthropath*|arthropath*|neuro*; Freiberg*; os trigonum
+    progressive collapsing foot; deltoid|spring ligament*; supramalleolar; toe walking
+    foot orthos*; diabetic foot osteomyelitis; tibialis posterior dysfunction
+    Jones|Maisonneuve fractur*`),
   weakTerms: list(`
     ankle; ankles; foot; feet; toe; toes; heel; forefoot; rearfoot; plantar; tarsal; navicular
     hallucis; TAA; TAR; AOFAS; distal tibia*|fibula*; gastrocnemius recession; podiatr*`),
