@@ -22,6 +22,8 @@ export const size = {
   control: 48,
   row: 52,
   textArea: 96,
+  /** The first column of a list of terms and their meanings. */
+  term: 104,
   /** Clears a tab bar or an action bar. */
   bottomBar: 80,
   dialog: 360,

@@ -1,0 +1,79 @@
+import type { FeedItem, IsoDate } from "@lamella/contract";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useCallback, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Banner, PullToRefresh } from "@/components/shared";
+import { pmidOf } from "@/features/feed/steadyOrder";
+import { useFeed } from "@/features/feed/useFeed";
+import { useFeedFilters } from "@/features/feed/useFeedFilters";
+import { useLoadMore } from "@/features/feed/useLoadMore";
+import { useOpenPaper } from "@/features/papers/usePaper";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { themedStyles } from "@/theme";
+import { formatMoment } from "@/utils/dates";
+
+import { FeedEmpty } from "./FeedEmpty";
+import { FeedEnd } from "./FeedEnd";
+import { FeedHeading } from "./FeedHeading";
+import { FeedRow } from "./FeedRow";
+import { NewsButton } from "./NewsButton";
+
+/** A week's ranked papers under their heading and filters. The current week by default. */
+export function FeedList({ week }: { week?: IsoDate }): ReactElement {
+  const { t } = useTranslation("feed");
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const list = useRef<FlashListRef<FeedItem>>(null);
+  const [isAtTop, setAtTop] = useState(true);
+  const filtering = useFeedFilters();
+  const feed = useFeed({ week, ...filtering.filters }, isAtTop);
+  const onEndReached = useLoadMore(feed);
+  const openPaper = useOpenPaper();
+  const { hide } = feed;
+  useScrollToTop(list);
+
+  const renderItem = useCallback(
+    ({ item }: { item: FeedItem }) => <FeedRow item={item} onOpen={openPaper} onHide={hide} />,
+    [hide, openPaper],
+  );
+
+  function showNews(): void {
+    feed.showLatest();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <View style={[styles.frame, !isAtTop && styles.scrolled]}>
+      {!isOnline && feed.readAt !== null && (
+        <Banner
+          icon="cloud-offline-outline"
+          message={t("offline", { moment: formatMoment(feed.readAt) })}
+        />
+      )}
+      <FlashList
+        ref={list}
+        data={feed.items}
+        keyExtractor={pmidOf}
+        renderItem={renderItem}
+        // Rows only arrive above the reader when asked for, and must then come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+        refreshControl={<PullToRefresh refreshing={feed.isRefreshing} onRefresh={feed.refresh} />}
+        ListHeaderComponent={<FeedHeading feed={feed} filtering={filtering} />}
+        ListEmptyComponent={<FeedEmpty feed={feed} filtering={filtering} />}
+        ListFooterComponent={<FeedEnd feed={feed} />}
+      />
+      <NewsButton news={feed.news} onPress={showNews} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, size }) => ({
+  frame: { flex: 1, borderTopWidth: size.hairline, borderColor: colors.page },
+  scrolled: { borderColor: colors.hairline },
+}));

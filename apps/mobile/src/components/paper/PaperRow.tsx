@@ -1,0 +1,82 @@
+import type { Paper } from "@lamella/contract";
+import { memo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Text, Touchable } from "@/components/primitives";
+import { Chip } from "@/components/shared";
+import { flagsOf } from "@/features/papers/flags";
+import { themedStyles } from "@/theme";
+
+import { EvidenceChips } from "./EvidenceChips";
+import { SourceLine } from "./SourceLine";
+
+interface PaperRowProps {
+  paper: Paper;
+  onOpen: (paper: Paper) => void;
+  /** Why the paper is in this list. */
+  reason?: ReactNode;
+  /** Icon buttons at the end of the last line. */
+  actions?: ReactNode;
+}
+
+/** A paper, as every list shows it. */
+export const PaperRow = memo(function PaperRow({
+  paper,
+  onOpen,
+  reason,
+  actions,
+}: PaperRowProps): ReactElement {
+  const { t } = useTranslation("paper");
+  const styles = useStyles();
+  const hasFooter = Boolean(reason ?? actions);
+  return (
+    <View role="article" style={styles.row}>
+      <Touchable
+        role="link"
+        feedback="highlight"
+        onPress={() => onOpen(paper)}
+        style={[styles.body, hasFooter && styles.underFooter]}
+      >
+        <EvidenceChips paper={paper}>
+          {flagsOf(paper).map(({ name, tone }) => (
+            <Chip key={name} tone={tone} label={t(`flag.${name}.chip`)} />
+          ))}
+        </EvidenceChips>
+        <View style={styles.heading}>
+          <Text role="heading" aria-level={2} variant="cardTitle">
+            {paper.title}
+          </Text>
+          <SourceLine paper={paper} />
+        </View>
+        <Text variant="small" tone="secondary">
+          {paper.summary}
+        </Text>
+      </Touchable>
+      {hasFooter && (
+        <View style={styles.footer}>
+          {reason}
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors, size, space }) => ({
+  row: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
+  body: { gap: space.sm, padding: space.lg },
+  // The footer lies over the body: the whole row lights up, yet no control is inside another.
+  underFooter: { paddingBottom: size.control },
+  footer: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: size.control,
+    marginTop: -size.control,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingBottom: space.xs,
+    pointerEvents: "box-none",
+  },
+  actions: { flexDirection: "row", marginLeft: "auto" },
+}));
