@@ -7,12 +7,13 @@ import common from "./en/common.json";
 import errors from "./en/errors.json";
 import evidence from "./en/evidence.json";
 import feed from "./en/feed.json";
+import navigation from "./en/navigation.json";
 import onboarding from "./en/onboarding.json";
 import paper from "./en/paper.json";
 import topics from "./en/topics.json";
 import you from "./en/you.json";
 
-const en = { auth, common, errors, evidence, feed, onboarding, paper, topics, you };
+const en = { auth, common, errors, evidence, feed, navigation, onboarding, paper, topics, you };
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -16,12 +16,19 @@ import {
 import { useMe } from "./useMe";
 import { useUpdateMe } from "./useUpdateMe";
 
+const NO_ANSWERS: OnboardingValues = {
+  role: null,
+  subspecialties: [],
+  name: "",
+  query: "",
+  orcidId: "",
+};
+
 interface Onboarding {
   form: UseFormReturn<OnboardingValues, unknown, OnboardingAnswers>;
   isSaving: boolean;
   finish(): void;
-  /** Finishes with only the role and subspecialties. */
-  skipExtras(): void;
+  clear(fields: readonly (keyof OnboardingValues)[]): void;
 }
 
 export function useOnboarding(): Onboarding {
@@ -31,7 +38,7 @@ export function useOnboarding(): Onboarding {
   const form = useForm({
     resolver: zodResolver(onboardingSchema),
     mode: "onTouched",
-    defaultValues: { role: null, subspecialties: [], name: "", query: "", orcidId: "" },
+    defaultValues: NO_ANSWERS,
   });
 
   // The server decides, so finishing on another device counts here too.
@@ -57,6 +64,6 @@ export function useOnboarding(): Onboarding {
     form,
     isSaving: save.isPending,
     finish: form.handleSubmit((answers) => save.mutate(answers)),
-    skipExtras: () => save.mutate({ ...form.getValues(), name: null, query: null, orcidId: null }),
+    clear: (fields) => fields.forEach((field) => form.setValue(field, NO_ANSWERS[field])),
   };
 }

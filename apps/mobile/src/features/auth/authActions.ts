@@ -8,11 +8,11 @@ export function useSendCode(): UseMutationResult<unknown, Error, string> {
   return useMutation({ mutationFn: (email) => api.startSignIn({ body: { email } }) });
 }
 
-export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
+export function useVerifyCode(): UseMutationResult<void, Error, { email: string; code: string }> {
   const { api, sessionKeeper } = useRuntime();
   return useMutation({
-    async mutationFn(code) {
-      const { token, user } = await api.verifySignIn({ body: { email, code } });
+    async mutationFn(body) {
+      const { token, user } = await api.verifySignIn({ body });
       await sessionKeeper.begin(token, user);
     },
   });

@@ -10,9 +10,11 @@ export interface TopicAllowance {
   limit: number;
 }
 
-/** Null until the plan and the topics are known. */
-export function useTopicAllowance(): TopicAllowance | null {
+/** Undefined until the plan and the topics are known. */
+export function useTopicAllowance(): TopicAllowance | undefined {
   const plan = useMe().data?.plan;
   const topics = useTopics().data;
-  return plan && topics ? { plan, used: topics.length, limit: PLAN_LIMITS[plan].topics } : null;
+  return plan && topics
+    ? { plan, used: topics.length, limit: PLAN_LIMITS[plan].topics }
+    : undefined;
 }

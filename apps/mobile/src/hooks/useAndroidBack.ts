@@ -1,0 +1,14 @@
+import { useEffect } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** Gives Android's Back to a screen's own steps. With no handler it leaves the screen as usual. */
+export function useAndroidBack(onBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}

@@ -1,0 +1,54 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/primitives";
+import { useTopics } from "@/features/topics/useTopics";
+import { FeedScreen } from "@/screens/tabs/FeedScreen";
+import { YouScreen } from "@/screens/tabs/YouScreen";
+import { useTheme } from "@/theme";
+
+import type { TabParamList } from "./types";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const ICONS: Record<keyof TabParamList, { open: IconName; closed: IconName }> = {
+  Feed: { open: "newspaper", closed: "newspaper-outline" },
+  You: { open: "person-circle", closed: "person-circle-outline" },
+};
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation("navigation");
+  const { colors, size, space, typography } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  // A topic's search must renew the feed whichever screen is open when it ends.
+  useTopics();
+
+  function optionsOf(name: keyof TabParamList): BottomTabNavigationOptions {
+    return {
+      title: t(name),
+      headerShown: false,
+      tabBarInactiveTintColor: colors.textQuiet,
+      tabBarLabelStyle: typography.chip,
+      tabBarStyle: { height: size.row + space.xs + bottom },
+      tabBarIcon: ({ focused }) => (
+        <Icon
+          name={ICONS[name][focused ? "open" : "closed"]}
+          size="lg"
+          tone={focused ? "accent" : "quiet"}
+        />
+      ),
+    };
+  }
+
+  return (
+    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="You" component={YouScreen} />
+    </Tab.Navigator>
+  );
+}

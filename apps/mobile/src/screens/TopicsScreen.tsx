@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PendingList } from "@/components/account/PendingList";
+import { ActionBar, Header, LargeTitle, Screen, ScrollBody } from "@/components/shared";
+import { AddTopicButton } from "@/components/topic/AddTopicButton";
+import { TopicList } from "@/components/topic/TopicList";
+import { TopicsOfflineBanner } from "@/components/topic/TopicsOfflineBanner";
+import { useTopics } from "@/features/topics/useTopics";
+import { useBack } from "@/navigation/useBack";
+
+export function TopicsScreen(): ReactElement {
+  const { t } = useTranslation("topics");
+  const back = useBack();
+  const topics = useTopics();
+  return (
+    <Screen>
+      <Header {...back} />
+      <TopicsOfflineBanner />
+      <ScrollBody>
+        <LargeTitle title={t("title")} subtitle={t("subtitle")} />
+        {topics.data ? <TopicList topics={topics.data} /> : <PendingList query={topics} />}
+      </ScrollBody>
+      <ActionBar>
+        <AddTopicButton />
+      </ActionBar>
+    </Screen>
+  );
+}
