@@ -2,7 +2,7 @@ import { DESIGN_OF_STUDY_TYPE, type StudyType } from "@lamella/contract";
 
 import type { PubmedRecord } from "../pubmed/record";
 import { type SectionRole, sectionRole } from "../text/sectionRoles";
-import { type Headcount, findHeadcounts } from "./sampleSizeMentions";
+import { type Headcount, findHeadcounts, findRemainders } from "./sampleSizeMentions";
 
 const OTHER_STUDIES_OF_PEOPLE: StudyType[] = [
   "cross-sectional",
@@ -12,6 +12,10 @@ const OTHER_STUDIES_OF_PEOPLE: StudyType[] = [
   "validation-study",
 ];
 const REPORTING_ROLES: (SectionRole | null)[] = [null, "design", "methods", "results"];
+
+/** Shares of the total. A smaller count is a subgroup; a nearer one is a second group or total. */
+const SMALLEST_RIVAL = 0.25;
+const NEAR_TOTAL = 0.8;
 
 function hasSample(studyType: StudyType): boolean {
   const design = DESIGN_OF_STUDY_TYPE[studyType];
@@ -26,6 +30,12 @@ function isShareOf(total: number, share: Headcount, headcounts: Headcount[]): bo
   return others.some((count, index) => count === rest || others.includes(rest - count, index + 1));
 }
 
+function isRival(total: number, other: Headcount, headcounts: Headcount[]): boolean {
+  if (other.kind === "followed") return true;
+  const isNearTotal = other.kind === "described" && other.count > total * NEAR_TOTAL;
+  return (other.kind === "total" || isNearTotal) && !isShareOf(total, other, headcounts);
+}
+
 /**
  * The number of people studied, when the abstract prints it as one number. Null when totals
  * compete (enrolled and analysed) or it would take a sum: no figure beats a wrong one.
@@ -35,22 +45,21 @@ export function readSampleSize(
   studyType: StudyType | null,
 ): number | null {
   if (studyType && !hasSample(studyType)) return null;
-  const headcounts = record.sections
+  const texts = record.sections
     .filter((section) => REPORTING_ROLES.includes(sectionRole(section)))
-    .flatMap(({ text }) => findHeadcounts(text))
-    .filter(({ kind }) => kind !== "screened");
-  const total = Math.max(...headcounts.map(({ count }) => count));
+    .map(({ text }) => text);
+  const headcounts = texts.flatMap(findHeadcounts).filter(({ kind }) => kind !== "screened");
+  const total = headcounts.reduce((most, { count }) => Math.max(most, count), 0);
   const isStated = headcounts.some(
     ({ count, kind }, index) =>
       count === total &&
-      (kind === "total" || (index === 0 && (kind === "plain" || kind === "followed"))),
+      (kind === "total" || kind === "followed" || (kind === "described" && index === 0)),
   );
-  const isContested = headcounts.some(
-    (other) =>
-      other.count < total &&
-      other.count > total / 5 &&
-      (other.kind === "followed" ||
-        (other.kind === "total" && !isShareOf(total, other, headcounts))),
-  );
-  return isStated && !isContested && total > 1 ? total : null;
+  if (!isStated || total < 2) return null;
+
+  const rivals = [
+    ...texts.flatMap(findRemainders),
+    ...headcounts.filter((other) => isRival(total, other, headcounts)).map(({ count }) => count),
+  ];
+  return rivals.some((count) => count < total && count > total * SMALLEST_RIVAL) ? null : total;
 }

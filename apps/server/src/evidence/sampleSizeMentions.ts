@@ -3,7 +3,7 @@ import { WHOLE_NUMBER, parseWholeNumber } from "../text/numberWords";
 /** A count of people in an abstract, and what its wording says that it counts. */
 export interface Headcount {
   count: number;
-  kind: "screened" | "total" | "followed" | "arm" | "part" | "plain";
+  kind: "screened" | "total" | "followed" | "arm" | "part" | "described" | "plain";
 }
 
 const PEOPLE =
@@ -29,19 +29,21 @@ const NOT_A_COUNT =
 const YEAR_FOLLOWS =
   /(?:\b(?:in|and|to|from|through|until|since|[a-z]+(?:uary|ber)|march|april|may|june|july|august)|\d,) $/i;
 const CALLED_TOTAL =
-  /(?:total of|in total,?|in all,|overall,|altogether,?|\b(?:includ|enroll|recruit|review|analy[sz]|evaluat|stud[iy]|identifi|randomi[sz]|assign|compris|involv|examin|assess|follow|leav)(?:ed|ing|es)|(?:series|cohort|study|review|analysis|sample|records|charts|data|trial|consisted|conducted|performed) (?:of|on|from|in|with)) $/i;
+  /(?:total of|in total,?|in all,|overall,|altogether,?|\b(?:includ|enroll|recruit|review|analy[sz]|evaluat|stud[iy]|identifi|randomi[sz]|assign|compris|involv|examin|assess|follow|leav)(?:ed|(?<!, includ)ing|es)|(?:series|cohort|study|review|analysis|sample|records|charts|data|trial|consisted|conducted|performed) (?:of|on|from|in|with)) $/i;
 const ENTERED =
   /^[^;]*?\b(?:(?:were|was|been) (?:\w+ly |then )?(?:includ|enroll|recruit|review|analy[sz]|studi|random|assign|allocat|divid|identifi|select|evaluat)|participated|met (?:the |our )?(?:inclusion|criteria|study)|comprised the)/;
-const SCREENED = /^[^;,]*?\b(?:screened|for eligibility|invited|approached)/;
+const DESCRIBED =
+  /^,? (?:who|with|under(?:going|went)|(?:were )?(?:treated|operated)|scheduled|aged|diagnosed|presenting|receiving|suffering)\b/;
+const SCREENED = /^[^;,]*?\b(?:screen(?:ed|ing)|for eligibility|invited|approached)/;
 const FOLLOWED =
   /^(?: \w+)? (?:completed|(?:were|was) (?:still )?available|remained (?:for|in|avail)|responded|returned (?:for|the)|attended|(?:were|was|could be) (?:followed|re-?examined|contacted|reached)|(?:had|with) (?:\S+ ){0,4}follow-up|had complete)/;
 const LEFT_OUT = /^(?: \w+){0,3} (?:excluded|lost|died|withdrew|dropped|declined|refused)/;
 const IN_AN_ARM =
-  /^(?: were| was)?(?: \w+ed)? (?:(?:in|into|to) (?:the (?:\S+ ){1,4}(?:group|arm|cohort)(?<!(?:final|study|overall) cohort)|[Gg]roup |each)|each\b|per )/;
+  /^(?: were| was)?(?: \w+ed)? (?:(?:in|into|to) (?:the (?:\S+ ){1,4}(?:group|arm|cohort)(?<!(?:final|study|overall) cohort)|[Gg]roup |each|both)|each\b|per )/;
 const ARM_OPENS =
-  /(?:groups of|group(?: \w{1,2})?(?:,| included| consisted of| comprised| had)|matched (?:\S+ )?(?:to|with)|compared (?:to|with)) $/i;
+  /(?:groups of|(?:control|separate|comparison|second) (?:group|cohort) of|\d and|(?:[Aa]fter|following) (?:\S+ ){0,2}matching,?|\bthe \S+ cohort,.*|group(?: \w{1,2})?(?:,| included| consisted of| comprised| had)|matched (?:\S+ )?(?:to|with)|compared (?:to|with)) $/i;
 const AGAINST_ANOTHER = new RegExp(
-  String.raw`^([^;:]*?)\b(?:and|versus|vs\.?|while|whereas|(?:matched|compared) (?:\S+ ){0,3}(?:to|with)(?: \w+){0,4}) (${WHOLE_NUMBER}) (?:[\w-]+ ){0,3}?(?:${PEOPLE}|with|without|who|underwent|treated|received)\b`,
+  String.raw`^([^;:]*?)\b(?:and|versus|vs\.?|while|whereas|along with|(?:matched|compared) (?:\S+ ){0,3}(?:to|with)(?: \w+){0,4}) (${WHOLE_NUMBER}) (?:[\w-]+ ){0,3}?(?:${PEOPLE}|with|without|who|underwent|treated|received)\b`,
   "i",
 );
 const BREAKS_DOWN = new RegExp(
@@ -61,7 +63,26 @@ function kindOf(before: string, modifiers: string, after: string): Headcount["ki
   if (/^ ?[([][\d.]+ ?%[)\]]/.test(modifiers.includes("%") ? modifiers : after)) {
     return ENTERED.test(clause.slice(0, 30)) ? "followed" : "part";
   }
-  return CALLED_TOTAL.test(before) || ENTERED.test(clause) ? "total" : "plain";
+  if (CALLED_TOTAL.test(before) || ENTERED.test(clause)) return "total";
+  return DESCRIBED.test(clause) || /(?:Of|Among)(?: the)? $/.test(before) ? "described" : "plain";
+}
+
+const REMAINED =
+  / (?:complet(?:ed|ing)|respon(?:ded|ses)|met |included|(?:were |was )(?:included|analy[sz]ed|available|evaluable|eligible)|had (?:\S+ ){0,3}follow-up)/g;
+const NUMBER_BEFORE = new RegExp(
+  String.raw`(?<=[\s(](${WHOLE_NUMBER})(?: \([^()]*\))?(?: of (?:the )?${WHOLE_NUMBER})?(?: (?:${PEOPLE}))?(?: \([^()]*\))?(?: who)?)`,
+  "iy",
+);
+
+/** The counts, with or without a noun, of those who stayed in: "with 44 completing treatment". */
+export function findRemainders(text: string): number[] {
+  const counts: number[] = [];
+  for (let verb = REMAINED.exec(text); verb; verb = REMAINED.exec(text)) {
+    NUMBER_BEFORE.lastIndex = verb.index;
+    const number = NUMBER_BEFORE.exec(text)?.[1];
+    if (number) counts.push(parseWholeNumber(number));
+  }
+  return counts;
 }
 
 export function findHeadcounts(text: string): Headcount[] {
@@ -74,7 +95,7 @@ export function findHeadcounts(text: string): Headcount[] {
     const end = noun.index - modifiers.length;
     const lead = text.slice(Math.max(0, end - 60), end);
     const number = /\d/.test(ending) ? ending : (LONGER_NUMBER.exec(lead)?.[0] ?? ending);
-    const before = lead.slice(0, -number.length).slice(-26);
+    const before = lead.slice(0, -number.length);
     if (NOT_A_COUNT.test(before) || (/^(?:19|20)\d\d$/.test(number) && YEAR_FOLLOWS.test(before)))
       continue;
     const [after = ""] = text

@@ -1,5 +1,5 @@
 import { findBrackets, isInsideBrackets } from "../text/brackets";
-import { KNOWN_ABBREVIATIONS } from "./knownAbbreviations";
+import { KNOWN_ABBREVIATIONS, USUAL_MEANINGS } from "./knownAbbreviations";
 import { findLongForm } from "./longForms";
 import { capitalize } from "./trimSentence";
 
@@ -44,8 +44,12 @@ export function createGlossary(abstract: string): Glossary {
   };
 }
 
-function isCoined(word: string): boolean {
-  return /[A-Z].*[A-Z]/.test(word) && !KNOWN_ABBREVIATIONS.has(singular(word));
+function isCoined(word: string, glossary: Glossary): boolean {
+  if (KNOWN_ABBREVIATIONS.has(singular(word))) return false;
+  const usualMeaning = USUAL_MEANINGS.get(singular(word));
+  if (!usualMeaning) return /[A-Z].*[A-Z]/.test(word);
+  const longForm = glossary(word);
+  return longForm !== null && !usualMeaning.test(longForm);
 }
 
 /** A compound is taken whole if the paper defines it so ("RA-TKA"), else by part ("non-OS"). */
@@ -57,9 +61,9 @@ function findUses(text: string, glossary: Glossary): Use[] {
     while (WORD_CHARACTER.test(text.charAt(index - 1))) index--;
     while (WORD_CHARACTER.test(text.charAt(TWO_CAPITALS.lastIndex))) TWO_CAPITALS.lastIndex++;
     const compound = text.slice(index, TWO_CAPITALS.lastIndex);
-    if (!isCoined(compound)) continue;
+    if (!isCoined(compound, glossary)) continue;
     for (const word of glossary(compound) ? [compound] : compound.split("-")) {
-      if (isCoined(word)) uses.push({ index, word, longForm: glossary(word) });
+      if (isCoined(word, glossary)) uses.push({ index, word, longForm: glossary(word) });
       index += word.length + 1;
     }
   }
@@ -67,9 +71,8 @@ function findUses(text: string, glossary: Glossary): Use[] {
 }
 
 /** The abbreviations that a reader may not know and the paper never defines. */
-export function findUnexplained(text: string, glossary: Glossary): string[] {
-  const unexplained = findUses(text, glossary).filter(({ longForm }) => longForm === null);
-  return [...new Set(unexplained.map(({ word }) => word))];
+export function countUnexplained(text: string, glossary: Glossary): number {
+  return findUses(text, glossary).filter(({ longForm }) => longForm === null).length;
 }
 
 function appendPhrase(text: string, phrase: string): string {

@@ -1,7 +1,5 @@
 const REGISTRY_ID = String.raw`NCT ?\d{6}|CRD ?\d{6}|ISRCTN|ChiCTR|ACTRN|UMIN\d|DRKS\d|IRCT\d|CTRI/|PROSPERO|[Cc]linical[Tt]rials\.gov`;
 
-export const MENTIONS_REGISTRY = new RegExp(REGISTRY_ID);
-
 const NOTICE = new RegExp(
   String.raw`${REGISTRY_ID}|©|Copyright|rights reserved|Published by|https?:|www\.|doi:|` +
     String.raw`evels? [Oo]f [Ee]vidence|OF EVIDENCE|vidence [Ll]evel|Instructions (?:for|to) Authors|` +

@@ -25,7 +25,7 @@ export const CASE_COURSE = wordCue(
 
 export const DESCRIBES_METHOD = wordCue(
   String.raw`(?:was|were) (?:\w+ly |then |also )?(?:assess|evaluat|measur|record|collect|analy[sz]|compar|calculat|search|review|us|conduct|perform|extract|examin|defin|divid|determin|test|randomi[sz]|assign|allocat|categori[sz]|stratifi|queri|appli|investigat|studi|carri|employ|utili[sz])ed`,
-  "outcomes? (?:measures? )?(?:included|was the|were the)|we (?:searched|used|performed)|hypothesi[sz]",
+  "outcomes? (?:measures? )?(?:included|was the|were the)|we (?:searched|used|performed)|hypothesi[sz]|was set at|clusion criteria",
 );
 
 /** Who was studied, and how many. */
@@ -78,16 +78,21 @@ export const CALLS_FOR_RESEARCH = wordCue(
   "limitations?|with caution|cautiously|to our knowledge",
 );
 
+export const SAYS_LITTLE = wordCue(
+  "insights?\\b|understanding|the (?:importance|need|first)|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
+  "(?:is|are|remains?) (?:an? )?(?:\\w+ly |very )?(?:rare|uncommon|common|challeng|controvers)",
+);
+
 /** Names that mean nothing without the methods: "Group A", "the second cohort". */
 export const UNNAMED_GROUP =
   /\b(?:[Gg]roups?|[Cc]ohorts?|[Mm]odels?|[Cc]ases?|Patient|[Cc]lusters?|Experiment)[ -](?:[A-Z]{1,2}\d?|III|\d)\b(?![.,]\d|%)|\b(?:[A-Z]|first|second|third) group|\bG[1-4]\b|\b(?:former|latter|aforementioned)\b|\babove[- ]mentioned|\b[Tt]he above\b/;
 
 export const VAGUE_GROUP =
-  /\b(?:experimental|observation|study|intervention|test|treatment|research) group\b/;
+  /\b(?:experimental|observation|study|intervention|test|treatment|research) group\b|\b(?:[Bb]oth|two|three|2|3) groups/;
 
 /** An opening that leans on the sentence before. */
 export const LEANS_BACK =
   /^(?:(?:This|These|Those|That|Such)\b(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|case|[Nn]ote|work)\b| (?:findings|results|data|who|with)\b)|They|Their|Its|It\b(?! (?:is|was|seems|appears|may be|can be|should be) \w+ (?:that|to|for)\b)|(?:Of|Among|In|For|With|Despite|Given|Based on|All|Both|All of|Both of) (?:these|this(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|cohort))|them|those,)|Similar (?:results|findings|trends)|The (?:same|other|remaining|rest|corresponding)|Another|Others?\b|Then|But|And|Yet|Or\b)/;
 
 export const POINTS_BACK =
-  /\b(?:these(?! (?:findings|results|data|patients))|this (?:difference|effect|association|finding|group|subgroup|relationship))\b/;
+  /\b(?:these(?! (?:findings|results|data|patients))|this (?:difference|effect|association|finding|group|subgroup|relationship))\b|^(?:Although|While|When|Because|Since|As|If) (?:they|it|this)\b/;

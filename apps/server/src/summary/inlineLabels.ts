@@ -4,30 +4,39 @@ import { sectionRole } from "../text/sectionRoles";
 
 const HEADINGS =
   "Background|Introduction|Objectives?|Purpose|Aims?|Methods?|Results?|Conclusions?|Discussion";
-const INLINE_LABEL = new RegExp(
-  String.raw`(?:^|\. ?)(?:([A-Z][A-Za-z/&() ]{2,34}?) ?: ?|(${HEADINGS}|${HEADINGS.toUpperCase()})[ .–—-]{0,3}(?=[A-Z][a-z ]|\d))`,
-  "g",
-);
+const BARE_HEADING = String.raw`(${HEADINGS}|${HEADINGS.toUpperCase()})[ .–—-]{0,3}(?=[A-Z][a-z ]|\d)`;
+const OPENS_WITH_HEADING = new RegExp(`^${BARE_HEADING}`);
+const LABEL_WITHOUT_COLON = new RegExp(String.raw`(?<=^|\. ?)${BARE_HEADING}`, "g");
+/** Found from the colon backwards, since colons are rare. */
+const LABEL_WITH_COLON =
+  /:(?<=\b([A-Z]{4}[A-Z'’/&() ]{0,36}):|(?:^|\. ?)([A-Z][A-Za-z'’/&() ]{2,36}):)/g;
 const MOST_LABEL_WORDS = 4;
 const SENTENCE_WORD = /\b(?:The|We|Our|were|was|are|is|had|includ\w+|showed)\b/;
 
 function isLabel(label: string): boolean {
   if (label.split(" ").length > MOST_LABEL_WORDS || SENTENCE_WORD.test(label)) return false;
-  return sectionRole({ label }) !== "other" || /relevance|significance|limitations/i.test(label);
+  return (
+    sectionRole({ label }) !== "other" || /[A-Z]{7}|elevance|ignificance|imitations/.test(label)
+  );
 }
 
-/** Recovers the sections of an abstract that a publisher ran together: "… Results: …". */
-export function splitAtInlineLabels(text: string): AbstractSection[] {
+/** Recovers the sections that a publisher ran together: "… Results: …". */
+export function splitAtInlineLabels(section: AbstractSection): AbstractSection[] {
+  const { text } = section;
+  const hasBareHeadings = !section.label && OPENS_WITH_HEADING.test(text);
+  if (!hasBareHeadings && !text.includes(":")) return [section];
+
+  const pattern = hasBareHeadings ? LABEL_WITHOUT_COLON : LABEL_WITH_COLON;
   const sections: AbstractSection[] = [];
-  let label: string | null = null;
+  let label = section.label;
   let start = 0;
-  INLINE_LABEL.lastIndex = 0;
-  for (let match = INLINE_LABEL.exec(text); match; match = INLINE_LABEL.exec(text)) {
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
     const next = match[1] ?? match[2] ?? "";
-    if (!isLabel(next)) continue;
-    if (match.index > 0) sections.push({ label, text: text.slice(start, match.index + 1) });
-    label = next;
-    start = INLINE_LABEL.lastIndex;
+    if (!isLabel(next.trim())) continue;
+    const end = hasBareHeadings ? match.index : match.index - next.length;
+    if (end > start) sections.push({ label, text: text.slice(start, end) });
+    label = next.trim();
+    start = pattern.lastIndex;
   }
-  return [...sections, { label, text: text.slice(start) }];
+  return start === 0 ? [section] : [...sections, { label, text: text.slice(start) }];
 }

@@ -1,14 +1,30 @@
 const ANATOMY_AND_DISEASE =
-  "ACL PCL MCL LCL UCL MPFL TFCC SLAP OA RA DDH FAI PJI SSI DVT VTE BMD BMI MRSA HIV COVID COVID-19";
+  "ACL MCL LCL UCL MPFL TFCC SLAP OA DDH FAI PJI DVT VTE BMD BMI MRSA HIV COVID COVID-19";
 const TREATMENT =
   "TKA THA TKR THR UKA TJA ACLR BPTB ORIF ACDF TLIF PLIF ALIF PRP TXA NSAID PMMA PEEK ICU IV";
 const MEASURES =
-  "ROM VAS PROM PROMIS MCID KOOS HOOS IKDC WOMAC ASES AOFAS DASH QuickDASH ODI JOA UCLA SF SF-12 SF-36 EQ-5D EQ-5D-5L ASA AO OTA QALY";
-const TESTS = "MRI MR CT PET DXA EMG CRP ESR PCR DNA RNA mRNA HbA1c IL TNF BMP 2D 3D";
-const STATISTICS = "RCT CI OR aOR RR HR aHR MD SMD WMD SD IQR AUC ROC ICC";
-const GENERAL = "US USA UK NHS FDA AI II III VI MPa GPa";
+  "ROM VAS PROM PROMIS MCID KOOS HOOS IKDC WOMAC ASES AOFAS DASH QuickDASH ODI JOA UCLA SF SF-12 SF-36 EQ-5D EQ-5D-5L AO OTA QALY";
+const TESTS = "MRI PET DXA EMG CRP ESR PCR DNA RNA mRNA HbA1c IL TNF BMP 2D 3D";
+const STATISTICS = "CI aOR aHR SMD WMD SD IQR AUC ROC ICC";
+const GENERAL = "USA UK NHS FDA II III VI MPa GPa";
 
 /** What every orthopedist reads faster than the words it stands for. */
 export const KNOWN_ABBREVIATIONS: ReadonlySet<string> = new Set(
   [ANATOMY_AND_DISEASE, TREATMENT, MEASURES, TESTS, STATISTICS, GENERAL].join(" ").split(" "),
 );
+
+/** Known too, unless the paper gives them another meaning: RCT is also "rotator cuff tear". */
+export const USUAL_MEANINGS: ReadonlyMap<string, RegExp> = new Map([
+  ["AI", /intelligence/i],
+  ["ASA", /society/i],
+  ["CT", /tomogra/i],
+  ["HR", /hazard/i],
+  ["MD", /difference/i],
+  ["MR", /magnetic/i],
+  ["OR", /odds/i],
+  ["PCL", /cruciate/i],
+  ["RA", /rheumatoid/i],
+  ["RCT", /random/i],
+  ["RR", /risk|ratio/i],
+  ["US", /states/i],
+]);

@@ -104,7 +104,7 @@ function outlineProse(sentences: string[]): Outline {
 export function outlineAbstract(sections: AbstractSection[]): Outline {
   const passages: Passage[] = [];
   for (const section of sections) {
-    for (const part of section.label ? [section] : splitAtInlineLabels(section.text)) {
+    for (const part of splitAtInlineLabels(section)) {
       passages.push({ label: part.label, text: part.text, role: sectionRole(part) });
     }
   }

@@ -1,9 +1,7 @@
-import { findBrackets, isInsideBrackets } from "../text/brackets";
-
 const LIST_MARK = String.raw`[•·➤»▪:*-]+ ?|\(?\d\) |\d\. `;
 const CONNECTIVE =
   "(?:However|Moreover|Furthermore|Additionally|Therefore|Thus(?! far)|Hence|Consequently|Nevertheless|Nonetheless|Meanwhile|Conversely|In conclusion|In summary|Herein|Here),? " +
-  "|(?:In addition|Also|Further|Overall|Finally|Lastly|Similarly|Likewise|Notably|Importantly|Interestingly|Surprisingly|Specifically|In particular|Accordingly|Collectively|Together|Altogether|Taken together|Taken as a whole|(?:In|By) (?:contrast|comparison)|On the (?:other hand|contrary)|As (?:a result|such|expected)|To conclude|To summari[sz]e|Indeed|Yet|Still|Instead|First|Second|Third|Subsequently|Ultimately|At the same time|For example|For this (?:reason|purpose)|To this end), ";
+  "|(?:In addition|Also|Further|Overall|Finally|Lastly|Similarly|Likewise|Notably|Importantly|Interestingly|Surprisingly|Specifically|In particular|Accordingly|Collectively|Together|Altogether|Taken together|Taken as a whole|(?:In|By) (?:contrast|comparison)|On the (?:other hand|contrary)|As (?:a result|such|expected)|To conclude|To summari[sz]e|Indeed|Yet|Still|Instead|First|Second|Third|Subsequently|Ultimately|At the same time|For example|For this (?:reason|purpose)|To this end|Within the limit(?:ation)?s of (?:this|the) study|(?:Based on|According to) (?:these|our|the) (?:results|findings)), ";
 /** "Suggests" is left in place: it is the authors' hedge. */
 const REPORTING_FRAME =
   String.raw`(?:(?:(?:The|These|Our|This) )?(?:present |current |pooled )?(?:[Rr]esults?|[Ff]indings|[Dd]ata|study|(?:systematic )?review|[Mm]eta-analysis)(?: (?:of|from) (?:this|the|our) (?:present |current )?(?:study|meta-analysis|review))?|We|The authors|It (?:was|is|can be))` +
@@ -14,39 +12,29 @@ const DATE = String.raw`(?:(?:\d\d? )?${MONTH},? (?:\d\d?,? )?)?(?:19|20)\d\d`;
 const PERIOD = `(?:[Bb]etween|[Ff]rom) (?:${DATE}|${MONTH}) (?:and|to|through|until) ${DATE}`;
 
 const OPENING = new RegExp(`^(?:${LIST_MARK}|${CONNECTIVE}|${REPORTING_FRAME})`);
-const INNER_CONNECTIVE =
-  /^([^,;]{3,60}), (?:however|therefore|on the other hand|in contrast),(?= )/;
+const THESE_FINDINGS = /^These (?:findings|results|data) /;
+const INNER_LINK =
+  /, (?:however|therefore),(?<=^[^,;]+, \w+,)| (?:also|therefore)(?= )(?<!(?:\b(?:and|but|only|as)\b|[,;]).*)/;
 const STUDY_PERIOD = new RegExp(`^${PERIOD},? |,? ${PERIOD}(?:,(?= were))?`);
 
 export function capitalize(text: string): string {
-  return text.replace(/^[a-z](?![a-z]*[A-Z\d])/, (letter) => letter.toUpperCase());
+  return /^[a-z](?![a-z]*[A-Z\d])/.test(text) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
 /** Drops the words that only tie a sentence to its neighbors: "However,", "We found that". */
 export function trimOpening(sentence: string): string {
   const opening = OPENING.exec(sentence)?.[0];
   if (opening) return trimOpening(capitalize(sentence.slice(opening.length)));
-  return sentence
-    .replace(INNER_CONNECTIVE, "$1")
-    .replace(/^These (?=(?:findings|results|data) )/, "The ");
+  return THESE_FINDINGS.test(sentence) ? sentence.replace("These", "The") : sentence;
+}
+
+/** Drops such words from inside a sentence, and closes it with a stop. */
+export function trimLinks(sentence: string): string {
+  const trimmed = sentence.replace(INNER_LINK, "");
+  return /[.?!]["”’)]?$/.test(trimmed.slice(-2)) ? trimmed : trimmed.replace(/[,;]?$/, ".");
 }
 
 /** For a sentence about who was studied. In a finding, the years may be the point. */
 export function trimStudyPeriod(sentence: string): string {
   return capitalize(sentence.replace(STUDY_PERIOD, ""));
-}
-
-const COMMENT =
-  /, (?:thus |thereby |which )?(?:suggest|indicat|highlight|underscor|emphasi[sz]|support|reflect|warrant)(?:ing|e?s) /g;
-const QUALIFIES = /\b(?:not?|but|however|although|though|except|only|without)\b/;
-const SHORTEST_CLAUSE = 60;
-
-/** Cuts the authors' closing comment on a finding, unless it limits that finding. */
-export function trimComment(sentence: string): string {
-  COMMENT.lastIndex = SHORTEST_CLAUSE;
-  const cut = COMMENT.exec(sentence)?.index;
-  if (cut === undefined || QUALIFIES.test(sentence.slice(cut))) return sentence;
-  const isMidSentence = /, (?:is|are|was|were|had|has|have)\b/.test(sentence.slice(cut));
-  if (isMidSentence || isInsideBrackets(findBrackets(sentence), cut)) return sentence;
-  return `${sentence.slice(0, cut)}.`;
 }

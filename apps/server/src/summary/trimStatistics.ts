@@ -22,7 +22,12 @@ const MINOR_DETAIL = asideItem(`${SPREAD}|${TEST_STATISTIC}`);
 const PLUS_MINUS = new RegExp(String.raw`(\d)(%|°)?\s?(?:±|\+/-)\s?${NUMBER}(%|°)?`, "g");
 const CONFIDENCE_INTERVAL = asideItem(INTERVAL);
 const P_VALUE = /\b[Pp]\s?[<=>≤≥]/;
-const STATES_CERTAINTY = /significant|no difference/;
+const STATES_CERTAINTY = /significant|[Nn]o difference/;
+const STATES_LIKENESS =
+  /\b(?:[Nn]o (?:\w+ ){0,2}differences?|not (?:\w+ly )?differ|similar|comparable)/;
+const SIGNIFICANT_P = /\b[Pp]\s?(?:[<≤]\s?0?\.05\b|[<=≤]\s?0?\.0[0-4])/g;
+const STATISTICAL_WORD =
+  /\b(?:vs|versus|to|and|[Pp]|CI|a?[OHR]R|[SW]?MD|(?:odds|hazard|risk) ratio|mean difference|confidence interval|respectively|mm|m[lL]|days|minutes|points)\b/g;
 
 /** Drops spreads and test statistics. Estimates, intervals and P values stay. */
 export function trimSpreads(sentence: string): string {
@@ -34,6 +39,30 @@ export function trimSpreads(sentence: string): string {
     PLUS_MINUS,
     (_, digit: string, unit?: string, lastUnit?: string) => digit + (unit ?? lastUnit ?? ""),
   );
+}
+
+/** Whether the sentence's words say all that the aside does, but for the size of the effect. */
+function isEchoedInWords(aside: string, sentence: string): boolean {
+  if (STATES_LIKENESS.test(sentence)) return true;
+  const doubtful = aside.replace(SIGNIFICANT_P, "");
+  return !P_VALUE.test(doubtful) && (doubtful !== aside || STATES_CERTAINTY.test(sentence));
+}
+
+/** In a list of findings, keeps the figures of the first and the words of the rest. */
+export function trimLaterFigures(sentence: string): string {
+  return findBrackets(sentence)
+    .filter(({ start, end }) => {
+      const aside = sentence.slice(start, end);
+      return (
+        /[=<>]|CI|vs|versus/.test(aside) && !/[A-Za-z]/.test(aside.replace(STATISTICAL_WORD, ""))
+      );
+    })
+    .slice(1)
+    .filter(({ start, end }) => isEchoedInWords(sentence.slice(start, end), sentence))
+    .reduceRight(
+      (text, { start, end }) => text.slice(0, start).trimEnd() + text.slice(end),
+      sentence,
+    );
 }
 
 /** Drops a confidence interval only where a P value or the wording still shows the certainty. */
