@@ -45,6 +45,9 @@ export class EntrySplitter {
 
       const isEntry = name !== SET;
       const finished = isEntry && closes ? this.scanned + tag : this.scanned;
+      if (this.place === "set" && finished.includes("<ERROR>")) {
+        throw new PubmedDocumentError("It is cut short by an error message from PubMed.");
+      }
       // Outside an entry, a PMID means a record that lost its opening tag.
       if (this.place === "entry" || finished.includes("<PMID")) yield finished;
       const opens = !closes && !closesItself;

@@ -43,7 +43,7 @@ function mathText(element: XmlElement): string {
   const parts = element.content
     .filter((node) => typeof node !== "string" || node.trim() !== "")
     .map((node) => (typeof node === "string" ? node.trim() : mathText(node)));
-  const [first = "", second = "", third = ""] = parts;
+  const [first = "", second = "", third = ""] = parts.map((part) => part.trim());
   switch (localName(element)) {
     case "mtext":
       return inlineText(element);
@@ -60,7 +60,8 @@ function mathText(element: XmlElement): string {
     case "mover":
       return first + (ACCENTS.get(second) ?? superscript(second));
     case "mfrac":
-      return `${grouped(first)}/${grouped(second)}`;
+      // The spaces keep 3½ from reading as 31/2.
+      return ` ${grouped(first)}/${grouped(second)} `;
     case "msqrt":
       return `√${grouped(parts.join(""))}`;
     case "mroot":
