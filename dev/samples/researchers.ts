@@ -30,9 +30,9 @@ const LAKEMONT = "Lakemont Orthopedic Institute, Madison, WI, USA";
 const SERRA = "Hospital Universitário Serra Clara, São Paulo, Brazil";
 const AOBANE = "Aobane Medical University, Sendai, Japan";
 const WEXCOMBE = "Wexcombe Royal Infirmary, Bristol, UK";
-const FALKENAU = "Universitätsklinikum Falkenried, Freiburg, Germany";
+const FALKENRIED = "Universitätsklinikum Falkenried, Freiburg, Germany";
 const WATTLE = "Wattle Bay Hospital, Adelaide, Australia";
-const NILAGIRI = "Nilavanam Institute of Medical Sciences, Coimbatore, India";
+const NILAVANAM = "Nilavanam Institute of Medical Sciences, Coimbatore, India";
 const BELRIVE = "Hôpital Belrive, Montréal, QC, Canada";
 const PROTEA = "Protea Ridge Academic Hospital, Cape Town, South Africa";
 
@@ -45,25 +45,25 @@ const PROFILES: [foreName: string, lastName: string, field: ResearchField, insti
     ["Wei", "Chen", "sports", WATTLE],
     ["Haruto", "Nishikata", "sports", AOBANE],
     ["Eleanor", "Ashgrove", "arthroplasty", WEXCOMBE],
-    ["Jürgen", "Möllenbeck", "arthroplasty", FALKENAU],
-    ["Priya", "Raghunathan", "arthroplasty", NILAGIRI],
+    ["Jürgen", "Möllenbeck", "arthroplasty", FALKENRIED],
+    ["Priya", "Raghunathan", "arthroplasty", NILAVANAM],
     ["Marcus T", "Delacroix", "arthroplasty", LAKEMONT],
     ["Thandiwe", "Mabaso", "trauma", PROTEA],
     ["Ciarán", "O'Halloran", "trauma", WEXCOMBE],
     ["Søren", "Brattli", "trauma", FJORDVIK],
     ["Élodie", "Charbonnet", "shoulder-elbow", BELRIVE],
     ["Min-Jun", "Seok", "shoulder-elbow", LAKEMONT],
-    ["Annelies", "van der Wolde", "hand-wrist", FALKENAU],
-    ["Karthik", "Velayudham", "hand-wrist", NILAGIRI],
+    ["Annelies", "van der Wolde", "hand-wrist", FALKENRIED],
+    ["Karthik", "Velayudham", "hand-wrist", NILAVANAM],
     ["Tomás", "Ibáñez-Roig", "foot-ankle", SERRA],
     ["Freya", "Lindqvist", "foot-ankle", FJORDVIK],
     ["Wei", "Chen", "spine", BELRIVE],
     ["Ayumi", "Kurosato", "spine", AOBANE],
     ["Leila", "Farrokhzadeh", "pediatrics", BELRIVE],
     ["Hamish", "Tolliver", "pediatrics", WATTLE],
-    ["Giulia", "Montefiori", "oncology", FALKENAU],
+    ["Giulia", "Montefiori", "oncology", FALKENRIED],
     ["Kwame", "Adjei-Brenya", "oncology", WEXCOMBE],
-    ["Zeynep", "Karagöz", "infection", FALKENAU],
+    ["Zeynep", "Karagöz", "infection", FALKENRIED],
     ["Samir", "Haddadin", "infection", LAKEMONT],
     ["Agnieszka", "Wróblewska", "basic-science", WATTLE],
     ["Ren", "Takamori", "basic-science", AOBANE],
