@@ -1,3 +1,5 @@
+import type { IsoDate } from "@lamella/contract";
+
 import {
   type Article,
   DATE_SOURCES,
@@ -8,6 +10,8 @@ import {
 import type { DateRange } from "./dateRange";
 import { type Hits, type PhraseOptions, TextIndex } from "./textIndex";
 
+type DateIndex = Map<IsoDate, number[]>;
+
 function newestFirst(a: Article, b: Article): number {
   return (b.createdOn ?? "").localeCompare(a.createdOn ?? "") || Number(b.pmid) - Number(a.pmid);
 }
@@ -17,13 +21,15 @@ export class ArticleIndex {
   /** In PubMed's default order, which is also the order of `Hits`. */
   readonly articles: readonly Article[];
   private readonly textIndexes = new Map<TextSource, TextIndex>();
+  private readonly dateIndexes = new Map<DateSource, DateIndex>();
 
   constructor(articles: readonly Article[]) {
     this.articles = articles.toSorted(newestFirst);
   }
 
+  /** Padded, so that flags can be combined four at a time. */
   noHits(): Hits {
-    return new Uint8Array(this.articles.length);
+    return new Uint8Array(Math.ceil(this.articles.length / 4) * 4);
   }
 
   findPhrase(sources: TextSource[], patterns: string[], options: PhraseOptions): Hits {
@@ -33,11 +39,25 @@ export class ArticleIndex {
   }
 
   findDates(source: DateSource, { from, to }: DateRange): Hits {
-    const dateOf = DATE_SOURCES[source];
-    return this.noHits().map((_, at) => {
-      const date = dateOf(this.articles[at]!);
-      return Number(date !== null && date >= from && date <= to);
+    const hits = this.noHits();
+    for (const [date, articles] of this.dateIndex(source)) {
+      if (date >= from && date <= to) for (const article of articles) hits[article] = 1;
+    }
+    return hits;
+  }
+
+  private dateIndex(source: DateSource): DateIndex {
+    const known = this.dateIndexes.get(source);
+    if (known) return known;
+
+    const index: DateIndex = new Map();
+    this.articles.map(DATE_SOURCES[source]).forEach((date, article) => {
+      if (date === null) return;
+      if (!index.has(date)) index.set(date, []);
+      index.get(date)!.push(article);
     });
+    this.dateIndexes.set(source, index);
+    return index;
   }
 
   private textIndex(source: TextSource): TextIndex {

@@ -66,11 +66,13 @@ function runTextTerm(term: Term, field: TextField, { index, remarks }: Run): Out
   return { hits, translation: term.typed, isUnknown: true };
 }
 
-function combineInto(left: Hits, operator: Operator, right: Hits): Hits {
+function combineInto(hits: Hits, operator: Operator, others: Hits): Hits {
+  const left = new Int32Array(hits.buffer);
+  const right = new Int32Array(others.buffer);
   if (operator === "OR") for (let at = 0; at < left.length; at++) left[at]! |= right[at]!;
   if (operator === "AND") for (let at = 0; at < left.length; at++) left[at]! &= right[at]!;
   if (operator === "NOT") for (let at = 0; at < left.length; at++) left[at]! &= ~right[at]!;
-  return left;
+  return hits;
 }
 
 function runGroup(group: Group, run: Run): Outcome | null {

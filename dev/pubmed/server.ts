@@ -1,6 +1,7 @@
 import Fastify, { type FastifyRequest } from "fastify";
 
 import { ArticleIndex } from "./articleIndex";
+import type { Article } from "./articleValues";
 import { esearch } from "./esearch";
 import {
   deliver,
@@ -27,6 +28,8 @@ export interface PubmedStandIn {
   baseUrl: string;
   /** Oldest first. */
   requests: LoggedRequest[];
+  /** The searchable records, newest first. */
+  listArticles(): readonly Article[];
   setArticles(xml: string[]): Promise<void>;
   /** Replaces any article with the same PMID. */
   addArticles(xml: string[]): Promise<void>;
@@ -71,6 +74,11 @@ export async function startPubmedStandIn(
     index = undefined;
   }
 
+  function currentIndex(): ArticleIndex {
+    index ??= new ArticleIndex([...articles.values()].filter((article) => "title" in article));
+    return index;
+  }
+
   function answer({ endpoint, params }: LoggedRequest): Reply {
     if (endpoint === "efetch") {
       const pmids = [...new Set(params.id?.split(/[,\s]+/))];
@@ -80,8 +88,7 @@ export async function startPubmedStandIn(
     if (params.retmode !== "json" || params.usehistory) {
       return textReply(501, "text/plain", "This server needs retmode=json and keeps no history.");
     }
-    index ??= new ArticleIndex([...articles.values()].filter((article) => "title" in article));
-    return esearch(index, params, now());
+    return esearch(currentIndex(), params, now());
   }
 
   const app = Fastify({
@@ -120,6 +127,7 @@ export async function startPubmedStandIn(
   const standIn: PubmedStandIn = {
     baseUrl: (await app.listen({ host: "127.0.0.1", port })) + BASE_PATH,
     requests,
+    listArticles: () => currentIndex().articles,
     async setArticles(xml) {
       const replacements = await readArticles(xml);
       articles.clear();

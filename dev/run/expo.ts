@@ -1,0 +1,42 @@
+import { type ChildProcess, spawn, type StdioOptions } from "node:child_process";
+import { hash } from "node:crypto";
+import { mkdirSync } from "node:fs";
+import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+const DEV_FOLDER = fileURLToPath(new URL("..", import.meta.url));
+const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
+
+export interface AppSettings {
+  /** Empty makes the web app call its own origin. */
+  apiUrl: string;
+  hasRealPapers: boolean;
+}
+
+/** Metro's cache, in the temporary folder, keeps old settings. So each set has its own folder. */
+function cacheFolderOf(settings: AppSettings): string {
+  const key = hash("md5", JSON.stringify([DEV_FOLDER, settings])).slice(0, 8);
+  const folder = join(tmpdir(), `lamella-expo-${key}`);
+  mkdirSync(folder, { recursive: true });
+  return folder;
+}
+
+/** Runs an Expo command on the dev entry of the app. */
+export function runExpo(args: string[], settings: AppSettings, stdio: StdioOptions): ChildProcess {
+  return spawn(process.execPath, [EXPO_CLI, ...args], {
+    cwd: DEV_FOLDER,
+    stdio,
+    env: {
+      BROWSER: "none",
+      ...process.env,
+      TMPDIR: cacheFolderOf(settings),
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_NO_TYPESCRIPT_SETUP: "1",
+      LAMELLA_API_URL: settings.apiUrl,
+      EXPO_PUBLIC_REAL_PAPERS: settings.hasRealPapers ? "1" : "0",
+    },
+  });
+}

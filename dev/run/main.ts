@@ -1,0 +1,87 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { parseArgs } from "node:util";
+
+import { unwrapError } from "@lamella/server/log";
+
+import type { CaughtMessage } from "../mail/mailCatcher";
+import { signInCodeOf } from "../mail/signInCode";
+import { ensureDatabase } from "./devDatabase";
+import { planDevRun } from "./devPlan";
+import { type AppSettings, runExpo } from "./expo";
+import { SAMPLE_SOURCE } from "./paperSource";
+import { readFreePort } from "./ports";
+import { startBackend } from "./startBackend";
+
+const stopRequested = new Promise((resolve) => {
+  process.on("SIGINT", resolve).on("SIGTERM", resolve).on("SIGHUP", resolve);
+});
+
+function printMail(message: CaughtMessage): void {
+  const code = signInCodeOf(message);
+  console.log(
+    code ? `Sign-in code for ${message.to}: ${code}` : `Mail for ${message.to}: ${message.subject}`,
+  );
+}
+
+function printAddresses(rows: Record<string, string | undefined>): void {
+  const lines = Object.entries(rows).flatMap(([label, value]) =>
+    value ? `  ${label.padEnd(18)}${value}` : [],
+  );
+  console.log(`\nLamella is running. Ctrl-C stops it.\n\n${lines.join("\n")}\n`);
+}
+
+/** In a terminal Expo reads Ctrl-C itself, so its exit ends the run just as a signal does. */
+async function serveApp(port: number, settings: AppSettings): Promise<void> {
+  const reach = process.env.HOST ? "--lan" : "--localhost";
+  const expo = runExpo(["start", "--web", reach, "--port", String(port)], settings, "inherit");
+  void stopRequested.then(() => expo.kill());
+  const [exitCode] = await once(expo, "exit");
+  if (!expo.killed) process.exitCode = exitCode;
+}
+
+async function main(): Promise<void> {
+  if (existsSync(".env")) process.loadEnvFile(".env");
+  const { env } = process;
+  const { values: flags } = parseArgs({
+    options: { "no-app": { type: "boolean" }, "live": { type: "boolean", default: false } },
+  });
+  const { source, description, databaseUrl } = planDevRun(flags.live, env);
+  const port = await readFreePort("PORT", 4000);
+  const inboxPort = await readFreePort("INBOX_PORT", 4025);
+  const appPort = flags["no-app"] ? undefined : await readFreePort("APP_PORT", 8081);
+  const appHosts = appPort ? ["localhost", env.HOST || "127.0.0.1"] : [];
+  const appOrigins = appHosts.map((host) => `http://${host}:${appPort}`);
+
+  await ensureDatabase(databaseUrl);
+  const backend = await startBackend({
+    databaseUrl,
+    source,
+    port,
+    inboxPort,
+    onMail: printMail,
+    settings: { ...env, CORS_ORIGINS: [...appOrigins, env.CORS_ORIGINS].join(",") },
+  });
+  try {
+    printAddresses({
+      "App": appOrigins[0],
+      "API": backend.url,
+      "Mail inbox": backend.mail.inboxUrl,
+      "PubMed stand-in": backend.pubmed?.baseUrl,
+      "Papers": description,
+      "Database": new URL(databaseUrl).pathname.slice(1),
+    });
+    const app = {
+      apiUrl: env.LAMELLA_API_URL || backend.url,
+      hasRealPapers: source !== SAMPLE_SOURCE,
+    };
+    await (appPort ? serveApp(appPort, app) : stopRequested);
+  } finally {
+    await backend.stop();
+  }
+}
+
+main().catch((error) => {
+  console.error(`Lamella can't run. ${(unwrapError(error) as Error).message}`);
+  process.exitCode = 1;
+});
