@@ -1,0 +1,17 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function findChromium() {
+  if (existsSync(".env")) process.loadEnvFile(".env");
+  const { CHROMIUM_PATH, PATH = "" } = process.env;
+  const candidates = CHROMIUM_PATH
+    ? [CHROMIUM_PATH]
+    : NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
+
+  const found = candidates.find(existsSync);
+  if (!found)
+    throw new Error("Chromium is missing. Put it on PATH, or set CHROMIUM_PATH to its full path.");
+  return found;
+}
