@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { describeError } from "@/api/describeError";
+import { BuildNotice } from "@/components/paper/BuildNotice";
 import { InlineError, LargeTitle } from "@/components/shared";
 import type { Feed } from "@/features/feed/useFeed";
 import type { FeedFiltering } from "@/features/feed/useFeedFilters";
 import { weekAge } from "@/features/feed/weekAge";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { themedStyles } from "@/theme";
 import { formatAgo, formatDate, formatWeek } from "@/utils/dates";
 
 import { BackfillProgress } from "./BackfillProgress";
@@ -32,10 +34,13 @@ export function FeedHeading({ feed, filtering }: FeedHeadingProps): ReactElement
 
   return (
     <View style={styles.heading}>
-      <LargeTitle
-        title={t(`week.${weekAge(weekStart)}`, { date: formatDate(weekStart, "day") })}
-        meta={facts.filter(Boolean).join(" · ")}
-      />
+      <View style={styles.title}>
+        <LargeTitle
+          title={t(`week.${weekAge(weekStart)}`, { date: formatDate(weekStart, "day") })}
+          meta={facts.filter(Boolean).join(" · ")}
+        />
+        <BuildNotice />
+      </View>
       <FilterBar filtering={filtering} total={total} />
       {isOnline && backfillProgress !== null && <BackfillProgress progress={backfillProgress} />}
       {isOnline && error && !feed.isFetching && (
@@ -54,4 +59,5 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
     borderBottomWidth: size.hairline,
     borderColor: colors.hairline,
   },
+  title: { gap: space.xs },
 }));

@@ -66,6 +66,7 @@ export const PaperRow = memo(function PaperRow({
 const useStyles = themedStyles(({ colors, size, space }) => ({
   row: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
   body: { gap: space.sm, padding: space.lg },
+  heading: { gap: space.xs },
   // The footer lies over the body: the whole row lights up, yet no control is inside another.
   underFooter: { paddingBottom: size.control },
   footer: {

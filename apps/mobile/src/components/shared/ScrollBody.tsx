@@ -1,11 +1,14 @@
-import type { ReactElement } from "react";
-import { ScrollView, type ScrollViewProps } from "react-native";
+import type { ComponentPropsWithRef, ReactElement } from "react";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { themedStyles, useTheme } from "@/theme";
 
 /** The scrolling middle of a screen, with the page's margins and a gap between its children. */
-export function ScrollBody({ contentContainerStyle, ...rest }: ScrollViewProps): ReactElement {
+export function ScrollBody({
+  contentContainerStyle,
+  ...rest
+}: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + useTheme().space.xxl;
   return (

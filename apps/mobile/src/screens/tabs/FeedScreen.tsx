@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FeedList } from "@/components/feed/FeedList";
-import { BuildNotice } from "@/components/paper/BuildNotice";
 import { IconButton } from "@/components/primitives";
 import { Header, Screen, Wordmark } from "@/components/shared";
 
@@ -13,7 +12,6 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen>
       <Header leading={<Wordmark />}>
-        <BuildNotice />
         <IconButton
           icon="pricetags-outline"
           label={t("openTopics")}
