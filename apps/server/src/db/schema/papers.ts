@@ -1,0 +1,84 @@
+import {
+  DATE_PRECISIONS,
+  DESIGNS,
+  EVIDENCE_SOURCES,
+  STUDY_TYPES,
+  type Author,
+  type EvidenceLevel,
+} from "@lamella/contract";
+import { sql } from "drizzle-orm";
+import { boolean, date, index, integer, jsonb, pgTable, smallint, text } from "drizzle-orm/pg-core";
+
+import type { MeshHeading, PublicationType, RecordLink, RecordSection } from "../../pubmed/record";
+import { pmid } from "./columns";
+import { journals } from "./taxonomy";
+
+const assessmentColumns = {
+  orthopedic: boolean().notNull(),
+  isNotice: boolean().notNull(),
+  retracted: boolean().notNull(),
+  preprint: boolean().notNull(),
+  expressionOfConcern: boolean().notNull(),
+  evidenceLevel: smallint().$type<EvidenceLevel>(),
+  design: text({ enum: DESIGNS }),
+  subspecialtyIds: text().array().notNull(),
+  studyType: text({ enum: STUDY_TYPES }),
+  designSource: text({ enum: EVIDENCE_SOURCES }),
+  designBasis: text().array().notNull(),
+  levelSource: text({ enum: EVIDENCE_SOURCES }),
+  levelBasis: text().array().notNull(),
+  sampleSize: integer(),
+  summary: text().notNull(),
+};
+
+/** The whole record is kept, so that papers can be classified again without PubMed. */
+const recordColumns = {
+  title: text().notNull(),
+  doi: text(),
+  pmcId: text(),
+  isBook: boolean().notNull(),
+  volume: text(),
+  issue: text(),
+  pages: text(),
+  pubDatePrecision: text({ enum: DATE_PRECISIONS }).notNull(),
+  issueYear: smallint(),
+  createdOn: date().notNull(),
+  indexedOn: date(),
+  revisedOn: date(),
+  status: text(),
+  copyright: text(),
+  keywords: text().array().notNull(),
+  publicationTypes: jsonb().$type<PublicationType[]>().notNull(),
+  links: jsonb().$type<RecordLink[]>().notNull(),
+  meshHeadings: jsonb().$type<MeshHeading[]>().notNull(),
+  authors: jsonb().$type<Author[]>().notNull(),
+  sections: jsonb().$type<RecordSection[]>().notNull(),
+};
+
+export const papers = pgTable(
+  "papers",
+  {
+    pmid: pmid().primaryKey(),
+    weekStart: date().notNull(),
+    pubDate: date().notNull(),
+    journalId: text()
+      .notNull()
+      .references(() => journals.id),
+    ...assessmentColumns,
+    ...recordColumns,
+  },
+  (table) => [
+    // Holds every column that ranking reads, so a week is ranked without touching the wide rows.
+    index("papers_ranking_index")
+      .on(
+        table.weekStart,
+        table.pmid,
+        table.pubDate,
+        table.evidenceLevel,
+        table.design,
+        table.journalId,
+        table.subspecialtyIds,
+      )
+      .where(sql`orthopedic and not is_notice and not retracted`),
+  ],
+);
