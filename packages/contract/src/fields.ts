@@ -27,7 +27,7 @@ export function commaListSchema<Item>(item: z.ZodType<Item, string>): z.ZodType<
 }
 
 export const pmidSchema = z.string().regex(/^[1-9]\d{0,8}$/, "That is not a PubMed ID.");
-export const idSchema = z.uuid("That is not a valid id.");
+export const idSchema = z.uuid("That is not a valid id.").toLowerCase();
 export const dateSchema = z.iso
   .date("Give the date as YYYY-MM-DD.")
   .refine((date) => date >= "1000", "Give a date after the year 1000.");

@@ -9,5 +9,6 @@ export * from "./evidence";
 export * from "./fields";
 export * from "./orcid";
 export * from "./plans";
+export * from "./ranking";
 export * from "./route";
 export * from "./weeks";

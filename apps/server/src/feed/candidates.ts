@@ -1,0 +1,59 @@
+import type { IsoDate, User } from "@lamella/contract";
+import { sql, type SQL } from "drizzle-orm";
+
+const RANKED_COLUMNS = sql.raw(
+  "p.pmid, p.pub_date, p.evidence_level, p.design, p.journal_id, p.subspecialty_ids",
+);
+
+/**
+ * Opens a statement with `candidates`: every paper of a week that the user could be shown, with what
+ * ties it to them. Every list and every count starts here, so they can't disagree.
+ */
+export function withCandidates(user: User, week: IsoDate): SQL {
+  return sql`
+    with interests as materialized (
+      select
+        coalesce(
+          (select array_agg(id) from subspecialties where id = any(${sql.param(user.subspecialties)})),
+          array(select id from subspecialties where is_default)
+        ) as subspecialty_ids,
+        array(select journal_id from favorite_journals where user_id = ${user.id}) as journal_ids
+    ),
+    hits as materialized (
+      select pmid,
+        array_agg(topic_id) filter (where topic_id is not null) as topic_ids,
+        array_agg(orcid) filter (where orcid is not null) as orcids
+      from (
+        select m.pmid, t.id as topic_id, null as orcid
+        from topics t join search_matches m using (search_id)
+        where t.user_id = ${user.id} and m.week_start = ${week}
+        union all
+        select r.pmid, null, r.orcid
+        from follows f join researcher_papers r on r.orcid = f.researcher_orcid
+        where f.user_id = ${user.id} and r.week_start = ${week}
+      ) hit
+      group by pmid
+    ),
+    week_papers as (
+      select ${RANKED_COLUMNS}, p.orthopedic, hits.topic_ids, hits.orcids
+      from hits join papers p using (pmid)
+      where not p.is_notice and not p.retracted
+      union all
+      select ${RANKED_COLUMNS}, true, null, null
+      from papers p
+      where p.week_start = ${week} and p.orthopedic and not p.is_notice and not p.retracted
+        and p.pmid not in (select pmid from hits)
+    ),
+    candidates as (
+      select p.*,
+        p.subspecialty_ids && (select subspecialty_ids from interests) as in_subspecialty,
+        array[p.journal_id] <@ (select journal_ids from interests) as in_favorite
+      from week_papers p
+      where p.pmid not in (select pmid from hidden_papers where user_id = ${user.id})
+    )`;
+}
+
+/** Holds for the candidates that make up the user's own feed. */
+export const isForUser: SQL = sql.raw(
+  "(in_subspecialty or in_favorite or topic_ids is not null or orcids is not null)",
+);

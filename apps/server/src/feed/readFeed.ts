@@ -1,0 +1,97 @@
+import {
+  shiftDate,
+  weekStartOf,
+  type FeedItem,
+  type FeedPage,
+  type FeedQuery,
+  type IsoDate,
+  type User,
+} from "@lamella/contract";
+import { sql } from "drizzle-orm";
+
+import type { Database } from "../db/database";
+import { onlyRow, queryRows } from "../db/queryRows";
+import { readIngestStatus } from "../ingest/ingestStatus";
+import { paperJson } from "../papers/paperJson";
+import type { Services } from "../services";
+import { withCandidates } from "./candidates";
+import { readCursor, writeCursor, type Cursor } from "./cursor";
+import { filterFor } from "./filters";
+import { reasonsJson } from "./reasons";
+import { points, POINTS_PER_SCORE } from "./score";
+
+const DEFAULT_PAGE_SIZE = 20;
+
+interface FeedList {
+  user: User;
+  week: IsoDate;
+  query: FeedQuery;
+}
+
+async function rank(
+  db: Database,
+  { user, week, query }: FeedList,
+  after: Cursor | undefined,
+  limit: number,
+): Promise<{ items: FeedItem[]; total: number }> {
+  const isAfterCursor = after
+    ? sql`(points, pub_date, pmid) < (${after.points}, ${after.pubDate}, ${after.pmid})`
+    : sql`true`;
+  const statement = sql`
+    ${withCandidates(user, week)},
+    scored as materialized (
+      select c.*, ${points} as points
+      from (select * from candidates where ${filterFor(query)}) c
+      join journals j on j.id = c.journal_id
+    ),
+    page as (
+      select * from scored where ${isAfterCursor}
+      order by points desc, pub_date desc, pmid desc limit ${limit}
+    )
+    select (select count(*)::integer from scored) as total, to_json(array(
+      select json_build_object(
+        'paper', (select ${paperJson} from papers p where p.pmid = c.pmid),
+        'score', c.points / ${POINTS_PER_SCORE}::float8,
+        'reasons', ${reasonsJson(user.id)})
+      from page c order by points desc, pub_date desc, pmid desc
+    )) as items`;
+  return onlyRow(await queryRows(db, statement));
+}
+
+async function count(db: Database, { user, week, query }: FeedList): Promise<number> {
+  const statement = sql`
+    ${withCandidates(user, week)}
+    select count(*)::integer as total from candidates where ${filterFor(query)}`;
+  return onlyRow(await queryRows<{ total: number }>(db, statement)).total;
+}
+
+function cursorAfter({ paper, score }: FeedItem, week: IsoDate): string {
+  const { pubDate, pmid } = paper;
+  return writeCursor({ week, points: Math.round(score * POINTS_PER_SCORE), pubDate, pmid });
+}
+
+/** Ranks on read: a stored feed for each user would take tens of millions of rows a week. */
+export async function readFeed(
+  services: Services,
+  user: User,
+  query: FeedQuery,
+): Promise<FeedPage> {
+  const { db, now } = services;
+  const { limit = DEFAULT_PAGE_SIZE } = query;
+  const after = query.cursor ? readCursor(query.cursor) : undefined;
+  const week = weekStartOf(after?.week ?? query.week ?? now());
+  const [{ items, total }, ingestStatus] = await Promise.all([
+    rank(db, { user, week, query }, after, limit + 1),
+    readIngestStatus(services),
+  ]);
+  const lastBeforeMore = items.length > limit ? items[limit - 1] : undefined;
+  const weekBefore = { user, week: shiftDate(week, -7), query };
+  return {
+    items: items.slice(0, limit),
+    total,
+    nextCursor: lastBeforeMore ? cursorAfter(lastBeforeMore, week) : null,
+    weekStart: week,
+    previousWeekTotal: lastBeforeMore ? null : await count(db, weekBefore),
+    ...ingestStatus,
+  };
+}

@@ -1,0 +1,66 @@
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import { routes } from "@lamella/contract";
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
+
+import { serveAccount } from "../account/accountRoutes";
+import { serveAuth } from "../auth/authRoutes";
+import { serveFeed } from "../feed/feedRoutes";
+import { servePapers } from "../papers/paperRoutes";
+import type { Services } from "../services";
+import { serveTaxonomy } from "../taxonomy/taxonomyRoutes";
+import { serveTopics } from "../topics/topicRoutes";
+import { replyWithError } from "./errorReplies";
+import { createServe } from "./serve";
+import { serveWebApp } from "./webApp";
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+const SUBJECTS = [serveAuth, serveAccount, serveTaxonomy, serveFeed, servePapers, serveTopics];
+
+/** Browsers keep the token in web storage, so no script but our own may run. */
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'self'"],
+  // react-native-web writes its styles at run time.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", "data:"],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+export async function createApi(services: Services): Promise<FastifyInstance> {
+  const { settings } = services;
+  const app = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  app.addHook("onResponse", async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    // The route's pattern and never its address, which can hold a search or a secret link.
+    const ms = Math.round(elapsedTime);
+    log.info({ method, route: routeOptions.url, status: statusCode, ms }, "Request");
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+  });
+  await app.register(cors, {
+    origin: settings.CORS_ORIGINS,
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    maxAge: 3600,
+  });
+
+  const serve = createServe(app, services);
+  serve(routes.readHealth, async () => {
+    await services.pool.query("select 1");
+    return { status: "ok" as const };
+  });
+  for (const serveSubject of SUBJECTS) serveSubject(serve, services);
+  await serveWebApp(app, settings.WEB_ROOT);
+  return app;
+}

@@ -1,0 +1,53 @@
+import type { ParsedRouteInput, Route, RouteReply, User } from "@lamella/contract";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import type { z } from "zod";
+
+import { authenticate } from "../auth/sessions";
+import type { Services } from "../services";
+import { Refusal } from "./refusal";
+
+type Call<R extends Route> = ParsedRouteInput<R> & {
+  request: FastifyRequest;
+  reply: FastifyReply;
+} & (R extends { isPublic: true } ? unknown : { user: User });
+
+/** Answers one route of the contract, which decides who may call it and with what. */
+export type Serve = <R extends Route>(
+  route: R,
+  handler: (call: Call<R>) => Promise<RouteReply<R>>,
+) => void;
+
+function parsePart(schema: z.ZodType | undefined, value: unknown): unknown {
+  const result = schema?.safeParse(value ?? {});
+  const issue = result?.error?.issues[0];
+  if (!issue) return result?.data;
+  throw new Refusal("invalid_input", issue.message, { field: issue.path.join(".") || undefined });
+}
+
+export function createServe(app: FastifyInstance, services: Services): Serve {
+  app.decorateRequest("user", null);
+  return (route, handler) => {
+    app.route({
+      method: route.method,
+      url: route.path,
+      // Before the body is read, so a stranger can't make the server parse one.
+      onRequest: async (request) => {
+        if (route.isPublic) return;
+        request.setDecorator("user", await authenticate(services, request.headers.authorization));
+      },
+      handler: async (request, reply) => {
+        const call = {
+          request,
+          reply,
+          user: request.getDecorator("user"),
+          params: parsePart(route.params, request.params),
+          query: parsePart(route.query, request.query),
+          body: parsePart(route.body, request.body),
+        };
+        reply.status(route.status ?? (route.response ? 200 : 204));
+        reply.header("cache-control", "no-store");
+        return reply.send(await handler(call as Call<typeof route>));
+      },
+    });
+  };
+}

@@ -1,0 +1,27 @@
+import { resolve } from "node:path";
+
+import fastifyStatic from "@fastify/static";
+import type { FastifyInstance } from "fastify";
+
+import { Refusal } from "./refusal";
+
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+
+/** Serves the web build, where there is one. Its page answers every address that the API lacks. */
+export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
+  if (root) {
+    await app.register(fastifyStatic, {
+      root: resolve(root),
+      cacheControl: false,
+      setHeaders: (response, path) => {
+        const policy = NAMED_BY_CONTENT.test(path) ? "max-age=31536000, immutable" : "no-cache";
+        response.setHeader("cache-control", policy);
+      },
+    });
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage = request.method === "GET" && request.headers.accept?.includes("text/html");
+    if (root && wantsPage) return reply.sendFile("index.html");
+    throw new Refusal("not_found", "There is nothing at this address.");
+  });
+}

@@ -1,0 +1,27 @@
+import { sql } from "drizzle-orm";
+
+import type { Queryable } from "../db/database";
+
+/** Each job, with the payload it takes. */
+export interface Jobs {
+  ingest: object;
+  queueDueSearches: object;
+  runSearch: { searchId: number };
+  sweep: object;
+}
+
+/** Lower runs first. */
+export const PRIORITY = { someoneWaits: -10, schedule: -5, routine: 0 };
+
+/** Queues one job a payload, inside the caller's transaction. The same job never waits twice. */
+export async function queueJobs<Name extends keyof Jobs>(
+  db: Queryable,
+  name: Name,
+  payloads: Jobs[Name][],
+  priority = PRIORITY.routine,
+): Promise<void> {
+  await db.execute(sql`
+    select count(graphile_worker.add_job(
+      ${name}, payload, job_key => ${name}::text || payload::text, priority => ${priority}))
+    from json_array_elements(${JSON.stringify(payloads)}) payload`);
+}

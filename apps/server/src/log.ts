@@ -1,0 +1,18 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { pino, type DestinationStream, type Logger } from "pino";
+
+/** Drizzle's own errors quote a statement's parameters, which can be anything a user sent. */
+export function unwrapError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+function describeError(thrown: unknown): object {
+  const error = unwrapError(thrown);
+  if (!(error instanceof Error)) return { message: String(error) };
+  const { code } = error as NodeJS.ErrnoException;
+  return { type: error.constructor.name, code, message: error.message, stack: error.stack };
+}
+
+export function createLog(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: describeError } }, destination);
+}

@@ -1,0 +1,45 @@
+import type pg from "pg";
+import type { Logger } from "pino";
+
+import { openDatabase, type Database } from "./db/database";
+import { createLog } from "./log";
+import { createSmtpMailer, type Mailer } from "./mail/mailer";
+import { createEutilsClient } from "./pubmed/eutilsClient";
+import type { PubmedClient } from "./pubmed/pubmedClient";
+import type { Settings } from "./settings";
+
+/** All that routes and jobs know of the world outside them. */
+export interface Services {
+  settings: Settings;
+  db: Database;
+  pool: pg.Pool;
+  pubmed: PubmedClient;
+  mailer: Mailer;
+  log: Logger;
+  now: () => Date;
+}
+
+export interface ServiceOptions {
+  now?: () => Date;
+  log?: Logger;
+  /** The pace of calls to outside services. By default, the pace that each one asks for. */
+  callTiming?: { spacingMs?: number; retryDelayMs?: number; timeoutMs?: number };
+}
+
+export function createServices(settings: Settings, options: ServiceOptions = {}): Services {
+  const { now = () => new Date(), log = createLog(settings.LOG_LEVEL), callTiming } = options;
+  const db = openDatabase(settings.DATABASE_URL, {
+    poolSize: settings.DATABASE_POOL_SIZE,
+    onConnectionError: (err) => log.warn({ err }, "Lost a database connection"),
+  });
+  const pool = db.$client;
+  const pubmed = createEutilsClient({
+    baseUrl: settings.PUBMED_URL,
+    apiKey: settings.PUBMED_API_KEY,
+    email: settings.PUBMED_EMAIL,
+    pool,
+    ...callTiming,
+  });
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+  return { settings, db, pool, pubmed, mailer, log, now };
+}

@@ -1,0 +1,44 @@
+import { z } from "zod";
+
+const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const webAddressSchema = z.url({ protocol: /^https?$/, error: "must be an http(s) address" });
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must begin with postgres://"),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(8).max(200).default(12),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must begin with smtp:// or smtps://" }),
+  MAIL_FROM: z.string().includes("@", "must hold an email address"),
+  PUBMED_URL: webAddressSchema.default("https://eutils.ncbi.nlm.nih.gov/entrez/eutils/"),
+  PUBMED_EMAIL: z.email("must be an email address"),
+  PUBMED_API_KEY: z.string().optional(),
+  PROCESS_ROLE: z.enum(["all", "api", "worker"]).default("all"),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  WEB_ROOT: z.string().optional(),
+  CORS_ORIGINS: listSchema.default([]),
+  TRUSTED_PROXIES: listSchema.default([]),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+type Environment = Record<string, string | undefined>;
+
+export class SettingsError extends Error {}
+
+function readEnvironment<Shape>(schema: z.ZodType<Shape>, env: Environment): Shape {
+  // A line such as `PORT=` in a .env file means "not set".
+  const given = Object.fromEntries(
+    Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `  ${name}: ${given[name] === undefined ? "is not set" : message}`;
+  });
+  throw new SettingsError(`Fix these settings (see docs/settings.md):\n${faults.join("\n")}`);
+}
+
+export function readSettings(env: Environment): Settings {
+  return readEnvironment(settingsSchema, env);
+}

@@ -1,0 +1,43 @@
+import { migrateDatabase } from "./db/migrate";
+import { seedDatabase } from "./db/seed";
+import { createApi } from "./http/api";
+import { startWorker } from "./jobs/worker";
+import { createServices, type ServiceOptions, type Services } from "./services";
+import type { Settings } from "./settings";
+
+export interface RunningLamella {
+  /** Empty in a process that runs only the worker. */
+  url: string;
+  services: Services;
+  /** Lets requests and jobs under way finish first. */
+  stop(): Promise<void>;
+}
+
+export async function startLamella(
+  settings: Settings,
+  options?: ServiceOptions,
+): Promise<RunningLamella> {
+  const services = createServices(settings, options);
+  const parts: { stop(): Promise<unknown> }[] = [];
+  let url = "";
+
+  async function stop(): Promise<void> {
+    await Promise.all(parts.map((part) => part.stop()));
+    await services.pool.end();
+  }
+
+  try {
+    await migrateDatabase(services.db);
+    await seedDatabase(services.db);
+    if (settings.PROCESS_ROLE !== "worker") {
+      const api = await createApi(services);
+      parts.push({ stop: () => api.close() });
+      url = await api.listen({ host: settings.HOST, port: settings.PORT });
+    }
+    if (settings.PROCESS_ROLE !== "api") parts.push(await startWorker(services));
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { url, services, stop };
+}

@@ -1,0 +1,43 @@
+import { and, eq, exists, lte } from "drizzle-orm";
+
+import type { Queryable } from "../db/database";
+import { onlyRow } from "../db/queryRows";
+import { searches, topics } from "../db/schema/topics";
+import { PRIORITY, queueJobs } from "../jobs/queue";
+import type { Services } from "../services";
+import { HOUR_MS, MINUTE_MS, shiftMoment } from "../time";
+
+export const RUN_INTERVAL_MS = 6 * HOUR_MS;
+
+/** A queued search comes due again unless its run ends well, so no outage or crash can lose it. */
+const RETRY_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** Only PubMed's operators are sensitive to case. */
+function foldCase(query: string): string {
+  return query.replace(/\p{L}+/gu, (word) =>
+    /^(AND|OR|NOT)$/.test(word) ? word : word.toLowerCase(),
+  );
+}
+
+/** Finds or creates the search that everyone with this query shares, and runs it at once. */
+export async function startSearch(tx: Queryable, query: string, now: Date): Promise<number> {
+  const dueAt = shiftMoment(now, RETRY_INTERVAL_MS);
+  const job = await tx
+    .insert(searches)
+    .values({ query: foldCase(query), dueAt })
+    .onConflictDoUpdate({ target: searches.query, set: { dueAt } })
+    .returning({ searchId: searches.id })
+    .then(onlyRow);
+  await queueJobs(tx, "runSearch", [job], PRIORITY.someoneWaits);
+  return job.searchId;
+}
+
+export async function queueDueSearches({ db, now }: Services): Promise<void> {
+  const isTracked = exists(db.select().from(topics).where(eq(topics.searchId, searches.id)));
+  const jobs = await db
+    .update(searches)
+    .set({ dueAt: shiftMoment(now(), RETRY_INTERVAL_MS) })
+    .where(and(lte(searches.dueAt, now()), isTracked))
+    .returning({ searchId: searches.id });
+  await queueJobs(db, "runSearch", jobs);
+}
