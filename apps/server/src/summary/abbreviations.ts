@@ -1,10 +1,8 @@
 import { findBrackets, isInsideBrackets } from "../text/brackets";
+import type { Glossary } from "./glossary";
 import { KNOWN_ABBREVIATIONS, USUAL_MEANINGS } from "./knownAbbreviations";
 import { findLongForm } from "./longForms";
 import { capitalize } from "./trimSentence";
-
-/** Gives the words that an abbreviation stands for, or null if the paper doesn't say. */
-export type Glossary = (abbreviation: string) => string | null;
 
 interface Use {
   index: number;
@@ -14,34 +12,11 @@ interface Use {
 }
 
 const TWO_CAPITALS = /[A-Z][a-z\d]{0,2}-?[A-Z](?![a-z]{3})/g;
+const DEFINITION = / [([]([A-Z]{2,6}s?)[)\]]/g;
 const WORD_CHARACTER = /[A-Za-z\d-]/;
 
 function singular(abbreviation: string): string {
   return abbreviation.endsWith("s") ? abbreviation.slice(0, -1) : abbreviation;
-}
-
-function readLongForm(word: string, abstract: string): string | null {
-  const exact = findLongForm(word, abstract);
-  if (exact) return exact;
-  if (word.endsWith("s")) {
-    const one = findLongForm(singular(word), abstract);
-    return (
-      one &&
-      (one.endsWith("s")
-        ? one
-        : `${one.replace(/(?<![aeiou])y$/, "ie").replace(/(?<=x|ch)$/, "e")}s`)
-    );
-  }
-  const many = findLongForm(`${word}s`, abstract);
-  return many && many.replace(/ies$/, "y").replace(/(?<=x|ch|ss)es$|(?<![sui])s$/, "");
-}
-
-export function createGlossary(abstract: string): Glossary {
-  const longForms = new Map<string, string | null>();
-  return (word) => {
-    if (!longForms.has(word)) longForms.set(word, readLongForm(word, abstract));
-    return longForms.get(word) ?? null;
-  };
 }
 
 function isCoined(word: string, glossary: Glossary): boolean {
@@ -75,24 +50,50 @@ export function countUnexplained(text: string, glossary: Glossary): number {
   return findUses(text, glossary).filter(({ longForm }) => longForm === null).length;
 }
 
+/** "Total knee arthroplasty (TKA)" needs no defining, so the letters alone stay. */
+export function trimKnownDefinitions(sentence: string): string {
+  let trimmed = sentence;
+  for (const [aside, word = ""] of sentence.matchAll(DEFINITION)) {
+    const longForm = findLongForm(word, sentence);
+    if (!longForm || isCoined(word, () => longForm)) continue;
+    const start = trimmed.indexOf(longForm.slice(1) + aside) - 1;
+    // "Non-randomized controlled trial (RCT)" says more than its letters.
+    const saysMore = /^\S*[-/]/.test(longForm) || longForm.split(" ").length > word.length;
+    if (start < 0 || saysMore) continue;
+    trimmed =
+      appendPhrase(trimmed.slice(0, start), word) +
+      trimmed.slice(start + longForm.length + aside.length);
+  }
+  return trimmed;
+}
+
 function appendPhrase(text: string, phrase: string): string {
   const ending = text.slice(-5);
   if (text === "" || /(?<!vs)[.?!] $/.test(ending)) return text + capitalize(phrase);
   const article = /(?:^|[ (])([Aa]n? )$/.exec(ending)?.[1];
   if (!article) return text + phrase;
-  const takesAn = /^(?!uni|us[eu]|eu|one)[aeiou]/i.test(phrase);
+  const takesAn = /^(?:(?![Uu]ni|us[eu]|[Ee]u|one)[aeiouAEIO]|[FHLMNRSX][A-Z])/.test(phrase);
   return `${text.slice(0, 1 - article.length)}${takesAn ? "n" : ""} ${phrase}`;
+}
+
+/** Letters in brackets would break a compound ("DM-THA"), so they wait for the next use. */
+function isJoined(text: string, { index, word }: Use): boolean {
+  return text[index + word.length] === "-" || text[index - 1] === "-";
 }
 
 /** Spells out each coined abbreviation at its first use, and keeps the letters if they recur. */
 export function spellOutAbbreviations(text: string, glossary: Glossary): string {
   const uses = findUses(text, glossary);
+  const defined = new Set<string>();
   let spelled = "";
   let copied = 0;
   for (const use of uses) {
     const { index, word, longForm } = use;
-    const same = uses.filter((other) => singular(other.word) === singular(word));
-    if (!longForm || same[0] !== use) continue;
+    const same = uses.filter(
+      (other) => other.index >= index && singular(other.word) === singular(word),
+    );
+    if (!longForm || defined.has(singular(word))) continue;
+    if (!isJoined(text, use)) defined.add(singular(word));
     const end = index + word.length;
     const isDefinedHere =
       text
@@ -106,7 +107,7 @@ export function spellOutAbbreviations(text: string, glossary: Glossary): string 
       continue;
     }
     spelled = appendPhrase(spelled + text.slice(copied, index), longForm);
-    if (same.length > 1) {
+    if (same.length > 1 && !isJoined(text, use)) {
       spelled += isInsideBrackets(findBrackets(text), index) ? ` [${word}]` : ` (${word})`;
     }
     copied = end;

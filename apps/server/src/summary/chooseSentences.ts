@@ -1,8 +1,7 @@
-import { contentStems, countShared } from "../text/stems";
-import type { Glossary } from "./abbreviations";
+import { countShared } from "../text/stems";
 import { HAS_MAGNITUDE } from "./cues";
-import type { Outline } from "./outline";
-import { type Candidate, rankResults, rankSubjects, rankTakeaways } from "./rankSentences";
+import type { Candidate, Ranking } from "./ranking";
+import { type OutlinedPaper, rankResults, rankSubjects, rankTakeaways } from "./rankSentences";
 import { LONGEST_SUMMARY, type SummaryWriter } from "./writeSummary";
 
 export interface Choice {
@@ -10,13 +9,17 @@ export interface Choice {
   summary: string;
 }
 
+const FEWEST_SENTENCES = 2;
 const MOST_SENTENCES = 3;
 const SHORTLIST = 5;
 const SHORTEST_USEFUL_SENTENCE = 70;
 const REPEATED_SHARE = 0.75;
-const LEAD_WEIGHT = 2;
+/** A much weaker lead doesn't take the best one's place just because it is shorter. */
+const LEAD_MARGIN = 3;
+/** A result below this says less than the sentence about what was studied. */
+const SOUND_RESULT = 6;
 /** A second result or takeaway must score this well, or the summary is better left short. */
-const STRONG_RESULT = 9;
+const STRONG_RESULT = 9.5;
 const STRONG_TAKEAWAY = 7;
 
 /** A sentence that says the same again is still worth having if it brings the numbers. */
@@ -29,72 +32,55 @@ function repeats(one: Candidate, other: Candidate): boolean {
   );
 }
 
-function choosePair(leads: Candidate[], partners: Candidate[], write: SummaryWriter): Choice {
-  const pairs: { lead: Candidate; partner: Candidate; score: number }[] = [];
-  for (const lead of leads.slice(0, SHORTLIST)) {
-    for (const partner of partners.slice(0, SHORTLIST)) {
-      pairs.push({ lead, partner, score: LEAD_WEIGHT * lead.score + partner.score });
-    }
-  }
-  for (const { lead, partner } of pairs.sort((a, b) => b.score - a.score)) {
-    const summary = !repeats(lead, partner) && write([lead, partner], true);
-    if (summary) return { sentences: [lead, partner], summary };
+function choosePair(leads: Ranking, partners: Ranking, write: SummaryWriter, weakest = 0): Choice {
+  const weakestLead = (leads(0)?.score ?? 0) - LEAD_MARGIN;
+  for (let place = 0; place < SHORTLIST; place++) {
+    const lead = leads(place);
+    if (!lead || lead.score < weakestLead) break;
+    const pair = extend({ sentences: [lead], summary: "" }, partners, write, weakest);
+    if (pair.summary) return pair;
   }
   return { sentences: [], summary: "" };
 }
 
-function extend(choice: Choice, candidates: () => Candidate[], write: SummaryWriter): Choice {
-  const isShort = choice.sentences.length < 2;
-  const hasRoom = LONGEST_SUMMARY - choice.summary.length >= SHORTEST_USEFUL_SENTENCE;
-  if (choice.sentences.length === MOST_SENTENCES || !(isShort || hasRoom)) return choice;
-  for (const candidate of candidates().slice(0, SHORTLIST)) {
+function isFull({ sentences, summary }: Choice): boolean {
+  const hasRoom = LONGEST_SUMMARY - summary.length >= SHORTEST_USEFUL_SENTENCE;
+  return sentences.length >= (hasRoom ? MOST_SENTENCES : FEWEST_SENTENCES);
+}
+
+/** Adds the best sentence that says something new and fits, if there is one. */
+function extend(choice: Choice, ranking: Ranking, write: SummaryWriter, weakest = 0): Choice {
+  if (isFull(choice)) return choice;
+  for (let place = 0; place < SHORTLIST; place++) {
+    const candidate = ranking(place);
+    if (!candidate || candidate.score < weakest) break;
     if (choice.sentences.some((other) => repeats(candidate, other))) continue;
     const sentences = [...choice.sentences, candidate];
-    const summary = write(sentences, isShort);
+    const summary = write(sentences, sentences.length <= FEWEST_SENTENCES);
     if (summary) return { sentences, summary };
   }
   return choice;
-}
-
-function scoringAtLeast(candidates: Candidate[], lowest: number): Candidate[] {
-  return candidates.filter(({ score }) => score >= lowest);
-}
-
-/** A much weaker sentence doesn't take the best one's place just because it is shorter. */
-function nearBest(candidates: Candidate[], margin: number): Candidate[] {
-  return scoringAtLeast(candidates, (candidates[0]?.score ?? 0) - margin);
 }
 
 /**
  * Picks up to three sentences. The title already names a study's subject, so its result and
  * takeaway come first; a case report or an essay needs its subject more than any one detail.
  */
-export function chooseSentences(
-  title: string,
-  outline: Outline,
-  glossary: Glossary,
-  write: SummaryWriter,
-): Choice {
-  const paper = { outline, glossary, title: contentStems(title) };
+export function chooseSentences(paper: OutlinedPaper, write: SummaryWriter): Choice {
   const takeaways = rankTakeaways(paper);
-  const results = rankResults(paper, takeaways[0]?.stems ?? []);
-  const subjects = (): Candidate[] => rankSubjects(paper);
+  const results = rankResults(paper, takeaways(0)?.stems ?? []);
+  const isStudy = paper.outline.kind === "study";
 
-  const isStudy = outline.kind === "study";
   let choice = isStudy
-    ? choosePair(nearBest(takeaways, 3.5), results, write)
-    : choosePair(subjects(), takeaways, write);
-  const hasPair = choice.sentences.length > 0;
-  if (!hasPair) choice = extend(choice, () => takeaways, write);
-  if (!hasPair || isStudy) choice = extend(choice, subjects, write);
-  choice = extend(
-    choice,
-    () => (isStudy ? scoringAtLeast(results, STRONG_RESULT) : results),
-    write,
-  );
-  choice = extend(choice, () => scoringAtLeast(takeaways, STRONG_TAKEAWAY), write);
-  for (const rest of [takeaways, results]) {
-    if (choice.sentences.length < 2) choice = extend(choice, () => rest, write);
+    ? choosePair(takeaways, results, write, SOUND_RESULT)
+    : choosePair(rankSubjects(paper), takeaways, write);
+  const lacksSubject = isStudy || !choice.summary;
+  if (!choice.summary) choice = extend(choice, takeaways, write);
+  if (lacksSubject && !isFull(choice)) choice = extend(choice, rankSubjects(paper), write);
+  choice = extend(choice, results, write, isStudy ? STRONG_RESULT : 0);
+  choice = extend(choice, takeaways, write, STRONG_TAKEAWAY);
+  for (const rest of [results, takeaways]) {
+    if (choice.sentences.length < FEWEST_SENTENCES) choice = extend(choice, rest, write);
   }
   return choice;
 }

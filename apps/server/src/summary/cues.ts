@@ -5,6 +5,13 @@ function wordCue(...alternatives: string[]): RegExp {
   return new RegExp(String.raw`\b(?:${alternatives.join("|")})`, "i");
 }
 
+export const RESTATES_AIM = /^The (?:\w+ )?(?:aim|purpose|objective|goal) of (?:this|the|our) /;
+
+export const NAMES_NO_OUTCOME =
+  /^(?:There (?:was|were) no|No) (?:\w+ ){0,2}differences? (?!.*\b(?:in|for|regard\w*|concerning|respect|on)\b)/;
+
+export const BARE_AIM = /^To /;
+
 export const STATES_AIM = new RegExp(
   [
     "^To [a-z]+ ",
@@ -25,7 +32,7 @@ export const CASE_COURSE = wordCue(
 
 export const DESCRIBES_METHOD = wordCue(
   String.raw`(?:was|were) (?:\w+ly |then |also )?(?:assess|evaluat|measur|record|collect|analy[sz]|compar|calculat|search|review|us|conduct|perform|extract|examin|defin|divid|determin|test|randomi[sz]|assign|allocat|categori[sz]|stratifi|queri|appli|investigat|studi|carri|employ|utili[sz])ed`,
-  "outcomes? (?:measures? )?(?:included|was the|were the)|we (?:searched|used|performed)|hypothesi[sz]|was set at|clusion criteria",
+  "outcomes? (?:measures? )?(?:included|was the|were the)|we (?:searched|used|performed)|hypothesi[sz]|was set at|eligible studies|clusion criteria",
 );
 
 /** Who was studied, and how many. */
@@ -35,10 +42,20 @@ export const DESCRIBES_SAMPLE = wordCue(
   String.raw`(?:studies|trials|articles|RCTs),? (?:involving|comprising|including|encompassing|with a total|(?:with|of) \d|were identified)`,
 );
 
+export const COUNTS_SUBJECTS =
+  / (?:patients|participants|subjects|cases|children|athletes|adults|women|men|knees|hips|shoulders|specimens|cadavers|rats|mice|rabbits|studies|trials|RCTs|articles)\b(?<=(?:\d|teen|(?:en|r|f|x|gh|ne)ty(?:-[a-z]+)?|\b(?:[Ff]ive|[Ss]ix|[Ss]even|[Ee]ight|[Nn]ine|[Tt]en|[Ee]leven|[Tt]welve|hundred)) (?:[a-z-]+ ){0,3}\w+)/;
+
+export const NAMES_ARMS = /random(?:i[sz]ed|ly \w+) (?:in)?to/;
+
+export const DESCRIBES_SELECTION = wordCue(
+  "hypothesi|search|PubMed|exclu[ds]|screened|PRISMA|eligible studies|complete data|secondary (?:aim|objective)",
+  "criteria (?:were|was|includ|for|consist)(?!.{0,4}(?:included|enrolled))",
+);
+
 /** Bookkeeping that a results section opens with. */
 export const DESCRIBES_BASELINE = wordCue(
   String.raw`(?:mean|median|average) (?:\S+ ){0,2}(?:age\b|follow-?up (?:\w+ )?(?:was|were))|demographic|characteristics`,
-  String.raw`(?:similar|comparable|balanced|differences?|groups) at baseline|lost to follow|were excluded|screen(?:ed|ing)|search`,
+  String.raw`(?:similar|comparable|balanced|differences?|groups) at baseline|lost to follow|follow-up (?:rate|duration)|response rate|were excluded|screen(?:ed|ing)|search`,
   String.raw`were (?:fe)?male|were (?:wo)?men|risk of bias|methodologic|publication bias|heterogeneity|available for|completed the`,
 );
 
@@ -49,19 +66,18 @@ export const HAS_STATISTIC =
 export const HAS_MAGNITUDE =
   /\d ?%(?! ?(?:CI|[Cc]onfidence))|\.\d(?<![Pp](?:[- ]values?)?\s?[<=>≤≥]\s?\d?\.\d)|\d ?(?:°|(?:degrees|mm|cm|m[lL]|N|points|min|minutes|times|of \d+|vs)\b|-fold)/;
 
-export const HAS_CONTRAST =
-  /\b(?:vs|versus|than|[Cc]ompared|a?[OHR]R|[SW]?MD|ratio|difference|from \d)/;
+export const HAS_CONTRAST = / (?:vs|versus|than|ratio|from \d)|ompared|[Pp]\s?[<=>≤]|[OHR]R\b|MD\b/;
 
 export const REPORTS_FINDING = wordCue(
   "significan|higher|lower|greater|better|worse|poorer|fewer|less|more|longer|shorter|superior|inferior",
   "improv|reduc|increas|decreas|associated|correlat|predict|similar|comparable|equivalent|differ(?:ed|ence)",
-  String.raw`not?\b|effective|safe|occurred|achiev|surviv|rates?\b|risk factor|reliabl|accura|excellent|good`,
+  String.raw`not?\b|effective|safe|occurred|achiev|surviv|rates?\b|risk factor|reliabl|accura|excellent|good|success|odds|favou?r`,
 );
 
-export const NAMES_MAIN_OUTCOME = wordCue("(?:primary|main) (?:outcome|end ?point)|pooled|overall");
+export const NAMES_MAIN_OUTCOME = /rimary (?:outcome|end ?point)/;
 
 export const SIDE_FINDING = wordCue(
-  String.raw`also\b|other\b|secondary (?:outcome|end)|subgroup|sensitivity analys|post hoc|meta-regression|remaining`,
+  String.raw`also\b|other\b|secondary (?:outcome|end)|subgroup|sensitivity analys|post hoc|ranked|meta-regression|remaining|intra-?group|within-group|one (?:study|trial)|baseline scores`,
 );
 
 export const CONCLUDES = wordCue(
@@ -74,25 +90,25 @@ export const GENERALIZES =
 
 export const CALLS_FOR_RESEARCH = wordCue(
   String.raw`(?:further|future|additional) (?:\S+ ){0,3}(?:research|stud|trial|investigat|work|validat|RCT)`,
-  String.raw`(?:research|studies|trials|RCTs|investigations?|data|follow-up)\b[^.]{0,90}(?:needed|required|warranted|necessary|should)`,
+  String.raw`(?:research|studies|trials|RCTs|investigations?|validation|data|follow-up)\b[^.]{0,90}(?:needed|required|warranted|necessary|should)`,
   "limitations?|with caution|cautiously|to our knowledge",
 );
 
 export const SAYS_LITTLE = wordCue(
-  "insights?\\b|understanding|the (?:importance|need|first)|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
+  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
   "(?:is|are|remains?) (?:an? )?(?:\\w+ly |very )?(?:rare|uncommon|common|challeng|controvers)",
 );
 
 /** Names that mean nothing without the methods: "Group A", "the second cohort". */
 export const UNNAMED_GROUP =
-  /\b(?:[Gg]roups?|[Cc]ohorts?|[Mm]odels?|[Cc]ases?|Patient|[Cc]lusters?|Experiment)[ -](?:[A-Z]{1,2}\d?|III|\d)\b(?![.,]\d|%)|\b(?:[A-Z]|first|second|third) group|\bG[1-4]\b|\b(?:former|latter|aforementioned)\b|\babove[- ]mentioned|\b[Tt]he above\b/;
+  /(?:roups?|ohorts?|odels?|Case| case|Patient|lusters?|Experiment)[ -](?:[A-Z]{1,2}\d?|III|\d)\b(?![.,]\d|%)| group(?<=(?:\b[A-Z]|first|second|third| [+-]) group)|\bG[1-4]\b|he (?:former|latter|above)\b|aforementioned/;
 
 export const VAGUE_GROUP =
-  /\b(?:experimental|observation|study|intervention|test|treatment|research) group\b|\b(?:[Bb]oth|two|three|2|3) groups/;
+  / group(?<=\b(?:experimental|observation|study|intervention|test|treatment|research|either|[Bb]oth|two|three|2|3) group)/;
 
 /** An opening that leans on the sentence before. */
 export const LEANS_BACK =
-  /^(?:(?:This|These|Those|That|Such)\b(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|case|[Nn]ote|work)\b| (?:findings|results|data|who|with)\b)|They|Their|Its|It\b(?! (?:is|was|seems|appears|may be|can be|should be) \w+ (?:that|to|for)\b)|(?:Of|Among|In|For|With|Despite|Given|Based on|All|Both|All of|Both of) (?:these|this(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|cohort))|them|those,)|Similar (?:results|findings|trends)|The (?:same|other|remaining|rest|corresponding)|Another|Others?\b|Then|But|And|Yet|Or\b)/;
+  /^(?:[a-z]+ |(?:This|These|Those|That|Such)\b(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|case|[Nn]ote|work)\b| (?:findings|results|data|who|with)\b)|They|Their|Its|It\b(?! (?:is|was|seems|appears|may be|can be|should be) \w+ (?:that|to|for)\b)|(?:Of|Among|In|For|With|Despite|Given|Based on|All|Both|All of|Both of) (?:these|this(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|cohort))|them|those,)|Similar (?:results|findings|trends)|The (?:same|other|remaining|rest|corresponding)|Another|Others?\b|Then|But|And|Yet|Or\b)/;
 
 export const POINTS_BACK =
   /\b(?:these(?! (?:findings|results|data|patients))|this (?:difference|effect|association|finding|group|subgroup|relationship))\b|^(?:Although|While|When|Because|Since|As|If) (?:they|it|this)\b/;

@@ -40,9 +40,33 @@ function findByLetters(phrase: string, letters: string): number {
 function findDefinition(abbreviation: string, text: string): number {
   for (let at = text.indexOf(abbreviation); at >= 0; at = text.indexOf(abbreviation, at + 1)) {
     const isOpened = text[at - 1] === "(" || text[at - 1] === "[";
-    if (isOpened && /[)\];,]/.test(text.charAt(at + abbreviation.length))) return at - 1;
+    if (isOpened && /^(?: group)?[)\];,]/.test(text.slice(at + abbreviation.length))) return at - 1;
   }
   return -1;
+}
+
+/** For letters that a paper uses without defining them: "SB" under "Single-bundle …". */
+export function findInitialsInTitle(abbreviation: string, title: string): string | null {
+  if (!/^[A-Z]{2,5}$/.test(abbreviation)) return null;
+  const words = title.toLowerCase();
+  const letters = abbreviation.toLowerCase();
+  for (
+    let start = words.indexOf(letters.charAt(0));
+    start >= 0;
+    start = words.indexOf(letters.charAt(0), start + 1)
+  ) {
+    if (start > 0 && words[start - 1] !== " ") continue;
+    const parts = words.slice(start).split(/[ -]/, letters.length);
+    const phrase = words.slice(start, start + parts.join(" ").length).replace(/[.,:;?]$/, "");
+    const isMatch =
+      parts.map((part) => part[0]).join("") === letters &&
+      !parts.some((part) => LINKING_WORD.test(part));
+    // Two initials meet by chance too often, unless a hyphen binds their words.
+    const isCertain = /^[a-z -]+$/.test(phrase) && (letters.length > 2 || phrase.includes("-"));
+    if (isMatch && isCertain && !CLAUSE_WORD.test(phrase))
+      return phrase.replace("achilles", "Achilles");
+  }
+  return null;
 }
 
 /** The words that a text defines an abbreviation by, cased for the middle of a sentence. */

@@ -13,42 +13,54 @@ export interface Outline {
   subjects: () => string[];
   results: string[];
   takeaways: string[];
+  /** The words that name the primary outcome, where the methods declare one. */
+  primaryOutcome: string;
   /** False when the place where the conclusion starts is a guess. */
   hasMarkedConclusion: boolean;
 }
+
+type Sentences = Omit<Outline, "primaryOutcome">;
 
 interface Passage extends AbstractSection {
   role: SectionRole | null;
 }
 
 const LONGEST_CONCLUSION = 4;
+const PRIMARY_OUTCOME =
+  /rimary (?:outcome|end ?point)(?: measure)?s? (?:was|were|included) ([^.;(]{3,90})/;
 
 function sentencesOf(passages: Passage[], ...roles: (SectionRole | null)[]): string[] {
   const sentences: string[] = [];
   for (const { role, text } of passages) {
     if (roles.includes(role)) sentences.push(...splitSentences(text));
   }
-  return sentences.filter((sentence) => !isBoilerplate(sentence));
+  return sentences;
 }
 
-function outlineSections(passages: Passage[], takeaways: string[]): Outline {
+/** An introduction ends with the aim, or with the aim and a hypothesis. */
+function aimsOf(passages: Passage[]): string[] {
+  const hasAimSection = passages.some(({ role }) => role === "aim");
+  return sentencesOf(passages, hasAimSection ? "aim" : "background")
+    .slice(-3)
+    .filter((text) => cues.STATES_AIM.test(text))
+    .slice(0, 1);
+}
+
+function outlineSections(passages: Passage[], takeaways: string[]): Sentences {
   const results = sentencesOf(passages, "results");
   if (results.length > 0) {
     const subjects = (): string[] => [
-      ...sentencesOf(passages, "background", "aim").filter((text) => cues.STATES_AIM.test(text)),
+      ...aimsOf(passages),
       ...sentencesOf(passages, "methods").slice(0, 2),
       ...results.slice(0, 1).filter((text) => cues.DESCRIBES_SAMPLE.test(text)),
     ];
     return { kind: "study", subjects, results, takeaways, hasMarkedConclusion: true };
   }
-  const aims = sentencesOf(passages, "background", "aim").filter((text) =>
-    cues.STATES_AIM.test(text),
-  );
   const body = sentencesOf(passages, "methods", "other", null);
   const isCase = body.some((text) => cues.PRESENTS_CASE.test(text));
   return {
     kind: isCase ? "case" : "study",
-    subjects: () => [...aims, ...body.slice(0, 2)],
+    subjects: () => [...aimsOf(passages), ...body.slice(0, 2)],
     results: body.slice(1),
     takeaways,
     hasMarkedConclusion: true,
@@ -56,8 +68,9 @@ function outlineSections(passages: Passage[], takeaways: string[]): Outline {
 }
 
 /** Unlabelled abstracts keep the usual order, so a few landmarks divide them. */
-function outlineProse(sentences: string[]): Outline {
-  const last = sentences.length - 1;
+function outlineProse(prose: string[]): Sentences {
+  const last = prose.findLastIndex((text) => !isBoilerplate(text));
+  const sentences = prose.slice(0, last + 1);
   const start = sentences.findIndex(
     (text) =>
       cues.STATES_AIM.test(text) ||
@@ -95,10 +108,20 @@ function outlineProse(sentences: string[]): Outline {
   return {
     kind: isCase ? "case" : "study",
     subjects: () => opening,
-    results: sentences.slice(start + 1, isCase ? undefined : last),
+    results: isCase
+      ? sentences.slice(start + 1)
+      : sentences.slice(Math.max(start + 1, Math.floor(last / 3)), last),
     takeaways: sentences.slice(conclusion),
     hasMarkedConclusion: false,
   };
+}
+
+function findPrimaryOutcome(passages: Passage[]): string {
+  for (const { role, text } of passages) {
+    const outcome = (role === "methods" || role === null) && PRIMARY_OUTCOME.exec(text)?.[1];
+    if (outcome) return outcome;
+  }
+  return "";
 }
 
 export function outlineAbstract(sections: AbstractSection[]): Outline {
@@ -111,8 +134,11 @@ export function outlineAbstract(sections: AbstractSection[]): Outline {
   const closing = passages.filter(({ role }) => role === "conclusion");
   const conclusion = closing.find(({ label }) => /conclu/i.test(label ?? "")) ?? closing[0];
   const takeaways = conclusion ? sentencesOf([conclusion], "conclusion") : [];
-  if (takeaways.length > 0) return outlineSections(passages, takeaways);
-  return outlineProse(
-    sentencesOf(passages, null, "background", "aim", "methods", "results", "other"),
-  );
+  const sentences =
+    takeaways.length > 0
+      ? outlineSections(passages, takeaways)
+      : outlineProse(
+          sentencesOf(passages, null, "background", "aim", "methods", "results", "other"),
+        );
+  return { primaryOutcome: findPrimaryOutcome(passages), ...sentences };
 }

@@ -1,9 +1,10 @@
 import type { AbstractSection } from "@lamella/contract";
 
 import { splitSentences } from "../text/sentences";
-import { createGlossary } from "./abbreviations";
+import { contentStems } from "../text/stems";
 import { isBoilerplate } from "./boilerplate";
 import { chooseSentences } from "./chooseSentences";
+import { createGlossary } from "./glossary";
 import { outlineAbstract } from "./outline";
 import { trimOpening } from "./trimSentence";
 import { LONGEST_SUMMARY, createSummaryWriter } from "./writeSummary";
@@ -25,13 +26,10 @@ function quoteOpening(abstract: string): string {
 /** Two or three of the abstract's own sentences that stand alone under the paper's title. */
 export function summarize(paper: { title: string; sections: AbstractSection[] }): string {
   const abstract = paper.sections.map(({ text }) => text).join(" ");
-  const glossary = createGlossary(abstract);
-  const write = createSummaryWriter(abstract, glossary);
+  const glossary = createGlossary(paper.title, abstract);
   const { summary } = chooseSentences(
-    paper.title,
-    outlineAbstract(paper.sections),
-    glossary,
-    write,
+    { title: contentStems(paper.title), outline: outlineAbstract(paper.sections), glossary },
+    createSummaryWriter(abstract, glossary),
   );
   return summary || quoteOpening(abstract) || NO_ABSTRACT;
 }

@@ -12,7 +12,7 @@ const DEPENDENT =
 /** The cut would take a limit on the finding, a pairing, or the rest of the main clause. */
 const MUST_STAY =
   /\b(?:no[tr]?|non\w*|neither|never|but|however|although|though|yet|except|only|without|unless|despite|insignificant|versus|vs|compared|respectively)\b|, (?:is|are|was|were|had|has|have)\b/i;
-const COMPARES = /\b(?:than|vs|versus|compared|significant(?:ly)?|associated)\b/;
+const IS_FINDING = /\b(?:than|vs|versus|compared|significant(?:ly)?|associated)\b|\d%/;
 const SHORTEST_CLAUSE = 70;
 
 function endsInMainClause(head: string): boolean {
@@ -40,7 +40,7 @@ export function trimComment(sentence: string): string {
   return cutAt(COMMENT, sentence, (head) => VERB.test(head));
 }
 
-/** Keeps the first of several findings, if it is a whole comparison by itself. */
+/** Keeps the first of several findings, if it is a whole finding by itself. */
 export function trimToFirstFinding(sentence: string): string {
-  return cutAt(ADDITION, sentence, (head) => COMPARES.test(head) && endsInMainClause(head));
+  return cutAt(ADDITION, sentence, (head) => IS_FINDING.test(head) && endsInMainClause(head));
 }

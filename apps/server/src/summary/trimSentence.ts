@@ -5,7 +5,7 @@ const CONNECTIVE =
 /** "Suggests" is left in place: it is the authors' hedge. */
 const REPORTING_FRAME =
   String.raw`(?:(?:(?:The|These|Our|This) )?(?:present |current |pooled )?(?:[Rr]esults?|[Ff]indings|[Dd]ata|study|(?:systematic )?review|[Mm]eta-analysis)(?: (?:of|from) (?:this|the|our) (?:present |current )?(?:study|meta-analysis|review))?|We|The authors|It (?:was|is|can be))` +
-  " (?:also |has |have )?(?:show(?:s|ed|n)?|demonstrate[sd]?|reveal(?:s|ed)?|found|conclude[sd]?|indicate[sd]?) that,? (?!.* and that )";
+  " (?:also |has |have )?(?:show(?:s|ed|n)?|demonstrate[sd]?|reveal(?:s|ed)?|found|conclude[sd]?|indicate[sd]?) that,? (?!.* (?:and|but) that )";
 const MONTH =
   "(?:(?:Jan|Febr)uary|March|April|May|June|July|August|(?:Septem|Octo|Novem|Decem)ber)";
 const DATE = String.raw`(?:(?:\d\d? )?${MONTH},? (?:\d\d?,? )?)?(?:19|20)\d\d`;
@@ -30,7 +30,7 @@ export function trimOpening(sentence: string): string {
 
 /** Drops such words from inside a sentence, and closes it with a stop. */
 export function trimLinks(sentence: string): string {
-  const trimmed = sentence.replace(INNER_LINK, "");
+  const trimmed = sentence.replace(INNER_LINK, "").replace(/ \.$/, ".");
   return /[.?!]["”’)]?$/.test(trimmed.slice(-2)) ? trimmed : trimmed.replace(/[,;]?$/, ".");
 }
 

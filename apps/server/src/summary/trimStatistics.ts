@@ -1,4 +1,5 @@
 import { findBrackets } from "../text/brackets";
+import { HAS_MAGNITUDE } from "./cues";
 
 const NUMBER = String.raw`[-−–+]?\s?(?:\d+(?:[.·]\d+|,\d{3})*|\.\d+)`;
 const UNIT = String.raw`(?:\s?(?:%|°|(?:mm|cm|m[lL]|degrees|points|years|months|weeks|days|minutes)\b))?`;
@@ -15,7 +16,7 @@ function asideItem(detail: string): RegExp {
 }
 
 const SPREAD = String.raw`(?:SD|SEM?|standard deviation|±)${IS}±?${NUMBER}${UNIT}|(?:range|IQR|interquartile range)${IS}${BOUNDS}`;
-const TEST_STATISTIC = String.raw`(?:I\s?(?:2|²|\(2\))|χ\s?(?:2|²|\(2\))|[tFZz]|df)\s?=\s?${NUMBER}${UNIT}`;
+const TEST_STATISTIC = String.raw`(?:I\s?(?:2|²|\(2\))|χ\s?(?:2|²|\(2\))|[tFZzUQ]|df|dz|rrb)\s?=\s?${NUMBER}${UNIT}`;
 const INTERVAL = String.raw`95\s?%\s?(?:CI|CrI|[Cc]onfidence [Ii]ntervals?(?:\s[[(](?:95% )?CI[\])])?)${IS}${BOUNDS}`;
 
 const MINOR_DETAIL = asideItem(`${SPREAD}|${TEST_STATISTIC}`);
@@ -27,7 +28,7 @@ const STATES_LIKENESS =
   /\b(?:[Nn]o (?:\w+ ){0,2}differences?|not (?:\w+ly )?differ|similar|comparable)/;
 const SIGNIFICANT_P = /\b[Pp]\s?(?:[<≤]\s?0?\.05\b|[<=≤]\s?0?\.0[0-4])/g;
 const STATISTICAL_WORD =
-  /\b(?:vs|versus|to|and|[Pp]|CI|a?[OHR]R|[SW]?MD|(?:odds|hazard|risk) ratio|mean difference|confidence interval|respectively|mm|m[lL]|days|minutes|points)\b/g;
+  /\b(?:vs|versus|to|and|all|both|[Pp]|CI|a?[OHR]R|[SW]?MD|(?:odds|hazard|risk) ratio|mean difference|confidence interval|respectively|mm|m[lL]|days|minutes|points)\b/g;
 
 /** Drops spreads and test statistics. Estimates, intervals and P values stay. */
 export function trimSpreads(sentence: string): string {
@@ -48,17 +49,15 @@ function isEchoedInWords(aside: string, sentence: string): boolean {
   return !P_VALUE.test(doubtful) && (doubtful !== aside || STATES_CERTAINTY.test(sentence));
 }
 
-/** In a list of findings, keeps the figures of the first and the words of the rest. */
-export function trimLaterFigures(sentence: string): string {
-  return findBrackets(sentence)
-    .filter(({ start, end }) => {
-      const aside = sentence.slice(start, end);
-      return (
-        /[=<>]|CI|vs|versus/.test(aside) && !/[A-Za-z]/.test(aside.replace(STATISTICAL_WORD, ""))
-      );
-    })
-    .slice(1)
-    .filter(({ start, end }) => isEchoedInWords(sentence.slice(start, end), sentence))
+/** Keeps the first estimate of a list, and drops the other figures that the words already give. */
+export function trimEchoedFigures(sentence: string): string {
+  const figures = findBrackets(sentence)
+    .map(({ start, end }) => ({ start, end, aside: sentence.slice(start, end) }))
+    .filter(({ aside }) => /[=<>A-Z]|vs|versus/.test(aside) && /\d/.test(aside))
+    .filter(({ aside }) => !/[A-Za-z]/.test(aside.replace(STATISTICAL_WORD, "")));
+  const firstEstimate = figures.find(({ aside }) => HAS_MAGNITUDE.test(aside));
+  return figures
+    .filter((figure) => figure !== firstEstimate && isEchoedInWords(figure.aside, sentence))
     .reduceRight(
       (text, { start, end }) => text.slice(0, start).trimEnd() + text.slice(end),
       sentence,

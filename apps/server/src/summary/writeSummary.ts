@@ -1,8 +1,9 @@
-import { type Glossary, spellOutAbbreviations } from "./abbreviations";
-import type { Candidate } from "./rankSentences";
+import { spellOutAbbreviations, trimKnownDefinitions } from "./abbreviations";
+import type { Glossary } from "./glossary";
+import type { Candidate } from "./ranking";
 import { trimComment, trimToFirstFinding } from "./trimClauses";
 import { trimLinks } from "./trimSentence";
-import { trimIntervals, trimLaterFigures, trimSpreads } from "./trimStatistics";
+import { trimIntervals, trimEchoedFigures, trimSpreads } from "./trimStatistics";
 
 export const LONGEST_SUMMARY = 450;
 
@@ -11,18 +12,21 @@ export type SummaryWriter = (sentences: Candidate[], squeeze: boolean) => string
 
 /** Each step works on the one before, and loses a little more. */
 const TRIMS: ((sentence: string) => string)[] = [
-  (sentence) => trimSpreads(trimLinks(sentence)),
+  (sentence) => trimSpreads(trimKnownDefinitions(trimLinks(sentence))),
   (sentence) => trimComment(trimIntervals(sentence)),
+  trimEchoedFigures,
   trimToFirstFinding,
-  trimLaterFigures,
 ];
 const GENTLE_TRIMS = TRIMS.slice(0, 2);
+const BEYOND_GENTLE_TRIMS = 1.15 * LONGEST_SUMMARY;
 
 /** Writes sentences out in the abstract's order, trimming no more than it takes to fit. */
 export function createSummaryWriter(abstract: string, glossary: Glossary): SummaryWriter {
   const drafts = new Map<Candidate, { position: number; forms: string[] }>();
 
   return (sentences, squeeze) => {
+    const untrimmed = sentences.reduce((sum, { text }) => sum + text.length, 0);
+    if (!squeeze && untrimmed > BEYOND_GENTLE_TRIMS) return null;
     const ordered = sentences
       .map((sentence) => {
         const draft = drafts.get(sentence) ?? {

@@ -19,7 +19,7 @@ function readStems(text: string, ignored: Set<Stem>): Stem[] {
       continue;
     }
     if (isPlural) stem >>= 5;
-    if (letters >= SHORTEST_WORD && !ignored.has(stem) && !stems.includes(stem)) stems.push(stem);
+    if (letters >= SHORTEST_WORD && !ignored.has(stem)) stems.push(stem);
     stem = letters = 0;
   }
   return stems;
@@ -35,13 +35,17 @@ const EMPTY_WORDS = new Set(
   ),
 );
 
-/** The distinct stems of the words that carry a text's subject. */
+/** The stems of the words that carry a text's subject. */
 export function contentStems(text: string): Stem[] {
   return readStems(text, EMPTY_WORDS);
 }
 
+/** How many distinct stems two texts have in common. */
 export function countShared(stems: Stem[], others: Stem[]): number {
   let shared = 0;
-  for (const stem of stems) if (others.includes(stem)) shared++;
+  for (let index = 0; index < stems.length; index++) {
+    const stem = stems[index] ?? 0;
+    if (others.includes(stem) && stems.indexOf(stem) === index) shared++;
+  }
   return shared;
 }
