@@ -10,7 +10,7 @@ interface Bar {
 }
 
 /** Nearly every paper has a region and few have two, so the best guess wins and rivals lose. */
-const REGION_BAR: Bar = { shareInTitle: 0.5, share: 0.5, weight: 1, weightBesideTitle: 3 };
+const REGION_BAR: Bar = { shareInTitle: 0.6, share: 0.6, weight: 1, weightBesideTitle: 3 };
 /** Disciplines combine freely, and a paper may have none. */
 const DISCIPLINE_BAR: Bar = { shareInTitle: 0, share: 0.3, weight: 1.5, weightBesideTitle: 3 };
 

@@ -37,7 +37,9 @@ function splitSection({ text, label, category }: RecordSection): Passage[] {
 
 function weightUnder(heading: string): number {
   if (
-    /background|introduction|purpose|\baim|objective|hypothes|conclusion|relevance/i.test(heading)
+    /background|introduction|purpose|\baim|objective|hypothes|conclusion|relevance|^cases?$/i.test(
+      heading,
+    )
   ) {
     return FRAMING;
   }

@@ -17,6 +17,8 @@ export interface Subject {
 }
 
 export const TITLE_WEIGHT = 3;
+/** A mention anywhere in the abstract shows the field equally well, unlike the main subject. */
+const ABSTRACT_WEIGHT = 0.75;
 const MAJOR_HEADING_WEIGHT = 1.5;
 const MINOR_HEADING_WEIGHT = 0.75;
 
@@ -64,7 +66,8 @@ export function createSignalReader(
     const signals = { orthopedic: 0, otherField: 0, subjects };
     weighText(signals, record.title, TITLE_WEIGHT, TITLE_WEIGHT);
     for (const subject of subjects) subject.inTitle = subject.weight > 0;
-    for (const { text, weight } of passagesOf(record)) weighText(signals, text, 1, weight);
+    for (const { text, weight } of passagesOf(record))
+      weighText(signals, text, ABSTRACT_WEIGHT, weight);
     for (const heading of record.meshHeadings) weighHeading(signals, heading);
     return signals;
   };

@@ -6,10 +6,10 @@ import { GENERAL_SUBSPECIALTY_ID, type JournalDefinition, type Taxonomy } from "
 
 export type Tagger = (record: PubmedRecord) => { orthopedic: boolean; subspecialtyIds: string[] };
 
-/** In a general or unlisted journal, one orthopedic term in the title or three in the abstract. */
+/** In a general or unlisted journal, one orthopedic term in the title or four in the abstract. */
 const WEIGHT_NEEDED = { general: TITLE_WEIGHT, adjacent: 2 };
 /** What a journal's own subspecialty adds to each of its papers. */
-const JOURNAL_WEIGHT = { core: 1.5, adjacent: 0.75, general: 0.75 };
+const JOURNAL_WEIGHT = { core: 1, adjacent: 0.5, general: 0.5 };
 
 export function createTagger({ subspecialties, journals }: Taxonomy): Tagger {
   const readSignals = createSignalReader(subspecialties.toSorted((a, b) => a.order - b.order));
@@ -29,17 +29,18 @@ export function createTagger({ subspecialties, journals }: Taxonomy): Tagger {
   };
 }
 
+/** A core journal's paper stays unless it plainly belongs to another field. */
 function isOrthopedic(
   { orthopedic, otherField, subjects }: Signals,
   scope: JournalDefinition["scope"],
 ): boolean {
-  if (scope === "core") return true;
-  if (orthopedic <= otherField) return false;
   // "Knee" in a title proves nothing alone, but it backs up a little other evidence.
   const namesRegion = subjects.some(
     ({ inTitle, subspecialty }) => inTitle && subspecialty.isRegion,
   );
-  return orthopedic + Number(namesRegion) >= WEIGHT_NEEDED[scope];
+  if (scope === "core") return namesRegion || otherField < 2 * (orthopedic + TITLE_WEIGHT);
+  const weight = orthopedic + Number(namesRegion);
+  return weight > otherField && weight >= WEIGHT_NEEDED[scope];
 }
 
 function candidates(subjects: Subject[], journal: JournalDefinition | undefined): Subject[] {

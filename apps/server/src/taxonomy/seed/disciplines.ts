@@ -11,7 +11,7 @@ export const ARTHROPLASTY: SeedSubspecialty = {
       "tiab",
       `arthroplast*; hemiarthroplast*; joint|hip|knee|shoulder|ankle|elbow replacement*
       hip|knee|shoulder|joint prosthes*; periprosthetic; hip resurfacing; aseptic loosening
-      unicompartmental; acetabular cup*|component*; femoral stem*`,
+      unicompartmental; acetabular cup|component*; femoral stem*`,
     ),
     inField("majr", "Arthroplasty, Replacement; Joint Prosthesis"),
   ),
@@ -70,7 +70,8 @@ export const PEDIATRICS: SeedSubspecialty = {
     child; children*; childhood; pediatric*; paediatric*; adolescen*; infan*; neonat*; newborn*
     toddler*; teenage*; youth*; juvenile; boy; boys; girl; girls; high school; cerebral palsy
     supracondylar humer*; little league*; spina bifida; myelomeningocele; spinal muscular atrophy
-    Duchenne; congenital; skeletal maturity|immaturity; growth plate*; Risser; schoolchildren`),
+    Duchenne; congenital; skeletal maturity|immaturity; growth plate*; Risser; schoolchildren
+    2|3|4|5|6|7|8|9|10|11|12|13|14|15|16|17 year old`),
   excludedTerms: list(`
     Child Pugh; adult onset scoliosis; infantry; adult idiopathic scoliosis`),
   meshHeadings: list(`
@@ -87,7 +88,8 @@ export const INFECTION: SeedSubspecialty = {
     inField(
       "tiab",
       `joint|periprosthetic|bone|musculoskeletal|spinal|osteoarticular infection*; osteomyelitis
-      fracture related infection*; septic arthritis; spondylodiscitis; spinal tuberculosis`,
+      fracture related infection*; septic arthritis; spondylodiscitis; pyomyositis
+      spinal|skeletal|osteoarticular tuberculosis; epidural abscess*; pyogenic sacroiliitis`,
     ),
     allOf(inField("ti", "infect*; antibiotic*; biofilm*; tubercul*"), ORTHOPEDIC_CONTEXT),
     inField("majr", "Bone Diseases, Infectious"),
@@ -119,7 +121,7 @@ export const ONCOLOGY: SeedSubspecialty = {
     inField("ti", "osteosarcoma*; Ewing; bone|skeletal metasta*; osteochondroma*; chordoma*"),
     inField(
       "tiab",
-      `bone|musculoskeletal tumor*|tumour*|sarcoma*; soft tissue sarcoma*; chondrosarcoma*
+      `bone|musculoskeletal tumor*|tumour*|sarcoma*; soft tissue sarcoma*|tumor*; chondrosarcoma*
       orthopedic|orthopaedic|musculoskeletal oncology; giant cell tumor*|tumour*; osteoid osteoma*
       enchondroma*; chondroblastoma*; bone cyst*; metastatic bone disease; spinal metasta*
       megaprosthes*; endoprosthetic reconstruction; limb salvage surgery; villonodular synovitis`,
@@ -134,11 +136,14 @@ export const ONCOLOGY: SeedSubspecialty = {
     osteoid osteoma*; bone cyst*; fibrous dysplasia; multiple exostoses; villonodular synovitis
     adamantinoma*; synovial chondromatosis; megaprosthes*; endoprosthetic reconstruction*
     hemipelvectom*; rotationplast*; sacrectom*; limb salvage|sparing surger*
-    Ewing|Ewing's|synovial|bone|extremity sarcoma*`),
+    Ewing|Ewing's|synovial|bone|extremity sarcoma*
+    sarcoma* of the extremit*|limb*|pelvis|spine|thigh; limb sarcoma*; sarcoma* of bone
+    atypical lipomatous; sarcoma survivor*|surgery|resection*`),
   weakTerms: list(`
     tumor*; tumour*; neoplas*; malignan*; metasta*; oncolog*; sarcoma*; liposarcoma*; myeloma*
     leiomyosarcoma*; rhabdomyosarcoma*; myxofibrosarcoma*; fibrosarcoma*; lymphoma*; carcinoma*
-    schwannoma*; lipoma*; hemangioma*; haemangioma*; desmoid; chondroma*; cancer*; chemotherap*`),
+    schwannoma*; lipoma*; hemangioma*; haemangioma*; desmoid; chondroma*; cancer*
+    pathologic|pathological|impending fractur*`),
   excludedTerms: list(`
     tumor|tumour necrosis; subchondral bone cyst*; metastatic infection*|abscess*
     malignant hyperthermia`),

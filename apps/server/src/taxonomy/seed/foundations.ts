@@ -28,20 +28,21 @@ export const BASIC_SCIENCE: SeedSubspecialty = {
     cadaver*; finite element; in vitro|silico; ex vivo; laboratory study; specimens; fresh frozen
     load to failure; failure|ultimate load*; cyclic* load*; pullout; mechanical test*; rat; rats
     mouse; mice; murine; rabbit*; porcine; ovine; bovine; sheep; goat*; canine; minipig*
-    animal model*|study|experiment*; Sprague; Wistar; scaffold*; hydrogel*; biomaterial*; nano*
-    biocompatib*; gene|protein|mRNA expression; signaling; signalling; apoptosis; autophagy
-    ferroptosis; macrophage*; fibroblast*; exosom*; transcriptom*; proteom*; western blot*
+    animal model*|study|experiment*; Sprague; Wistar; hydrogel*; biomaterial*; biocompatib*
+    gene|protein|mRNA expression; signaling; signalling; apoptosis; autophagy; ferroptosis
+    macrophage*; fibroblast*; exosom*; transcriptom*; proteom*; western blot*
     cell culture*|line*|viability|proliferation; simulator; tribolog*; synthetic|composite bone*
     computational|musculoskeletal|numerical model*|simulation*; computer simulation*
     biomechanical study|analysis|comparison|evaluation|test*|investigation|properties|model*|strength|stability|performance|assessment
-    biomechanically; biomechanics; molecular; gene; genes; genetic variant*; epigenetic*
-    microRNA*; miR; RNA; progenitor*; senescen*; extracellular matrix|vesicle*
-    anatomic|anatomical study; motion capture; contact pressure*|stress*|mechanics; von Mises
-    preclinical`),
+    biomechanically; biomechanics; gene; genes; genetic variant*; epigenetic*; microRNA*; miR
+    RNA; progenitor*; senescen*; extracellular matrix|vesicle*; anatomic|anatomical study
+    motion capture; contact pressure*|stress*|mechanics; von Mises; preclinical; scaffold
+    scaffolds; nanofib*; nanocomposite*; nanotub*; nanomaterial*; nanozyme*; simulation study
+    biomechanical effect*; stromal cell*; molecular mechanism*|pathway*; knockout`),
   excludedTerms: list(`
     chondrocyte implantation|transplantation; osteogenic sarcoma*; fresh frozen allograft*|plasma
     tissue|culture|biopsy|intraoperative specimens; osteogenesis imperfecta
-    distraction osteogenesis; molecular weight; nanoscop*; bovine collagen`),
+    distraction osteogenesis; bovine collagen`),
   meshHeadings: list(`
     Cadaver; Finite Element Analysis; Disease Models, Animal; Rats; Mice; Rabbits; Sheep; Swine
     Cells, Cultured; Chondrocytes; Osteoblasts; Osteoclasts; Tissue Engineering|Scaffolds
@@ -56,6 +57,7 @@ export const GENERAL: SeedSubspecialty = {
   query: anyOf(
     inField("tiab", "orthoped*; orthopaed*; heterotopic ossification"),
     inField("ti", "musculoskeletal; osteoarthr*; osteonecrosis; osteotom*; arthrodes*"),
+    inField("ti", "osteoporo*; transtibial; transfemoral amput*; limb reconstruction"),
     inField("majr", "Orthopedics; Orthopedic Procedures; Orthopedic Surgeons"),
   ),
   terms: list(`
@@ -91,6 +93,9 @@ export const GENERAL: SeedSubspecialty = {
     stroke; poststroke; hemipleg*; multiple sclerosis; rock; rocks; shale; concrete; stifle*
     breast cancer survivor*; sentinel lymph; vena cava; fibromyalgia; retroperitoneal sarcoma*
     zirconia crown*; root canal*; composite resin*; tympan*; strabismus; cornea*; mitral
-    tracheal cartilage|stenosis; palate; palatal`),
+    tracheal cartilage|stenosis; palate; palatal; systemic sclerosis; scleroderma; Sjogren*
+    dermatomyositis; polymyalgia; hepatocellular; ductility; crack propagation; welding
+    thalassemi*; aplastic; hand hygiene; vascular|valve|arterial calcification; atherosclero*
+    clivus; clival; sinonasal`),
   meshHeadings: list("Orthopedics; Orthopedic Procedures|Surgeons; Osteoarthritis; Arthrodesis"),
 };

@@ -11,13 +11,14 @@ export const SPORTS: SeedSubspecialty = {
       `arthroscop*; cruciate; meniscal; rotator cuff; labral; tendinopath*; osteochondr*; chondral
       ligament reconstruction|injur*|repair; tendon rupture*|repair|injur*|healing; return to sport*
       cartilage repair|defect*|injur*; sport|sports|athletic|overuse|hamstring|running injur*
-      shoulder|patellar|ankle instability; femoroacetabular impingement`,
+      shoulder|patellar|ankle instability; femoroacetabular impingement
+      exertional compartment syndrome; bone stress injur*`,
     ),
     allOf(inField("ti", "athlet*; sport*; players; runners"), inField("ti", "injur*; pain")),
     inField("majr", "Athletic Injuries; Tendon Injuries; Arthroscopy"),
   ),
   terms: list(`
-    arthroscop*; cruciate; ACLR; ACLRs; MPFL*; meniscal; meniscus; menisci; meniscectom*
+    arthroscop*; cruciate; ACLR; ACLRs; MPFL*; meniscal; menisci; meniscectom*
     ligament* reconstruction*|injur*|repair*|tear*|rupture*; multiligament*
     posterolateral corner; collateral|patellofemoral|anterolateral|talofibular ligament*
     rotator cuff*; cuff tear*|repair*; supraspinatus|subscapularis tear*|tendon*
@@ -28,7 +29,7 @@ export const SPORTS: SeedSubspecialty = {
     jumper's knee; shoulder|glenohumeral|patellar|patellofemoral|ankle|elbow|anterior instabilit*
     ankle sprain*; trochleoplast*; shoulder stabili*
     femoroacetabular|subacromial|shoulder|hip|ankle impingement; patellofemoral pain
-    cartilage repair*|defect*|injur*|restoration|lesion*; chondral; osteochondral; microfractur*
+    cartilage repair*|defect*|injur*|restoration|lesion*; chondral; osteochondral
     osteochondritis; chondrocyte implantation|transplantation; mosaicplasty; athletic pubalgia
     sport|sports|athletic|overuse|hamstring|running|groin|throwing injur*; hamstring strain*
     sport*|running related injur*; proximal hamstring*; tibial stress syndrome; Tommy John
@@ -39,15 +40,17 @@ export const SPORTS: SeedSubspecialty = {
     tubercle osteotom*; musculotendinous|myotendinous injur*|tear*; extensor mechanism rupture*
     injury prevention program*; time loss injur*
     injur* in athletes|runners|sport|sports|football|soccer|elite|professional|collegiate
-    football|soccer|rugby|basketball|ski|skiing|match injur*; plantar plate injur*|tear*`),
+    football|soccer|rugby|basketball|ski|skiing|match injur*; plantar plate injur*|tear*
+    exertional compartment syndrome*; medial|lateral|discoid meniscus
+    meniscus tear*|repair*|injur*|root*|allograft*|surg*|regeneration`),
   weakTerms: list(`
     athlet*; sport; sports; sporting; players; return to play; football; soccer; basketball
     rugby; baseball; pitchers; hockey; runners; dancers; skiers; gymnast*; FAI; FAIS; RCR; ARCR
     PCL; UCL; hamstring*; ACL; volleyball; handball; tennis; golf*; skating; swimmers; climbers
-    wrestl*; pitching; throwers`),
+    wrestl*; pitching; throwers; meniscus; microfractur*`),
   excludedTerms: list(`
-    cruciate retaining|substituting|sacrificing|stabili*|retention; tear|lens|liquid meniscus
-    cruciate ligament retaining|retention|substituting|sacrific*|resection; ACL TOP
+    cruciate retaining|substituting|sacrificing|stabili*|retention
+    cruciate ligament retaining|retention|substituting|sacrific*|resection
     rotator cuff arthropathy; rotator cuff tear arthropathy; cuff tear arthropathy
     intact rotator cuff; flexor|extensor tendon repair*|injur*|rupture*|reconstruction*
     ligament reconstruction and|with tendon interposition; cruciate ligament transection
@@ -89,14 +92,17 @@ export const TRAUMA: SeedSubspecialty = {
     traumatic shoulder|hip|posterior dislocation*; degloving; Morel Lavallee
     bony|osseous avulsion*`),
   weakTerms: list(`
-    trauma; nailing; plating; closed reduction; gunshot; compartment syndrome*; replant*
-    spine|spinal|crush|blast injur*; traumatic amputation*|spinal; injury severity; DRF; DRFs; OVCF*`),
+    nailing; plating; closed reduction; gunshot; compartment syndrome*; replant*
+    spine|spinal|crush|blast injur*; traumatic amputation*|spinal; injury severity; DRF; DRFs
+    OVCF*; trauma patient*|center*|centre*|surg*|care|registry|system*
+    major|severe|blunt|penetrating|pelvic|multiple trauma`),
   excludedTerms: list(`
-    fracture toughness|resistance|mechanics|strength|surface*|energy; trauma and orthop*
+    fracture toughness|resistance|mechanics|strength|surface*|energy
     stent|penile|root|tooth|catheter|lead|rod|stem|ceramic|liner|implant|instrument fractur*
-    hydraulic fractur*; surgical|psychological|childhood|tissue trauma; history of trauma
-    orthop* and trauma; pathologic|pathological|impending fractur*; minor|without|no trauma
-    graft* and internal fixation; fusion and internal fixation; debridement and internal fixation`),
+    hydraulic fractur*; pathologic|pathological|impending fractur*; graft* and internal fixation
+    fusion and internal fixation; debridement and internal fixation
+    fracture behavio*|stress|strain; brittle|ductile fracture; orthop* and trauma surg*
+    cervical plate fixation; cervical plating`),
   meshHeadings: list(`
     Fractures, Bone|Open|Ununited|Malunited|Comminuted|Compression; Fracture Fixation|Healing
     Fracture Fixation, Internal|Intramedullary; Fracture Dislocation; Open Fracture Reduction

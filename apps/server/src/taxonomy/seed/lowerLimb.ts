@@ -19,7 +19,7 @@ export const KNEE: SeedSubspecialty = {
   terms: list(`
     knee ${AILMENT}; knee arthro*; total|unicompartmental|unicondylar|painful|arthritic knee*
     cruciate; ACLR; ACLRs; TKA; TKAs; TKR; TKRs; UKA; UKAs; UKR; rTKA; gonarthr*; meniscal
-    menisci; meniscectom*; menisco*; meniscus; patell*; peripatellar; parapatellar; infrapatellar
+    menisci; meniscectom*; menisco*; patell*; peripatellar; parapatellar; infrapatellar
     prepatellar; tibiofemoral; femorotibial; tibio femoral; MPFL*; trochleoplast*
     trochlear dysplasia|groove; tibial plateau*|tubercle|tuberosity|slope*|spine|eminence
     tibial component*|insert*|tray*|baseplate*|tunnel*; high|proximal tibial osteotom*; OWHTO
@@ -28,16 +28,16 @@ export const KNEE: SeedSubspecialty = {
     extra-articular|extraarticular tenodesis; quadriceps tendon*; iliotibial band syndrome
     Osgood Schlatter; Blount*; popliteal|Baker|Baker's cyst*; popliteus; jumper's|runner's knee
     ACL reconstruct*|injur*|tear*|rupture*|graft*|deficien*|repair*|surg*
-    knee ligament*|cartilage|brac*|stiffness|condition*; knee extensor mechanism
-    hamstring|semitendinosus autograft*|graft*|harvest*; hamstring tendon autograft*|harvest*
-    Segond; Schatzker; tibial osteotom*`),
+    knee ligament*|cartilage|brac*|stiffness|condition*; knee extensor mechanism; Segond
+    Schatzker; tibial osteotom*; ramp lesion*; medial|lateral|discoid meniscus
+    meniscus tear*|repair*|injur*|root*|allograft*|surg*|regeneration`),
   weakTerms: list(`
     knee; knees; KOA; HTO; PCL; MCL; medial collateral ligament*; extensor mechanism
     kinematic|mechanical alignment; adductor canal; genicular; ACL; quadriceps; semitendinosus
-    pes anserin*; Hoffa*; proximal tibiofibular`),
+    pes anserin*; Hoffa*; proximal tibiofibular; hamstring autograft*|graft*|harvest*; meniscus`),
   excludedTerms: list(`
-    below|above knee; below|above the knee; tear|lens|liquid meniscus; knee chest; ACL TOP
-    hip knee and|or ankle; Achilles and patellar reflex*`),
+    below|above knee; below|above the knee; knee chest; hip knee and|or ankle
+    Achilles and patellar reflex*`),
   meshHeadings: list(`
     Knee; Knee Joint; Knee Injuries; Knee Dislocation; Knee Fractures; Knee Prosthesis; Patella
     Osteoarthritis, Knee; Arthroplasty, Replacement, Knee; Anterior|Posterior Cruciate Ligament
@@ -74,7 +74,7 @@ export const HIP: SeedSubspecialty = {
     coxa vara|valga; dual mobility; ligamentum teres tear*|reconstruction; ischiofemoral
     gluteal|abductor tendin*|tendon*; gluteus medius tear*|repair*|tendon*; proximal hamstring*
     total hip*; primary|revision THA; hip labr*|capsul*|cartilage; Vancouver B|B1|B2|B3|C; Pavlik
-    Dorr; Crowe; Pipkin`),
+    Dorr; Crowe; Pipkin; after|following|undergoing THA; hip surveillance`),
   weakTerms: list(`
     hip; hips; THR; THRs; DDH; FAI; FAIS; PAO; PFNA; femoral neck; direct anterior; iliopsoas
     groin pain; fascia iliaca; pericapsular nerve; THA; femoral anteversion|version; piriformis
@@ -103,6 +103,7 @@ export const FOOT_ANKLE: SeedSubspecialty = {
       malleol*; Lisfranc; syndesmo*; hindfoot; midfoot; flatfoot; clubfoot; plantar fasci*
       heel pain; Charcot foot|neuroarthropathy; Morton's neuroma`,
     ),
+    inField("ti", "ankle; foot orthos*"),
     allOf(inField("tiab", "foot; feet; ankle*; toe"), ORTHOPEDIC_CONTEXT),
     inField("majr", "Ankle Injuries; Foot Injuries; Foot Deformities"),
   ),
@@ -119,7 +120,7 @@ export const FOOT_ANKLE: SeedSubspecialty = {
     Charcot neuroarthropath*|arthropath*|neuro*; Freiberg*; os trigonum
     progressive collapsing foot; deltoid|spring ligament*; supramalleolar; toe walking
     foot orthos*; diabetic foot osteomyelitis; tibialis posterior dysfunction
-    Jones|Maisonneuve fractur*`),
+    Jones|Maisonneuve fractur*; tumor*|tumour*|injur*|arthritis|deformit* of the foot|ankle`),
   weakTerms: list(`
     ankle; ankles; foot; feet; toe; toes; heel; forefoot; rearfoot; plantar; tarsal; navicular
     hallucis; TAA; TAR; AOFAS; distal tibia*|fibula*; gastrocnemius recession; podiatr*`),

@@ -14,7 +14,7 @@ export const SPINE: SeedSubspecialty = {
       spondylolisthesis; spondylolysis; spondylosis; spondylodiscitis; intervertebral; interbody
       disc herniation*|degeneration|replacement; discectom*; laminectom*; laminoplast*; odontoid
       vertebroplast*; pedicle screw*; thoracolumbar; cervical myelopathy|spine; radiculopathy
-      atlantoaxial; spinal tuberculosis`,
+      atlantoaxial; spondylotic; facet joint*|arthropathy; cauda equina syndrome`,
     ),
     allOf(inField("tiab", "spine; spinal; vertebral; lumbar; sacral"), ORTHOPEDIC_CONTEXT),
     inField("majr", "Spinal Fusion; Spinal Injuries; Spinal Curvatures"),
@@ -39,7 +39,9 @@ export const SPINE: SeedSubspecialty = {
     adjacent segment*; growing rod*; coccy*; sacroiliac joint fusion|pain|dysfunction
     neurogenic claudication; whiplash; Scheuermann*; epidural abscess*; kyphectom*
     spinal cord compression; spinal trauma|injur*|alignment|implant*|canal
-    lumbar|lumbosacral|thoracolumbar tuberculosis; thoracic myelopathy`),
+    lumbar|lumbosacral|thoracolumbar tuberculosis; thoracic myelopathy
+    facet arthropath*|syndrome; vertebrectom*; craniocervical fusion|fixation|instability; Lenke
+    proximal junctional`),
   weakTerms: list(`
     spine; spines; spinal; vertebral; lumbar; lumbosacral; cervical; sacral; sacrum; sacroiliac
     spinopelvic; paraspinal; myelopathy; neck pain; Cobb; LBP; spondylitis`),
@@ -50,7 +52,8 @@ export const SPINE: SeedSubspecialty = {
     cervical cancer*|carcinoma*|screening|rib*|lymph*; vertebral arter*
     dendritic|iliac|tibial|scapular|ischial|nasal spine*; lumbar spine BMD|bone
     spinal excitability|reflex*|accessory
-    cervical arter*|dystonia|plexus|ripening|length|intraepithelial`),
+    cervical arter*|dystonia|plexus|ripening|length|intraepithelial
+    spinal bupivacaine|ropivacaine|mepivacaine|chloroprocaine|hypotension`),
   meshHeadings: list(`
     Spine; Spinal Fusion|Fractures|Injuries|Stenosis|Diseases|Neoplasms; Scoliosis; Kyphosis
     Cervical|Thoracic|Lumbar Vertebrae; Intervertebral Disc; Spondylolisthesis; Spondylosis

@@ -7,7 +7,7 @@ export const SHOULDER_ELBOW: SeedSubspecialty = {
   isDefault: false,
   isRegion: true,
   query: anyOf(
-    inField("ti", "shoulder; elbow"),
+    inField("ti", "shoulder; elbow; scapul*; suprascapular; pectoralis minor syndrome"),
     inField(
       "tiab",
       `rotator cuff; supraspinatus; subscapularis; glenoid*; glenohumeral; acromio*; subacromial
@@ -38,7 +38,8 @@ export const SHOULDER_ELBOW: SeedSubspecialty = {
   excludedTerms: list(`
     shoulder dystocia; shoulder tip; arm shoulder and hand; arm, shoulder and hand
     arm, shoulder, and hand; American shoulder and elbow surgeon*; above|below elbow
-    thumb|joint ulnar collateral ligament*; thumb UCL; shoulder balance|imbalance|height`),
+    thumb|joint ulnar collateral ligament*; thumb UCL; shoulder balance|imbalance|height
+    head of the biceps femoris; distal biceps femoris`),
   meshHeadings: list(`
     Shoulder; Elbow; Shoulder Joint|Injuries|Fractures|Dislocation|Pain|Prosthesis; Rotator Cuff
     Rotator Cuff Injuries; Shoulder Impingement Syndrome; Arthroplasty, Replacement, Shoulder|Elbow
@@ -62,7 +63,10 @@ export const HAND_WRIST: SeedSubspecialty = {
     ),
     allOf(inField("tiab", "wrist*; finger; fingers; thumb*; forearm*"), ORTHOPEDIC_CONTEXT),
     allOf(inField("ti", "hand; hands"), ORTHOPEDIC_CONTEXT),
-    inField("ti", "ulnar|median|radial|digital nerve; syndactyly; polydactyly"),
+    inField(
+      "ti",
+      "ulnar|median|radial|digital nerve; syndactyly; polydactyly; congenital hand; subungual glomus",
+    ),
     inField("majr", "Hand Injuries; Wrist Injuries; Hand Joints"),
   ),
   terms: list(`
@@ -80,7 +84,10 @@ export const HAND_WRIST: SeedSubspecialty = {
     pollicization; camptodactyly; radial longitudinal deficiency; thumb duplication|hypoplasia
     lacertus|pronator syndrome; ulnar|median|radial neuropath*; A1|A2|flexor pulley*; WALANT
     swan neck deformit*; flexor tenosynovitis; flexor digitorum profundus|superficialis
-    basal joint; Klumpke*; Erb's pals*; phalangeal|phalanx fractur*`),
+    basal joint; Klumpke*; Erb's pals*; phalangeal|phalanx fractur*; pronator teres syndrome
+    tumor*|tumour*|cyst*|infection*|injur*|arthritis of the hand|wrist|finger*|thumb
+    syndactyly release|reconstruction; radial|ulnar|thumb polydactyly; congenital hand
+    subungual glomus; nail bed injur*; digital|finger flap*; symbrachydactyly`),
   weakTerms: list(`
     hand; hands; wrist; wrists; finger; fingers; fingertip*; thumb*; forearm*; digits; phalan*
     interphalangeal; palmar; volar; pollicis; extensor tendon*; CTS; CTR; CMC; DRF; DRFs; ulna
