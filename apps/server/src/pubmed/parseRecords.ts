@@ -26,7 +26,7 @@ export async function* parseRecords(
 
 function parseEntry(xml: string): ParsedEntry[] {
   try {
-    const element = parseElement(xml);
+    const element = parseElement(withoutReferences(xml));
     if (element.name.startsWith("Delete")) {
       return children(element, "PMID").map((pmid) => ({ kind: "deleted", pmid: readPmid(pmid) }));
     }
@@ -36,4 +36,9 @@ function parseEntry(xml: string): ParsedEntry[] {
     const ownPmid = /<(?:MedlineCitation|BookDocument)[^<>]*>\s*<PMID[^<>]*>\s*(\d+)\s*</.exec(xml);
     return [{ kind: "unreadable", pmid: ownPmid?.[1] ?? null, reason: (error as Error).message }];
   }
+}
+
+/** References are never read, and where a record has them they are most of its bulk. */
+function withoutReferences(xml: string): string {
+  return xml.replace(/<ReferenceList>[^]*<\/ReferenceList>/, "");
 }
