@@ -1,4 +1,4 @@
-import { WHOLE_NUMBER, parseWholeNumber } from "../text/numberWords";
+import { NUMBER_WORD, WHOLE_NUMBER, parseWholeNumber } from "../text/numberWords";
 
 /** A count of people in an abstract, and what its wording says that it counts. */
 export interface Headcount {
@@ -17,15 +17,15 @@ const NOT_A_MODIFIER =
 const PEOPLE_WORD = new RegExp(` (?:${PEOPLE})\\b`, "g");
 /** Read backwards from the noun, which is far cheaper than trying every word as a number. */
 const COUNT_BEFORE = new RegExp(
-  String.raw`(?<=(?:^|[\s(=[]|[a-z)]\.)(${WHOLE_NUMBER})((?: \([^()]{1,20}\))?(?: (?!(?:${NOT_A_MODIFIER}|hundred|thousand) |${WHOLE_NUMBER} )[a-z][\w/-]*,?){0,4}))`,
+  String.raw`(?<=(?:^|[\s(=[]|[a-z)]\.)(${WHOLE_NUMBER})((?: \([^()]{1,20}\))?(?: (?!(?:${NOT_A_MODIFIER}|${NUMBER_WORD})[ ‐]|[a-z]+ty-)[a-z][\w/-]*,?){0,4}))`,
   "iy",
 );
-const LONGER_NUMBER = new RegExp(`\\b${WHOLE_NUMBER}$`, "i");
+const LEAD_IN = 50;
 const CONTEXT = 170;
 const SENTENCE_BREAK = /\. ?(?=[A-Z])|\. (?=\d)(?<!vs\. )/;
 
 const NOT_A_COUNT =
-  /(?:\b(?:per|type|grade|stage|group|level|than|least|aged?|approximately|about|over|nearly)|[<>≥≤±]) ?$/i;
+  /(?:total of \d+ \w+,|\b(?:per|type|grade|stage|group|level|than|least|aged?|approximately|about|over|nearly)|[<>≥≤±]) ?$/i;
 const YEAR_FOLLOWS =
   /(?:\b(?:in|and|to|from|through|until|since|[a-z]+(?:uary|ber)|march|april|may|june|july|august)|\d,) $/i;
 const CALLED_TOTAL =
@@ -90,12 +90,10 @@ export function findHeadcounts(text: string): Headcount[] {
   PEOPLE_WORD.lastIndex = 0;
   for (let noun = PEOPLE_WORD.exec(text); noun; noun = PEOPLE_WORD.exec(text)) {
     COUNT_BEFORE.lastIndex = noun.index;
-    const [, ending, modifiers = ""] = COUNT_BEFORE.exec(text) ?? [];
-    if (!ending || modifiers.endsWith(",")) continue;
-    const end = noun.index - modifiers.length;
-    const lead = text.slice(Math.max(0, end - 60), end);
-    const number = /\d/.test(ending) ? ending : (LONGER_NUMBER.exec(lead)?.[0] ?? ending);
-    const before = lead.slice(0, -number.length);
+    const [, number, modifiers = ""] = COUNT_BEFORE.exec(text) ?? [];
+    if (!number || modifiers.endsWith(",")) continue;
+    const start = noun.index - modifiers.length - number.length;
+    const before = text.slice(Math.max(0, start - LEAD_IN), start);
     if (NOT_A_COUNT.test(before) || (/^(?:19|20)\d\d$/.test(number) && YEAR_FOLLOWS.test(before)))
       continue;
     const [after = ""] = text

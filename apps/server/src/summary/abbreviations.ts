@@ -12,7 +12,9 @@ interface Use {
 }
 
 const TWO_CAPITALS = /[A-Z][a-z\d]{0,2}-?[A-Z](?![a-z]{3})/g;
-const DEFINITION = / [([]([A-Z]{2,6}s?)[)\]]/g;
+const DEFINITION = / [([](a?[A-Z]{2,6}s?)[)\]]/g;
+const KNOWN_TERM =
+  /(?:anterior cruciate ligament|total (?:knee|hip) arthroplasty|body mass index|magnetic resonance imaging|International Knee Documentation Committee)\b(?! [([][A-Z])/gi;
 const WORD_CHARACTER = /[A-Za-z\d-]/;
 
 function singular(abbreviation: string): string {
@@ -65,6 +67,18 @@ export function trimKnownDefinitions(sentence: string): string {
       trimmed.slice(start + longForm.length + aside.length);
   }
   return trimmed;
+}
+
+/** Makes room by writing the commonest terms as every orthopedist does. */
+export function abbreviateKnownTerms(sentence: string): string {
+  let shortened = "";
+  let copied = 0;
+  for (let term = KNOWN_TERM.exec(sentence); term; term = KNOWN_TERM.exec(sentence)) {
+    const letters = term[0].split(" ").map((word) => word.charAt(0).toUpperCase());
+    shortened = appendPhrase(shortened + sentence.slice(copied, term.index), letters.join(""));
+    copied = KNOWN_TERM.lastIndex;
+  }
+  return shortened + sentence.slice(copied);
 }
 
 function appendPhrase(text: string, phrase: string): string {

@@ -1,5 +1,5 @@
 import { countShared } from "../text/stems";
-import { HAS_MAGNITUDE } from "./cues";
+import { HAS_MAGNITUDE, OPENS_CAVEAT } from "./cues";
 import type { Candidate, Ranking } from "./ranking";
 import { type OutlinedPaper, rankResults, rankSubjects, rankTakeaways } from "./rankSentences";
 import { LONGEST_SUMMARY, type SummaryWriter } from "./writeSummary";
@@ -17,10 +17,11 @@ const REPEATED_SHARE = 0.75;
 /** A much weaker lead doesn't take the best one's place just because it is shorter. */
 const LEAD_MARGIN = 3;
 /** A result below this says less than the sentence about what was studied. */
-const SOUND_RESULT = 6;
+const SOUND_RESULT = 5;
 /** A second result or takeaway must score this well, or the summary is better left short. */
-const STRONG_RESULT = 9.5;
+const STRONG_RESULT = { study: 9.5, narrative: 6, case: 5 };
 const STRONG_TAKEAWAY = 7;
+const SOUND_CAVEAT = 4;
 
 /** A sentence that says the same again is still worth having if it brings the numbers. */
 function repeats(one: Candidate, other: Candidate): boolean {
@@ -62,6 +63,17 @@ function extend(choice: Choice, ranking: Ranking, write: SummaryWriter, weakest 
   return choice;
 }
 
+/** The "However, …" that follows a chosen takeaway, which would overstate without it. */
+function caveatsTo(choice: Choice, conclusion: string[], takeaways: Ranking): Ranking {
+  const caveat = conclusion.find(
+    (text, index) =>
+      OPENS_CAVEAT.test(text) &&
+      choice.sentences.some(({ source }) => source === conclusion[index - 1]),
+  );
+  const ranked = caveat ? conclusion.map((_, place) => takeaways(place)) : [];
+  return (place) => ranked.filter((candidate) => candidate?.source === caveat)[place];
+}
+
 /**
  * Picks up to three sentences. The title already names a study's subject, so its result and
  * takeaway come first; a case report or an essay needs its subject more than any one detail.
@@ -75,9 +87,15 @@ export function chooseSentences(paper: OutlinedPaper, write: SummaryWriter): Cho
     ? choosePair(takeaways, results, write, SOUND_RESULT)
     : choosePair(rankSubjects(paper), takeaways, write);
   const lacksSubject = isStudy || !choice.summary;
-  if (!choice.summary) choice = extend(choice, takeaways, write);
+  if (!choice.summary && paper.outline.kind !== "case") choice = extend(choice, takeaways, write);
+  choice = extend(
+    choice,
+    caveatsTo(choice, paper.outline.takeaways, takeaways),
+    write,
+    SOUND_CAVEAT,
+  );
   if (lacksSubject && !isFull(choice)) choice = extend(choice, rankSubjects(paper), write);
-  choice = extend(choice, results, write, isStudy ? STRONG_RESULT : 0);
+  choice = extend(choice, results, write, STRONG_RESULT[paper.outline.kind]);
   choice = extend(choice, takeaways, write, STRONG_TAKEAWAY);
   for (const rest of [results, takeaways]) {
     if (choice.sentences.length < FEWEST_SENTENCES) choice = extend(choice, rest, write);

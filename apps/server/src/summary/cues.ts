@@ -10,6 +10,8 @@ export const RESTATES_AIM = /^The (?:\w+ )?(?:aim|purpose|objective|goal) of (?:
 export const NAMES_NO_OUTCOME =
   /^(?:There (?:was|were) no|No) (?:\w+ ){0,2}differences? (?!.*\b(?:in|for|regard\w*|concerning|respect|on)\b)/;
 
+export const ONE_ARM_ONLY = /^In the [\w -]{2,40} group,? (?!.*(?:group|than|vs|versus|ompared))/;
+
 export const BARE_AIM = /^To /;
 
 export const STATES_AIM = new RegExp(
@@ -32,7 +34,7 @@ export const CASE_COURSE = wordCue(
 
 export const DESCRIBES_METHOD = wordCue(
   String.raw`(?:was|were) (?:\w+ly |then |also )?(?:assess|evaluat|measur|record|collect|analy[sz]|compar|calculat|search|review|us|conduct|perform|extract|examin|defin|divid|determin|test|randomi[sz]|assign|allocat|categori[sz]|stratifi|queri|appli|investigat|studi|carri|employ|utili[sz])ed`,
-  "outcomes? (?:measures? )?(?:included|was the|were the)|we (?:searched|used|performed)|hypothesi[sz]|was set at|eligible studies|clusion criteria",
+  "(?:outcome|endpoint)s? (?:measures? )?(?:included|was the|were the|was [a-z]+[,.])|we (?:searched|used|performed)|hypothesi[sz]|was set at|defined as|eligible studies|clusion criteria",
 );
 
 /** Who was studied, and how many. */
@@ -48,13 +50,13 @@ export const COUNTS_SUBJECTS =
 export const NAMES_ARMS = /random(?:i[sz]ed|ly \w+) (?:in)?to/;
 
 export const DESCRIBES_SELECTION = wordCue(
-  "hypothesi|search|PubMed|exclu[ds]|screened|PRISMA|eligible studies|complete data|secondary (?:aim|objective)",
+  "hypothesi|search|PubMed|exclu[ds]|screened|PRISMA|eligible studies|complete data|sought to include|secondary (?:aim|objective)",
   "criteria (?:were|was|includ|for|consist)(?!.{0,4}(?:included|enrolled))",
 );
 
 /** Bookkeeping that a results section opens with. */
 export const DESCRIBES_BASELINE = wordCue(
-  String.raw`(?:mean|median|average) (?:\S+ ){0,2}(?:age\b|follow-?up (?:\w+ )?(?:was|were))|demographic|characteristics`,
+  String.raw`(?:mean|median|average) (?:\S+ ){0,2}(?:age\b|follow-?up (?:\w+ )?(?:was|were))|demographic|homogen|characteristics`,
   String.raw`(?:similar|comparable|balanced|differences?|groups) at baseline|lost to follow|follow-up (?:rate|duration)|response rate|were excluded|screen(?:ed|ing)|search`,
   String.raw`were (?:fe)?male|were (?:wo)?men|risk of bias|methodologic|publication bias|heterogeneity|available for|completed the`,
 );
@@ -66,18 +68,25 @@ export const HAS_STATISTIC =
 export const HAS_MAGNITUDE =
   /\d ?%(?! ?(?:CI|[Cc]onfidence))|\.\d(?<![Pp](?:[- ]values?)?\s?[<=>≤≥]\s?\d?\.\d)|\d ?(?:°|(?:degrees|mm|cm|m[lL]|N|points|min|minutes|times|of \d+|vs)\b|-fold)/;
 
-export const HAS_CONTRAST = / (?:vs|versus|than|ratio|from \d)|ompared|[Pp]\s?[<=>≤]|[OHR]R\b|MD\b/;
+export const HAS_CONTRAST = / (?:vs|versus|than|ratio|from \d)|ompared|[OHR]R\b|MD\b/;
+
+export const HAS_P_VALUE = /\b[Pp]\s?[<=>≤≥]/;
+
+export const OPENS_CONCLUSION =
+  /^(?:Overall|In (?:conclusion|summary)|We conclude|This (?:\w+ )?(?:study|review|meta-analysis) (?:demonstrat|show|found|confirm))/;
+
+export const OPENS_CAVEAT = /^(?:However|Nevertheless|Nonetheless)/;
 
 export const REPORTS_FINDING = wordCue(
   "significan|higher|lower|greater|better|worse|poorer|fewer|less|more|longer|shorter|superior|inferior",
   "improv|reduc|increas|decreas|associated|correlat|predict|similar|comparable|equivalent|differ(?:ed|ence)",
-  String.raw`not?\b|effective|safe|occurred|achiev|surviv|rates?\b|risk factor|reliabl|accura|excellent|good|success|odds|favou?r`,
+  String.raw`not?\b|none|tolerated|effective|safe|occurred|achiev|surviv|rates?\b|risk factor|reliabl|accura|excellent|good|success|odds|favou?r`,
 );
 
 export const NAMES_MAIN_OUTCOME = /rimary (?:outcome|end ?point)/;
 
 export const SIDE_FINDING = wordCue(
-  String.raw`also\b|other\b|secondary (?:outcome|end)|subgroup|sensitivity analys|post hoc|ranked|meta-regression|remaining|intra-?group|within-group|one (?:study|trial)|baseline scores`,
+  String.raw`also\b|other\b|secondary (?:outcome|end)|subgroup|sub-?analys|sensitivity analys|post hoc|ranked|effect of time|time effect|interaction|meta-regression|remaining|intra-?group|within-group|one (?:study|trial)|baseline scores`,
 );
 
 export const CONCLUDES = wordCue(
@@ -91,11 +100,11 @@ export const GENERALIZES =
 export const CALLS_FOR_RESEARCH = wordCue(
   String.raw`(?:further|future|additional) (?:\S+ ){0,3}(?:research|stud|trial|investigat|work|validat|RCT)`,
   String.raw`(?:research|studies|trials|RCTs|investigations?|validation|data|follow-up)\b[^.]{0,90}(?:needed|required|warranted|necessary|should)`,
-  "limitations?|with caution|cautiously|to our knowledge",
+  "limitations?|with caution|cautiously|to our knowledge|we are aware|small sample",
 );
 
 export const SAYS_LITTLE = wordCue(
-  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
+  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|previous (?:case )?reports|been able to|findings (?:highlight|underscore|emphasi|support)|explanation|on the rise|is (?:defined as|characteri[sz]ed by)|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
   "(?:is|are|remains?) (?:an? )?(?:\\w+ly |very )?(?:rare|uncommon|common|challeng|controvers)",
 );
 
@@ -111,4 +120,4 @@ export const LEANS_BACK =
   /^(?:[a-z]+ |(?:This|These|Those|That|Such)\b(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|case|[Nn]ote|work)\b| (?:findings|results|data|who|with)\b)|They|Their|Its|It\b(?! (?:is|was|seems|appears|may be|can be|should be) \w+ (?:that|to|for)\b)|(?:Of|Among|In|For|With|Despite|Given|Based on|All|Both|All of|Both of) (?:these|this(?! (?:[\w-]+,? ){0,3}(?:study|review|article|paper|report|trial|(?:meta-)?analysis|series|cohort))|them|those,)|Similar (?:results|findings|trends)|The (?:same|other|remaining|rest|corresponding)|Another|Others?\b|Then|But|And|Yet|Or\b)/;
 
 export const POINTS_BACK =
-  /\b(?:these(?! (?:findings|results|data|patients))|this (?:difference|effect|association|finding|group|subgroup|relationship))\b|^(?:Although|While|When|Because|Since|As|If) (?:they|it|this)\b/;
+  /\b(?:these(?! (?:findings|results|data|patients))|that group|this (?:difference|effect|association|finding|group|subgroup|relationship))\b|^(?:Although|While|When|Because|Since|As|If) (?:they|it|this|[a-z]+ed with)\b/;

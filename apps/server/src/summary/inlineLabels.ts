@@ -3,6 +3,7 @@ import type { AbstractSection } from "@lamella/contract";
 import { sectionRole } from "../text/sectionRoles";
 
 const HEADINGS =
+  "Study [Dd]esign|(?:Materials?|Patients) and [Mm]ethods|Level of [Ee]vidence|" +
   "Background|Introduction|Objectives?|Purpose|Aims?|Methods?|Results?|Conclusions?|Discussion";
 const BARE_HEADING = String.raw`(${HEADINGS}|${HEADINGS.toUpperCase()})[ .–—-]{0,3}(?=[A-Z][a-z ]|\d)`;
 const OPENS_WITH_HEADING = new RegExp(`^${BARE_HEADING}`);

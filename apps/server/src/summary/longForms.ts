@@ -76,8 +76,10 @@ export function findLongForm(abbreviation: string, text: string): string | null 
   const before = text.slice(Math.max(0, bracket - LOOK_BACK), bracket).trimEnd();
   const phrase = before.replace(/ \([A-Z]{2,6}\)|["“”]/g, "");
   const letters = abbreviation.replace(/s$|[^A-Za-z\d]/g, "").toLowerCase();
-  let start = findByInitials(phrase.toLowerCase(), letters);
-  if (start < 0) start = findByLetters(phrase.toLowerCase(), letters);
+  const lowerCase = phrase.toLowerCase();
+  // In "continuous ACB (CACB)" one word gives three of the letters.
+  let start = /[A-Z]{2}s?$/.test(phrase) ? -1 : findByInitials(lowerCase, letters);
+  if (start < 0) start = findByLetters(lowerCase, letters);
   if (start < 0) return null;
   // The whole of a hyphenated word, or "non-weight-bearing" would lose its negation.
   start = phrase.lastIndexOf(" ", start) + 1;

@@ -103,14 +103,21 @@ function outlineProse(prose: string[]): Sentences {
     sentences.length - LONGEST_CONCLUSION,
     Math.ceil(last * 0.6),
   );
-  const guess = isCase || lastFigure <= start ? last - 1 : lastFigure + 1;
-  const conclusion = Math.max(earliest, guess);
+  const afterFigures = Math.max(earliest, lastFigure + 1);
+  const announced = sentences.findIndex(
+    (text, index) => index >= afterFigures && cues.OPENS_CONCLUSION.test(text),
+  );
+  const hasFigures = !isCase && lastFigure > start;
+  const conclusion =
+    announced >= 0 ? announced : hasFigures ? afterFigures : Math.max(earliest, last - 1);
+  const firstResult = Math.max(start + 1, isCase ? 0 : Math.floor(last / 3));
   return {
     kind: isCase ? "case" : "study",
     subjects: () => opening,
-    results: isCase
-      ? sentences.slice(start + 1)
-      : sentences.slice(Math.max(start + 1, Math.floor(last / 3)), last),
+    results: sentences.slice(
+      firstResult,
+      isCase ? undefined : Math.max(conclusion, hasFigures ? 0 : last),
+    ),
     takeaways: sentences.slice(conclusion),
     hasMarkedConclusion: false,
   };

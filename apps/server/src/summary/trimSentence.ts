@@ -11,11 +11,13 @@ const MONTH =
 const DATE = String.raw`(?:(?:\d\d? )?${MONTH},? (?:\d\d?,? )?)?(?:19|20)\d\d`;
 const PERIOD = `(?:[Bb]etween|[Ff]rom) (?:${DATE}|${MONTH}) (?:and|to|through|until) ${DATE}`;
 
-const OPENING = new RegExp(`^(?:${LIST_MARK}|${CONNECTIVE}|${REPORTING_FRAME})`);
+const OPENING = new RegExp(
+  `^(?:${LIST_MARK}|${CONNECTIVE}|${REPORTING_FRAME}|The conclusion is that )`,
+);
 const THESE_FINDINGS = /^These (?:findings|results|data) /;
 const INNER_LINK =
   /, (?:however|therefore),(?<=^[^,;]+, \w+,)| (?:also|therefore)(?= )(?<!(?:\b(?:and|but|only|as)\b|[,;]).*)/;
-const STUDY_PERIOD = new RegExp(`^${PERIOD},? |,? ${PERIOD}(?:,(?= were))?`);
+const STUDY_PERIOD = new RegExp(`^${PERIOD}(?:, ?| )|,? ${PERIOD},?(?= (?:were|was) )`);
 
 export function capitalize(text: string): string {
   return /^[a-z](?![a-z]*[A-Z\d])/.test(text) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
@@ -30,7 +32,7 @@ export function trimOpening(sentence: string): string {
 
 /** Drops such words from inside a sentence, and closes it with a stop. */
 export function trimLinks(sentence: string): string {
-  const trimmed = sentence.replace(INNER_LINK, "").replace(/ \.$/, ".");
+  const trimmed = sentence.replaceAll("\u200b", "").replace(INNER_LINK, "").replace(/ \.$/, ".");
   return /[.?!]["”’)]?$/.test(trimmed.slice(-2)) ? trimmed : trimmed.replace(/[,;]?$/, ".");
 }
 

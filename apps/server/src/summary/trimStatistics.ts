@@ -1,5 +1,5 @@
 import { findBrackets } from "../text/brackets";
-import { HAS_MAGNITUDE } from "./cues";
+import { HAS_MAGNITUDE, HAS_P_VALUE } from "./cues";
 
 const NUMBER = String.raw`[-−–+]?\s?(?:\d+(?:[.·]\d+|,\d{3})*|\.\d+)`;
 const UNIT = String.raw`(?:\s?(?:%|°|(?:mm|cm|m[lL]|degrees|points|years|months|weeks|days|minutes)\b))?`;
@@ -22,7 +22,6 @@ const INTERVAL = String.raw`95\s?%\s?(?:CI|CrI|[Cc]onfidence [Ii]ntervals?(?:\s[
 const MINOR_DETAIL = asideItem(`${SPREAD}|${TEST_STATISTIC}`);
 const PLUS_MINUS = new RegExp(String.raw`(\d)(%|°)?\s?(?:±|\+/-)\s?${NUMBER}(%|°)?`, "g");
 const CONFIDENCE_INTERVAL = asideItem(INTERVAL);
-const P_VALUE = /\b[Pp]\s?[<=>≤≥]/;
 const STATES_CERTAINTY = /significant|[Nn]o difference/;
 const STATES_LIKENESS =
   /\b(?:[Nn]o (?:\w+ ){0,2}differences?|not (?:\w+ly )?differ|similar|comparable)/;
@@ -46,7 +45,7 @@ export function trimSpreads(sentence: string): string {
 function isEchoedInWords(aside: string, sentence: string): boolean {
   if (STATES_LIKENESS.test(sentence)) return true;
   const doubtful = aside.replace(SIGNIFICANT_P, "");
-  return !P_VALUE.test(doubtful) && (doubtful !== aside || STATES_CERTAINTY.test(sentence));
+  return !HAS_P_VALUE.test(doubtful) && (doubtful !== aside || STATES_CERTAINTY.test(sentence));
 }
 
 /** Keeps the first estimate of a list, and drops the other figures that the words already give. */
@@ -70,7 +69,7 @@ export function trimIntervals(sentence: string): string {
   if (STATES_CERTAINTY.test(sentence)) return sentence.replace(CONFIDENCE_INTERVAL, "");
   return findBrackets(sentence).reduceRight((text, { start, end }) => {
     const aside = text.slice(start, end);
-    if (!P_VALUE.test(aside)) return text;
+    if (!HAS_P_VALUE.test(aside)) return text;
     return text.slice(0, start) + aside.replace(CONFIDENCE_INTERVAL, "") + text.slice(end);
   }, sentence);
 }

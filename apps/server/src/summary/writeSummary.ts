@@ -1,4 +1,4 @@
-import { spellOutAbbreviations, trimKnownDefinitions } from "./abbreviations";
+import { abbreviateKnownTerms, spellOutAbbreviations, trimKnownDefinitions } from "./abbreviations";
 import type { Glossary } from "./glossary";
 import type { Candidate } from "./ranking";
 import { trimComment, trimToFirstFinding } from "./trimClauses";
@@ -13,7 +13,7 @@ export type SummaryWriter = (sentences: Candidate[], squeeze: boolean) => string
 /** Each step works on the one before, and loses a little more. */
 const TRIMS: ((sentence: string) => string)[] = [
   (sentence) => trimSpreads(trimKnownDefinitions(trimLinks(sentence))),
-  (sentence) => trimComment(trimIntervals(sentence)),
+  (sentence) => abbreviateKnownTerms(trimComment(trimIntervals(sentence))),
   trimEchoedFigures,
   trimToFirstFinding,
 ];

@@ -9,11 +9,10 @@ const VALUES = new Map([
   ...TENS.map((word, index) => [word, (index + 2) * 10] as const),
 ]);
 
-const BELOW_HUNDRED = `(?:(?:${TENS.join("|")})(?:[-‐ ](?:${UNITS.slice(0, 9).join("|")}))?|${UNITS.join("|")})\\b`;
-const BELOW_THOUSAND = `${BELOW_HUNDRED}(?:[- ]hundred(?:[- ](?:and[- ])?${BELOW_HUNDRED})?)?`;
+export const NUMBER_WORD = `(?:${[...VALUES.keys()].join("|")}|hundred|thousand)`;
 
 /** Pattern source for a whole number in digits or words. Use it without regard to case. */
-export const WHOLE_NUMBER = String.raw`(?:\d{1,3}(?:[,\s]\d{3})+\b|\d+\b|${BELOW_THOUSAND}(?: thousand,?(?: (?:and )?${BELOW_THOUSAND})?)?)`;
+export const WHOLE_NUMBER = String.raw`(?:\d{1,3}(?:[,\s]\d{3})+|\d+|(?:(?:${NUMBER_WORD}|(?:hundred|thousand)[- ]and)[-‐ ])*${NUMBER_WORD})\b`;
 
 /** The value of text that matches `WHOLE_NUMBER`: "1,204", "Two hundred and twelve". */
 export function parseWholeNumber(text: string): number {
@@ -21,8 +20,8 @@ export function parseWholeNumber(text: string): number {
   let thousands = 0;
   let rest = 0;
   for (const word of text.toLowerCase().split(/[^a-z]+/)) {
-    if (word === "thousand") [thousands, rest] = [rest * 1000, 0];
-    else if (word === "hundred") rest *= 100;
+    if (word === "thousand") [thousands, rest] = [(rest || 1) * 1000, 0];
+    else if (word === "hundred") rest = (rest || 1) * 100;
     else rest += VALUES.get(word) ?? 0;
   }
   return thousands + rest;

@@ -2,6 +2,7 @@
 export type Stem = number;
 
 const STEM_LETTERS = 6;
+/** Two capitals count too, since they often name a trial's arms. */
 const SHORTEST_WORD = 3;
 const LOWER_CASE_BIT = 32;
 const BEFORE_A = 96;
@@ -19,7 +20,9 @@ function readStems(text: string, ignored: Set<Stem>): Stem[] {
       continue;
     }
     if (isPlural) stem >>= 5;
-    if (letters >= SHORTEST_WORD && !ignored.has(stem)) stems.push(stem);
+    const isWord =
+      letters >= SHORTEST_WORD || (letters === 2 && text.charCodeAt(index - 1) < BEFORE_A);
+    if (isWord && !ignored.has(stem)) stems.push(stem);
     stem = letters = 0;
   }
   return stems;
@@ -30,7 +33,7 @@ const EMPTY_WORDS = new Set(
     `the and for with was were are had has have been this that these those their there from than
     not but who which when while after between among both all also may can our into during more
     patient study studies group result significant compared versus showed using following
-    systematic review meta analysis randomized controlled trial`,
+    systematic review meta analysis randomized controlled trial CI OR RR HR MD SD`,
     new Set(),
   ),
 );
