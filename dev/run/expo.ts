@@ -30,6 +30,8 @@ export function runExpo(args: string[], settings: AppSettings, stdio: StdioOptio
     stdio,
     env: {
       BROWSER: "none",
+      // Otherwise Expo downloads a debugger and announces itself on the network, even offline.
+      EXPO_UNSTABLE_HEADLESS: "1",
       ...process.env,
       TMPDIR: cacheFolderOf(settings),
       EXPO_OFFLINE: "1",

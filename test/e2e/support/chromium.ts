@@ -5,10 +5,10 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 export function findChromium() {
   if (existsSync(".env")) process.loadEnvFile(".env");
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
+  const folders = (process.env.PATH ?? "").split(delimiter);
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
 
   const found = candidates.find(existsSync);
   if (!found)
