@@ -1,10 +1,10 @@
 import { WEB_BUILD_FOLDER } from "./folders";
 import { unwrapError } from "./log";
-import { readSettings } from "./settings";
+import { loadEnvironment, readSettings } from "./settings";
 import { startLamella } from "./start";
 
 try {
-  const settings = readSettings(process.env);
+  const settings = readSettings(loadEnvironment());
   const lamella = await startLamella({
     ...settings,
     WEB_ROOT: settings.WEB_ROOT ?? WEB_BUILD_FOLDER,

@@ -1,3 +1,5 @@
+import { existsSync } from "node:fs";
+
 import { z } from "zod";
 
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
@@ -23,8 +25,6 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 type Environment = Record<string, string | undefined>;
 
-export class SettingsError extends Error {}
-
 function readEnvironment<Shape>(schema: z.ZodType<Shape>, env: Environment): Shape {
   // A line such as `PORT=` in a .env file means "not set".
   const given = Object.fromEntries(
@@ -36,9 +36,15 @@ function readEnvironment<Shape>(schema: z.ZodType<Shape>, env: Environment): Sha
     const name = String(path[0]);
     return `  ${name}: ${given[name] === undefined ? "is not set" : message}`;
   });
-  throw new SettingsError(`Fix these settings (see docs/settings.md):\n${faults.join("\n")}`);
+  throw new Error(`Fix these settings (see docs/settings.md):\n${faults.join("\n")}`);
 }
 
 export function readSettings(env: Environment): Settings {
   return readEnvironment(settingsSchema, env);
+}
+
+/** The process's environment, with what the working folder's .env adds to it. */
+export function loadEnvironment(): Environment {
+  if (existsSync(".env")) process.loadEnvFile(".env");
+  return process.env;
 }

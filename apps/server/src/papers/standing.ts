@@ -19,7 +19,7 @@ interface Signs {
 
 const NOTICE_OPENINGS = [
   String.raw`(?:authors?'?s? |publisher'?s? )?(?:corrections?|retraction|addendum)(?: notice| note)?(?:\s*[:.]|$| (?:to|for|of)\s*[:"“‘'])`,
-  String.raw`correction to\b|errat(?:um|a)\b|corrigend(?:um|a)\b|retraction (?:notice|note|statement)\b`,
+  String.raw`errat(?:um|a)\b|corrigend(?:um|a)\b|retraction (?:notice|note|statement)\b`,
   String.raw`notice of (?:retraction|correction|withdrawal)|(?:editorial )?expression of concern`,
   String.raw`(?:a )?letters? (?:to|regarding|in response|concerning|on)\b|letter\s*:|to the editor`,
   String.raw`(?:the )?(?:authors?['’]?s? |in )?(?:reply|replies)\b|authors?['’]?s? response\b|re\s*:`,

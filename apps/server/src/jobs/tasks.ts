@@ -1,0 +1,24 @@
+import { ingest } from "../ingest/ingest";
+import type { Services } from "../services";
+import { runSearch } from "../topics/runSearch";
+import { queueDueSearches } from "../topics/searchSchedule";
+import type { Jobs } from "./queue";
+import { sweep } from "./sweep";
+
+type Tasks = { [Name in keyof Jobs]: (job: Jobs[Name]) => Promise<void> };
+
+/** Cron patterns, in UTC. */
+export const SCHEDULE: Partial<Record<keyof Jobs, string>> = {
+  ingest: "5 */6 * * *",
+  queueDueSearches: "* * * * *",
+  sweep: "35 * * * *",
+};
+
+export function tasksFor(services: Services): Tasks {
+  return {
+    ingest: () => ingest(services),
+    queueDueSearches: () => queueDueSearches(services),
+    runSearch: ({ searchId }) => runSearch(services, searchId),
+    sweep: () => sweep(services),
+  };
+}
