@@ -5,7 +5,7 @@ import type { PubmedRecord } from "../pubmed/record";
 import { estimateDesign } from "./estimateDesign";
 import { estimateLevel } from "./estimateLevel";
 import { readIndexing } from "./indexing";
-import { DECLARED, type Passage, readPassages } from "./passages";
+import { DECLARED, readPassages } from "./passages";
 import { readStatedLevel, type StatedLevel } from "./statedLevel";
 import { type Mention, Wording } from "./wording";
 
@@ -26,6 +26,9 @@ interface LevelEvidence {
 
 export interface Evidence extends DesignEvidence, LevelEvidence {}
 
+const DESIGN_NAME =
+  /study|trial|series|review|analysis|report|cohort|survey|case.control|sectional/i;
+
 function quote(basis: Mention[]): string[] {
   const quotes = basis.map(({ words }) => words);
   return quotes.filter(
@@ -33,13 +36,14 @@ function quote(basis: Mention[]): string[] {
   );
 }
 
-/** The authors' design and level lines go first, so that their words are the ones quoted. */
-function declarationsFirst(passages: Passage[], stated: StatedLevel | undefined): Passage[] {
-  return [
-    ...passages.filter(({ place }) => DECLARED.includes(place)),
-    ...(stated ? [{ place: "level" as const, text: stated.line }] : []),
-    ...passages.filter(({ place }) => !DECLARED.includes(place)),
-  ];
+/** An abstract with no labels can still declare its design: "Case series; Level of evidence, 4." */
+function withDeclaration(wording: Wording, { line }: StatedLevel): Wording {
+  if (DECLARED.some((place) => wording.hasPlace(place))) return wording;
+  return new Wording([{ place: "level", label: null, text: line }, ...wording.passages]);
+}
+
+function isDeclaration({ place, words }: Mention): boolean {
+  return DECLARED.includes(place) && DESIGN_NAME.test(words);
 }
 
 function designOf(
@@ -55,7 +59,7 @@ function assessDesign(record: PubmedRecord, wording: Wording): DesignEvidence {
   const indexed = readIndexing(record, estimate?.value);
   if (indexed) return designOf(indexed.studyType, "indexing", [indexed.tag]);
   if (!estimate) return { design: null, studyType: null, designSource: null, designBasis: [] };
-  const declared = estimate.basis.slice(0, 1).filter(({ place }) => DECLARED.includes(place));
+  const declared = estimate.basis.slice(0, 1).filter(isDeclaration);
   return declared.length > 0
     ? designOf(estimate.value, "stated", quote(declared))
     : designOf(estimate.value, "estimated", quote(estimate.basis));
@@ -65,22 +69,22 @@ function deriveLevel(
   { studyType, designSource, designBasis }: DesignEvidence,
   wording: Wording,
 ): LevelEvidence {
-  const level = studyType && estimateLevel(studyType, wording);
+  const indexed = designSource === "indexing";
+  const level = studyType && estimateLevel(studyType, wording, { indexed });
   if (!level) return { evidenceLevel: null, levelSource: null, levelBasis: [] };
   const byDesignAlone = level.basis.length === 0;
   return {
     evidenceLevel: level.value,
-    levelSource: byDesignAlone && designSource === "indexing" ? "indexing" : "estimated",
+    levelSource: byDesignAlone && indexed ? "indexing" : "estimated",
     levelBasis: byDesignAlone ? designBasis : quote(level.basis),
   };
 }
 
 /** A paper's design and level of evidence, each with its source. Null means unknown. */
 export function assessEvidence(record: PubmedRecord): Evidence {
-  const passages = readPassages(record);
-  const stated = readStatedLevel(passages);
-  const wording = new Wording(declarationsFirst(passages, stated));
-  const design = assessDesign(record, wording);
+  const wording = new Wording(readPassages(record));
+  const stated = readStatedLevel(wording);
+  const design = assessDesign(record, stated ? withDeclaration(wording, stated) : wording);
   const level: LevelEvidence = stated
     ? { evidenceLevel: stated.level, levelSource: "stated", levelBasis: [stated.line] }
     : deriveLevel(design, wording);

@@ -1,22 +1,32 @@
 import { cue } from "./cue";
 import { readLaboratoryStudy } from "./designs/laboratory";
-import { readEconomicAnalysis, readMeasurementStudy } from "./designs/measurements";
+import {
+  readEconomicAnalysis,
+  readEconomicModel,
+  readMeasurementStudy,
+} from "./designs/measurements";
 import { readObservationalStudy } from "./designs/observational";
-import { findPeople } from "./designs/people";
+import { findHeadCount, findPeople } from "./designs/people";
 import { readCaseReport, readTechnique, readTitledCaseReport } from "./designs/reports";
-import { findReviewTitle, readNarrativeReview, readSystematicReview } from "./designs/reviews";
+import { readAvowedReview, readNarrativeReview, readSystematicReview } from "./designs/reviews";
 import { readStatement } from "./designs/statements";
 import { readRandomizedTrial } from "./designs/trials";
-import { because, type DesignFinding } from "./finding";
-import { ANYWHERE, STUDY } from "./passages";
+import type { DesignFinding } from "./finding";
+import { STUDY } from "./passages";
 import type { Mention, Wording } from "./wording";
 
 const MENDELIAN = cue`mendelian randomi[sz]ation`;
-const THIS_REVIEW = cue`this (?:(?!retrospective|chart)\w+ )?review; we review`;
 const GROUP_FIGURES = cue`mean; median; average; retrospective\w*; prospective\w*; consecutive; series; cohort; patients (?:were|underwent)`;
+
+/** A narrative review speaks of other studies' patients, but counts none and has no results. */
+function readEssay(wording: Wording): DesignFinding {
+  const review = wording.hasPlace("results") ? undefined : readAvowedReview(wording);
+  return review && !findHeadCount(wording) ? (readCaseReport(wording) ?? review) : undefined;
+}
 
 function readStudyOfPeople(wording: Wording, people: Mention | undefined): DesignFinding {
   return (
+    readEssay(wording) ??
     readLaboratoryStudy(wording) ??
     readRandomizedTrial(wording) ??
     readEconomicAnalysis(wording) ??
@@ -29,7 +39,7 @@ function readStudyOfPeople(wording: Wording, people: Mention | undefined): Desig
 function readPaperWithoutSample(wording: Wording): DesignFinding {
   return (
     readCaseReport(wording) ??
-    because("review", findReviewTitle(wording) ?? wording.find(THIS_REVIEW, ANYWHERE)) ??
+    readAvowedReview(wording) ??
     readLaboratoryStudy(wording) ??
     readRandomizedTrial(wording) ??
     readEconomicAnalysis(wording) ??
@@ -42,7 +52,8 @@ function readPaperWithoutSample(wording: Wording): DesignFinding {
 
 /** Designs that quote other designs come first: a review of trials is not a trial. */
 export function estimateDesign(wording: Wording): DesignFinding {
-  const secondary = readStatement(wording) ?? readTitledCaseReport(wording);
+  const secondary =
+    readStatement(wording) ?? readEconomicModel(wording) ?? readTitledCaseReport(wording);
   if (secondary) return secondary;
   // No chip fits these genetic analyses, which speak of randomization, cohorts and pooling alike.
   if (wording.findOwn(MENDELIAN)) return;

@@ -1,14 +1,15 @@
 import type { EvidenceLevel, StudyType } from "@lamella/contract";
 
-import { findProspectiveDesign } from "./designs/observational";
+import { findPeople } from "./designs/people";
 import { because, type LevelFinding } from "./finding";
+import { estimateDiagnosticLevel, estimatePrognosticLevel } from "./ladders/observationalLevel";
 import { estimateReviewLevel } from "./ladders/reviewLevel";
-import { findTrialRigor, findTrialWeakness } from "./ladders/trialLevel";
+import { estimateTrialLevel } from "./ladders/trialLevel";
 import type { Wording } from "./wording";
 
 /** Laboratory work, protocols, surveys and the like stand on no clinical ladder. */
 const USUAL_LEVELS: Partial<Record<StudyType, EvidenceLevel>> = {
-  "rct": 2,
+  "rct": 1,
   "nonrandomized-trial": 2,
   "prospective-cohort": 2,
   "cohort": 3,
@@ -28,19 +29,29 @@ const USUAL_LEVELS: Partial<Record<StudyType, EvidenceLevel>> = {
 function climbLadder(studyType: StudyType, wording: Wording): LevelFinding {
   switch (studyType) {
     case "rct":
-      return findTrialWeakness(wording) ?? findTrialRigor(wording);
+      return estimateTrialLevel(wording);
     case "systematic-review":
     case "scoping-review":
+      return estimateReviewLevel(wording, { pooled: false });
     case "meta-analysis":
     case "network-meta-analysis":
-      return estimateReviewLevel(wording);
+      return estimateReviewLevel(wording, { pooled: true });
     case "diagnostic-study":
-      return because(2, findProspectiveDesign(wording));
+      return estimateDiagnosticLevel(wording);
+    case "validation-study":
+      return because(3, findPeople(wording));
+    case "prospective-cohort":
+      return estimatePrognosticLevel(wording);
   }
 }
 
 /** The level that an orthopedic journal would give. An empty basis means the design alone decided. */
-export function estimateLevel(studyType: StudyType, wording: Wording): LevelFinding {
-  const usual = USUAL_LEVELS[studyType];
+export function estimateLevel(
+  studyType: StudyType,
+  wording: Wording,
+  { indexed }: { indexed: boolean },
+): LevelFinding {
+  // Journals give Level II to most trials whose only sign is a passing "randomly divided".
+  const usual = studyType === "rct" && !indexed ? 2 : USUAL_LEVELS[studyType];
   return climbLadder(studyType, wording) ?? (usual && { value: usual, basis: [] });
 }

@@ -6,6 +6,7 @@ export type Place = SectionRole | "title" | "body";
 
 export interface Passage {
   place: Place;
+  label: string | null;
   text: string;
 }
 
@@ -15,10 +16,13 @@ export const HEADLINE: Place[] = [...DECLARED, "title"];
 export const METHODS: Place[] = [...HEADLINE, "aim", "methods", "body"];
 export const STUDY: Place[] = [...METHODS, "results"];
 export const ANYWHERE: Place[] = [...STUDY, "background", "conclusion", "other"];
+export const ABSTRACT = ANYWHERE.filter((place) => place !== "title");
 
+/** The authors' design and level lines go first, so that their words are the ones quoted. */
 export function readPassages(record: PubmedRecord): Passage[] {
   const sections = record.sections.map((section): Passage => ({
     place: sectionRole(section) ?? "body",
+    label: section.label,
     text: section.text,
   }));
   // With no methods section, the methods are told under whatever label comes to hand.
@@ -27,5 +31,9 @@ export function readPassages(record: PubmedRecord): Passage[] {
       if (section.place === "background" || section.place === "other") section.place = "body";
     }
   }
-  return [{ place: "title", text: record.title }, ...sections];
+  return [
+    ...sections.filter(({ place }) => DECLARED.includes(place)),
+    { place: "title", label: null, text: record.title },
+    ...sections.filter(({ place }) => !DECLARED.includes(place)),
+  ];
 }

@@ -1,6 +1,7 @@
-import { type Cue, symbolAt, WORD_KEYS, wordKey } from "./cue";
+import type { Cue } from "./cue";
 import { concernsOtherWork } from "./otherWork";
 import { METHODS, type Passage, type Place } from "./passages";
+import { WordIndex } from "./wordIndex";
 
 export interface Mention {
   /** Exactly as the paper has them. */
@@ -9,63 +10,63 @@ export interface Mention {
   start: number;
 }
 
-/** A paper's words, indexed in one pass so that hundreds of phrases are cheap to look up. */
+/** A paper's words, indexed once so that hundreds of phrases are cheap to look up. */
 export class Wording {
   private readonly text: string;
-  /** Chains of the words that share a key. Word 0 ends a chain. */
-  private readonly lastWord = new Uint16Array(WORD_KEYS);
-  private readonly earlierWord = [0];
-  private readonly wordStart = [0];
+  private readonly index: WordIndex;
 
-  constructor(private readonly passages: Passage[]) {
-    const text = passages.map((passage) => passage.text).join("\n");
-    this.text = text;
-    for (let index = 0; index < text.length && this.wordStart.length <= 0xffff; index++) {
-      if (!symbolAt(text, index)) continue;
-      const key = wordKey(text, index);
-      this.earlierWord.push(this.lastWord[key] ?? 0);
-      this.lastWord[key] = this.wordStart.push(index) - 1;
-      do index++;
-      while (symbolAt(text, index));
-    }
+  constructor(readonly passages: Passage[]) {
+    this.text = passages.map((passage) => passage.text).join("\n");
+    this.index = new WordIndex(this.text);
   }
 
   hasPlace(place: Place): boolean {
     return this.passages.some((passage) => passage.place === place);
   }
 
-  /** Every mention, in reading order. */
-  findAll(cue: Cue, places = METHODS): Mention[] {
-    const mentions: Mention[] = [];
-    for (const { key, pattern } of cue) {
-      for (let word = this.lastWord[key]; word; word = this.earlierWord[word]) {
-        const start = this.wordStart[word] ?? 0;
-        pattern.lastIndex = start;
-        if (!pattern.test(this.text)) continue;
+  /** The first mention at or after `from`. */
+  find(cue: Cue, places = METHODS, from = 0): Mention | undefined {
+    const { index, text } = this;
+    let first: Mention | undefined;
+    let limit = text.length;
+    for (const { key, fourthSymbols, pattern } of cue) {
+      for (let start = index.first(key); start >= 0 && start < limit; start = index.next(start)) {
+        if (start < from || !(fourthSymbols & (1 << index.fourthSymbol(start)))) continue;
         const place = this.placeAt(start);
-        if (!places.includes(place)) continue;
-        mentions.push({ words: this.text.slice(start, pattern.lastIndex), place, start });
+        pattern.lastIndex = start;
+        if (!places.includes(place) || !pattern.test(text)) continue;
+        first = { words: text.slice(start, pattern.lastIndex), place, start };
+        limit = start;
       }
     }
-    return mentions.length > 1 ? mentions.sort((a, b) => a.start - b.start) : mentions;
+    return first;
   }
 
-  find(cue: Cue, places = METHODS): Mention | undefined {
-    return this.findAll(cue, places).at(0);
+  findAll(cue: Cue, places: Place[]): Mention[] {
+    const mentions: Mention[] = [];
+    for (let next = this.find(cue, places); next; next = this.find(cue, places, next.start + 1)) {
+      mentions.push(next);
+    }
+    return mentions;
   }
 
   /** The first mention that is about this paper, not about earlier, excluded or future work. */
   findOwn(cue: Cue, places = METHODS): Mention | undefined {
-    return this.findAll(cue, places).find(
-      ({ start, words }) => !concernsOtherWork(this.text, start, start + words.length),
-    );
+    let mention = this.find(cue, places);
+    while (
+      mention &&
+      concernsOtherWork(this.text, mention.start, mention.start + mention.words.length)
+    ) {
+      mention = this.find(cue, places, mention.start + 1);
+    }
+    return mention;
   }
 
-  private placeAt(index: number): Place {
+  private placeAt(position: number): Place {
     let end = 0;
     for (const { place, text } of this.passages) {
       end += text.length + 1;
-      if (index < end) return place;
+      if (position < end) return place;
     }
     return "body";
   }

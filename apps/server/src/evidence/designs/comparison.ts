@@ -9,8 +9,8 @@ const SERIES = cue`case series; consecutive series; series of; single (?:arm|gro
 const SIGNS: [weight: number, places: Place[], cue: Cue][] = [
   [-9, DECLARED, SERIES],
   [-4, METHODS, SERIES],
-  [2, DECLARED, COHORT],
-  [1, METHODS, COHORT],
+  [1, DECLARED, COHORT],
+  [2, METHODS, COHORT],
   [
     4,
     STUDY,
@@ -22,7 +22,7 @@ const SIGNS: [weight: number, places: Place[], cue: Cue][] = [
   [
     3,
     HEADLINE,
-    cue`versus; vs; compar(?:ed|ison|ing|able|ative); than; risk factors?; predict\w+; associat(?:ed|ions?); risk of; with (?:and|or) without`,
+    cue`versus; vs; compar(?:ed|ison|ing|able|ative); than; risk factors?; predict\w+; associated with; associations?; risk; with and without; relationship between; correlat\w+; differences?`,
   ],
   [
     3,
@@ -37,10 +37,17 @@ const SIGNS: [weight: number, places: Place[], cue: Cue][] = [
     cue`
     compared (?:with|to) (?:those|patients|controls); than (?:in )?(?:those|patients|controls); those (?:without|who did not); with and without; controls
     (?<=(?:were|was) )compared (?:between|with|across|among); stratified (?:by|into|according); divided into; categori[sz]ed (?:into|by|as); grouped (?:by|according|into)
-    in the (?:\w+ ){1,3}(?:group|cohort)`,
+    in the (?!overall|entire|whole|total)(?:\w+ ){1,3}(?:group|cohort)`,
   ],
   [1, METHODS, cue`compar(?:e|ed|es|ing)`],
-  [1, STUDY, cue`versus; vs`],
+  [2, STUDY, cue`versus; vs`],
+  [1, STUDY, cue`\d[\d,]{2,10} (?:\w+ )?(?:patients|participants|hips|knees|players)`],
+  [2, STUDY, cue`(?<=(?:underwent|received|with|using) )either; \d+\) (?:or|and) ~ \(n ?= ?\d+\)`],
+  [
+    1,
+    STUDY,
+    cue`significantly (?:higher|lower|more|less|greater|longer|shorter); no (?:\w+ ){0,2}differences?; associated with; correlated with; more likely`,
+  ],
   [
     1,
     STUDY,
@@ -49,7 +56,7 @@ const SIGNS: [weight: number, places: Place[], cue: Cue][] = [
   [
     1,
     HEADLINE,
-    cue`effects? of; impact; influenc\w+; affects?; increase[sd]; higher; lower; greater; similar; worse; superior; inferior; relationship; correlat\w+; differences?`,
+    cue`effects? of; impact; influenc\w+; affects?; increase[sd]; higher; lower; greater; similar; worse; superior; inferior; equal`,
   ],
   [
     2,

@@ -4,7 +4,7 @@ import { HEADLINE, STUDY } from "../passages";
 import type { Wording } from "../wording";
 
 /** Donor and animal tissue is also implanted in patients. */
-const NOT_A_GRAFT = String.raw`(?! (?:\w+ )?(?:\w*grafts?|donors?|derived|collagen|patch|serum|thrombin|bites?|transplant\w*))`;
+const NOT_A_GRAFT = String.raw`(?! (?:\w+ )?(?:\w*grafts?|donors?|derived|collagen|patch|serum|thrombin|bites?|o?estrogens?|transplant\w*))`;
 
 const CADAVER = cue`
   cadaver(?:s|ic)?${NOT_A_GRAFT}(?: (?:study|specimens|knees|shoulders|model))?; embalmed; body donors
@@ -14,7 +14,7 @@ const ANIMAL = cue`
   zebrafish; monkeys; rodents?; animal (?:model|study|experiments?); animals were
   canine${NOT_A_GRAFT}; equine${NOT_A_GRAFT}; ovine model`;
 const BENCH = cue`
-  laboratory study; basic science; in vitro(?! fertili); ex vivo; sawbones?; bench(?:top| test\w*)
+  laboratory study; basic science study; in vitro(?! fertili); ex vivo; sawbones?; bench(?:top| test\w*)
   porcine${NOT_A_GRAFT}; bovine${NOT_A_GRAFT}; ovine
   biomechanical(?:ly)? test\w*; load(?:ed)? to failure; cyclic(?:al|ally)? load\w*; testing machine; mechanical testing
   synthetic (?:bone models?|bones|femora|femurs|tibiae?|humeri); composite (?:femora|femurs|tibiae|humeri)
@@ -26,8 +26,11 @@ const SIMULATION = cue`
   computer (?:simulations?|model\w*); musculoskeletal (?:model\w*|simulations?); simulation study; numerical (?:model\w*|simulations?)`;
 const BIOMECHANICS = cue`biomechanical (?:study|comparison|analysis|evaluation|investigation|effects?|assessment)`;
 const CLINICAL = cue`
-  patients (?:who )?(?:underwent|received|undergoing|treated); patients were; consecutive patients; \d+ (?:\w+ )?(?:patients|participants|women|children)
+  patients (?:who )?(?:underwent|received|undergoing|treated); patients were; consecutive patients; \d+ (?:\w+ ){0,2}(?:patients|participants|women|children|volunteers)
+  participants were; subjects were; women were; placebo
   follow up; retrospective\w*; year old (?:man|woman|boy|girl|male|female)`;
+const PATIENTS_RANDOMIZED = cue`patients (?:\(n ?= ?\d+\) )?were random\w+`;
+const TRIAL = cue`randomi[sz]ed ~ trial`;
 const CALLS_ITSELF_LABORATORY = cue`
   laboratory study; basic science; cadaver(?:ic)? (?:\w+ )?study; finite element; in vitro study; simulation study
   rats?; mice; mouse; rabbits?`;
@@ -45,6 +48,8 @@ function readMaterial(wording: Wording): DesignFinding {
 /** Work on cadavers, animals, cells or models, however the specimens were allocated. */
 export function readLaboratoryStudy(wording: Wording): DesignFinding {
   const material = readMaterial(wording);
-  if (!material || wording.find(CALLS_ITSELF_LABORATORY, HEADLINE)) return material;
-  return wording.find(CLINICAL, STUDY) ? undefined : material;
+  if (!material || wording.find(PATIENTS_RANDOMIZED)) return;
+  if (wording.find(CALLS_ITSELF_LABORATORY, HEADLINE)) return material;
+  const titledTrial = material.value === "laboratory-study" && wording.find(TRIAL, HEADLINE);
+  return titledTrial || wording.find(CLINICAL, STUDY) ? undefined : material;
 }

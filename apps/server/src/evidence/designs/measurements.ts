@@ -18,17 +18,19 @@ const VALIDATION_TITLE = cue`
   validation; validity; reliability; reproducibility; psychometric; cross cultural adaptation; agreement; measurement properties; repeatability`;
 const IMAGE_MODEL = cue`deep learning; convolutional neural; large language models?; chatgpt; chatbots?; natural language processing`;
 const CROSS_SECTIONAL = cue`cross sectional(?! areas?| imag| geometr| view| shape| diameter)(?: study)?; global burden of disease; nhanes; normative (?:study|values|data)`;
-const MORPHOLOGY_TITLE = cue`morphometr\w+; anatomic(?:al)? (?:study|analysis|variations?); morphologic(?:al)? (?:study|analysis)`;
+const MORPHOLOGY_TITLE = cue`morphometr\w+; anatomic(?:al)? (?:study|analysis|variations?); morphologic(?:al)? (?:study|analysis); prevalence study; malpractice; litigation; social media; readability`;
 const MOTION_LABORATORY = cue`
   motion (?:capture|analysis); force (?:plates?|platforms?); surface electromyography; ground reaction forces?
+  participants (?:performed|walked|ran); completed testing; self selected (?:pace|speed); landings?
   healthy (?:\w+ ){0,2}(?:volunteers|participants|adults|subjects|men|males|individuals)`;
 const OVER_TIME = cue`follow(?:ed)? up; followed for; postoperative\w*; longitudinal; cohort study; case control; case series; risk factors?; underwent; survival`;
 
+export function readEconomicModel(wording: Wording): DesignFinding {
+  return because("economic-analysis", wording.findOwn(ECONOMIC_MODEL));
+}
+
 export function readEconomicAnalysis(wording: Wording): DesignFinding {
-  return because(
-    "economic-analysis",
-    wording.find(ECONOMIC_TITLE, HEADLINE) ?? wording.findOwn(ECONOMIC_MODEL),
-  );
+  return because("economic-analysis", wording.find(ECONOMIC_TITLE, HEADLINE));
 }
 
 function readSingleOccasion(wording: Wording): DesignFinding {
@@ -42,7 +44,7 @@ function readSingleOccasion(wording: Wording): DesignFinding {
   );
 }
 
-const DIAGNOSIS_TITLE = cue`diagnos\w+; detect\w+; accura\w+; screening; sensitivity; thresholds?`;
+const DIAGNOSIS_TITLE = cue`diagnos\w+; detect\w+; accura\w+; screening; sensitivity; thresholds?; tests?; signs?`;
 
 /** Studies that measure, ask or test at one time, and follow no treatment to its outcome. */
 export function readMeasurementStudy(wording: Wording): DesignFinding {

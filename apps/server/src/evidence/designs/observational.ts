@@ -10,8 +10,9 @@ const CASE_CONTROL = cue`case control(?:led)?(?: study)?; cases (?:and|were matc
 const DATABASE = cue`
   national ~ (?:database|registry|register|sample|data ?bank); nationwide ~ (?:database|registry|register|sample|study|cohort|analysis)
   claims (?:data\w*|analysis); administrative (?:\w+ )?data\w*; insurance (?:\w+ )?database; database (?:study|analysis)
-  arthroplasty regist(?:er|ry); joint (?:replacement )?registry; ligament regist(?:er|ry); fracture regist(?:er|ry); regist(?:er|ry) (?:based|study|analysis)
-  pearldiver; trinetx; nsqip; marketscan; medicare (?:\w+ )?(?:data\w*|beneficiaries); seer; premier healthcare; national surgical quality improvement`;
+  arthroplasty regist(?:er|ry); joint replacement registry; ligament regist(?:er|ry); fracture regist(?:er|ry); regist(?:er|ry) (?:based|study|analysis)
+  pearldiver; trinetx; nsqip; marketscan; medicare (?:\w+ )?(?:data\w*|beneficiaries); seer; premier healthcare; national surgical quality improvement
+  national electronic (?:injury )?surveillance system; neiss; epic cosmos; quality outcomes database; statewide ~ database`;
 const RETROSPECTIVE = cue`retrospective(?:ly)?(?: cohort| comparative)?(?: study)?; chart review; records were reviewed; historical (?:controls?|cohort)`;
 /** A later look at "prospectively collected" data is retrospective: the question came afterwards. */
 const PROSPECTIVE = cue`

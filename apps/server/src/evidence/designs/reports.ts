@@ -11,7 +11,7 @@ const ONE_PATIENT = cue`
   report(?:s|ed)? (?:on |here |herein )?(?:an?|the|one|two) (?:\w+,? ){0,3}?(?:cases?|patient)(?! series| control| reported| specific)
   present(?:s|ed)? (?:here |herein )?(?:an?|the|one|two) (?:\w+,? ){0,3}?(?:cases?|patient)(?! series| control| reported| specific)
   describes? (?:an?|the|one|two) (?:\w+,? ){0,3}?(?:cases?|patient)(?! series| control| reported| specific)
-  this case(?! series| control| cohort| matched)(?: report)?; a case of; in (?:his|her) (?:early |late |mid )?\d0s; first reported case`;
+  this case(?! series| control| cohort| matched)(?: report)?; a case (?:of|report); in (?:his|her) (?:early |late |mid )?\d0s; first reported case; single case`;
 const TECHNIQUE_TITLE = cue`
   technical (?:note|tips?|tricks?|report|description); surgical technique; operative technique; tips and tricks; how (?:i|we) do it; step by step`;
 const TECHNIQUE = cue`

@@ -1,7 +1,7 @@
 import { cue } from "../cue";
 import { because, type DesignFinding } from "../finding";
 import { ANYWHERE, HEADLINE, STUDY } from "../passages";
-import type { Mention, Wording } from "../wording";
+import type { Wording } from "../wording";
 
 const SYSTEMATIC = cue`
   systematic (?:\w+ ){0,2}(?:review|search|overview); systematically (?:review|search)\w*
@@ -10,23 +10,25 @@ const SYSTEMATIC = cue`
 const THIS_SYSTEMATIC = cue`(?<=(?:this|our|present|current) )systematic review; (?<=(?:this|our|present|current) )meta analysis`;
 const SCOPING = cue`scoping (?:\w+ )?review; evidence map(?:ping)?; mapping review`;
 const LITERATURE_SEARCH = cue`
-  pubmed; medline; embase; cochrane; scopus; web of science; cinahl; google scholar
+  pubmed; medline; embase; cochrane; web of science; cinahl
   literature (?:search\w*|was searched); search of the (?:\w+ )?literature
   databases were (?:\w+ )?searched; electronic databases
   studies (?:were included|met (?:the |our )?(?:inclusion|eligibility)); included (?:studies|trials|articles)
-  articles (?:were (?:included|selected|screened)|met); eligible (?:studies|trials|articles)`;
+  trials (?:were included|met (?:the |our )?inclusion); articles (?:were (?:included|selected|screened)|met); eligible (?:studies|trials|articles)`;
 const NETWORK = cue`network meta ?analys[ie]s; mixed treatment comparisons?`;
-const META_ANALYSIS = cue`(?<!items for systematic reviews? (?:and|&) )meta ?analysis; meta analy(?:tic\w*|[sz]ed); meta regression`;
+const META_ANALYSIS = cue`(?<!items for (?:systematic reviews? (?:and|&) )?)meta ?analysis; meta analy(?:tic\w*|[sz]ed); meta regression`;
 const POOLING = cue`
   meta analyses (?:were|was|showed|revealed|using|indicated); (?<=(?:performed|conducted) )meta analyses
   random effects? (?:model\w*|meta analyses); fixed effects? model\w*; revman; review manager; forest plots?
   pooled ~ (?:estimates?|rates?|analys[ie]s|effects?|odds|risks?|prevalence|incidence|sensitivity|proportions?|differences?|results)
-  (?<=(?:were|was|we) )pooled; standardi[sz]ed mean differences?; weighted mean differences?; smd; wmd; mantel haenszel`;
+  (?<=(?:were|was|we) )pooled; standardi[sz]ed mean differences?; weighted mean differences?; smd; wmd; pooling; mantel haenszel
+  risk ratios?; rr … 95%; mean difference … 95%; quantitative (?:review|synthesis)`;
 const NARRATIVE_NAME = cue`narrative (?:\w+ )?review; non ?systematic review; clinical review; current concepts?`;
 const NARRATIVE_TITLE = cue`
   (?<!(?:retrospective|chart|records?|case|year|database|institutional|cent(?:er|re)|cohort|radiographic|peer) )review(?! of (?:\d+|our))
   overview; update; state of the art; what(?:'s|’s| is) new; current (?:evidence|status|trends|perspectives?|management)
   recent advances; advances in; primer`;
+const THIS_REVIEW = cue`this (?:(?!retrospective|chart)\w+ )?review; our review; we review`;
 const NARRATIVE = cue`
   this (?:(?!retrospective|chart)\w+ ){0,2}(?:review|overview|chapter); present review; current review; review article
   (?<=(?:this|the|present) )article (?:\w+ ){0,2}(?:review|discuss|summari[sz]e|outline|provide|highlight|focus|explore|cover|address|examine)(?:s|es)?
@@ -65,10 +67,11 @@ export function readSystematicReview(wording: Wording): DesignFinding {
   );
 }
 
-export function findReviewTitle(wording: Wording): Mention | undefined {
-  return wording.find(NARRATIVE_NAME, HEADLINE) ?? wording.find(NARRATIVE_TITLE, HEADLINE);
+export function readAvowedReview(wording: Wording): DesignFinding {
+  const title = wording.find(NARRATIVE_NAME, HEADLINE) ?? wording.find(NARRATIVE_TITLE, HEADLINE);
+  return because("review", title ?? wording.find(THIS_REVIEW, ANYWHERE));
 }
 
 export function readNarrativeReview(wording: Wording): DesignFinding {
-  return because("review", findReviewTitle(wording) ?? wording.find(NARRATIVE, ANYWHERE));
+  return because("review", wording.find(NARRATIVE, ANYWHERE));
 }

@@ -1,12 +1,13 @@
 import { cue } from "../cue";
 import { because, type DesignFinding } from "../finding";
 import { ANYWHERE, HEADLINE } from "../passages";
-import type { Wording } from "../wording";
+import type { Mention, Wording } from "../wording";
+import { findPeople } from "./people";
 
 const PROTOCOL_TITLE = cue`
   study protocol; trial protocol; review protocol; research protocol; analysis protocol
   protocol (?:for|of) (?:an?|the) … (?:trial|study|review|meta analysis|rct|cohort)
-  rationale,? (?:and )?(?:study )?design; design and rationale; statistical analysis plan`;
+  rationale,? (?:and )?(?:study )?design; design (?:and )?rationale; statistical analysis plan`;
 const PLANNED = cue`
   will be (?:randomi[sz]ed|randomly|recruited|enrolled|allocated|searched)
   will (?:recruit|enroll?|randomi[sz]e|search)`;
@@ -20,7 +21,7 @@ const GUIDELINE_TITLE = cue`
   guidelines? (?:for|on|summary|update); position (?:statement|paper); recommendations (?:of|from) the`;
 const STUDY_OF_GUIDELINES = cue`
   adheren\w+; complian\w+; concordan\w+; implement\w+; apprais\w+; quality; impact; chatgpt
-  language models?; review of; survey`;
+  language models?; review of; survey; effects?; meta analysis; trial; study`;
 const CONSENSUS_TITLE = cue`
   consensus (?:statements?|study|recommendations?|guidelines?|on|conference|report); delphi
   expert consensus; formal consensus; international consensus(?! meeting)`;
@@ -30,6 +31,13 @@ const CONSENSUS = cue`
 const BIBLIOMETRICS = cue`
   bibliometric\w*; scientometric\w*; most (?:frequently |highly )?cited (?:articles|papers|studies|publications)
   citation analysis; vosviewer; citespace; altmetric`;
+const POOLED = cue`meta analysis`;
+
+/** A clinical study may use a Delphi round only to agree on its definitions. */
+function findConsensusMethod(wording: Wording): Mention | undefined {
+  const method = wording.findOwn(CONSENSUS);
+  return method && !findPeople(wording) ? method : undefined;
+}
 
 /** Papers that plan, judge or count studies, and so borrow the words of every other design. */
 export function readStatement(wording: Wording): DesignFinding {
@@ -37,10 +45,13 @@ export function readStatement(wording: Wording): DesignFinding {
   return (
     because("opinion", wording.find(OPINION_TITLE, HEADLINE) ?? wording.find(OPINION, ANYWHERE)) ??
     because("protocol", wording.find(PROTOCOL_TITLE, HEADLINE) ?? wording.find(PLANNED)) ??
-    because("bibliometric-study", wording.find(BIBLIOMETRICS)) ??
+    because(
+      "bibliometric-study",
+      wording.find(POOLED, HEADLINE) ? undefined : wording.find(BIBLIOMETRICS),
+    ) ??
     because(
       "consensus",
-      wording.findOwn(CONSENSUS_TITLE, HEADLINE) ?? wording.findOwn(CONSENSUS),
+      wording.findOwn(CONSENSUS_TITLE, HEADLINE) ?? findConsensusMethod(wording),
     ) ??
     (guideline && !wording.find(STUDY_OF_GUIDELINES, HEADLINE)
       ? because("guideline", guideline)

@@ -6,16 +6,19 @@ import type { Wording } from "../wording";
 const AFFIRMED = "(?<!(?:non|not|without|mendelian) )";
 
 const NAMED_TRIAL = cue`
-  ${AFFIRMED}randomi[sz]ed,? (?:[\w/]+,? ){0,7}?(?:trial|study|comparison|design|investigation|evaluation|experiment)
+  ${AFFIRMED}randomi[sz]ed,? (?:(?!trials|studies|order)[\w/():]+,? ){0,7}?(?:trial|study|comparison|design|investigation|evaluation|experiment)
   (?<=(?:an?|this|pilot|blind|blinded|cent(?:er|re)|prospective|pragmatic) )rct(?! (?:repair|size|group))`;
 const THIS_TRIAL = cue`(?<=(?:this|present|we (?:conducted|performed|did) a) (?:[\w,]+ ){0,4})${AFFIRMED}randomi[sz]ed ~ (?:trial|study)`;
 const ALLOCATION = cue`
-  ${AFFIRMED}randomly (?:and \w+ )?(?:assigned|allocated|divided|distributed|separated|placed|received?|treated|grouped|split|allotted|categori[sz]ed|classified|to|into)
-  (?<=(?:were|was|we|been|and|then|being|patients|participants) (?:\w+ly |then |block |cluster )?)randomi[sz]ed(?! (?:\w+ ){0,2}(?:trials|studies))
+  ${AFFIRMED}randomly (?:and \w+ )?(?:assigned|allocated|divided|distributed|separated|placed|received?|treated|grouped|split|allotted|categori[sz]ed|classified|closed|given|administered|to|into)
+  (?<!(?:images|radiographs|scans|order|responses) (?:were|was) )(?<=(?:were|was|we|been|and|then|being|patients|participants) (?:\w+ly |then |block |cluster )?)randomi[sz]ed(?! (?:\w+ ){0,2}(?:trials|studies))
   ${AFFIRMED}randomi[sz]ed (?:to|into|\d+|in a|fashion|manner); ${AFFIRMED}randomi[sz]ation
-  ${AFFIRMED}random (?:allocation|assignment|number table); assigned (?:randomly|at random); allocated (?:randomly|at random); divided randomly`;
+  ${AFFIRMED}random (?:allocation|assignment|number table); assigned (?:randomly|at random); allocated (?:randomly|at random)
+  divided ~ randomly; ${AFFIRMED}randomi[sz]ed (?:groups|arms|series); randomly underwent
+  random(?:i[sz]ed)? order … (?:visits|sessions|days|washout)`;
 const BLINDED_TRIAL = cue`double blind(?:ed)? ~ (?:trial|study|comparison); placebo controlled ~ (?:trial|study)`;
-const ROTATOR_CUFF_TEAR = cue`cuff tears? \(rcts?\)`;
+/** In shoulder papers, an "RCT" can be a rotator cuff tear. */
+export const ROTATOR_CUFF_TEAR = cue`cuff tears? \(rcts?\)`;
 const OBSERVATIONAL = cue`
   retrospective\w*; cohort study; case control; case series; cross sectional; observational; non ?randomi[sz]ed`;
 const NONRANDOMIZED = cue`

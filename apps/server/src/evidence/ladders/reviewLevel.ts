@@ -1,8 +1,9 @@
 import { cue } from "../cue";
+import { ROTATOR_CUFF_TEAR } from "../designs/trials";
 import { because, type LevelFinding } from "../finding";
 import { NUMERAL, weakestLevelIn } from "../numerals";
-import { STUDY } from "../passages";
-import type { Wording } from "../wording";
+import { ANYWHERE, STUDY } from "../passages";
+import type { Mention, Wording } from "../wording";
 
 const STUDIES = "(?:studies|trials|articles|series|cohorts|designs)";
 /** A number before the next "level" counts studies: "level II, 3 level IV". */
@@ -19,12 +20,11 @@ const OBSERVATIONAL = cue`
   non ?randomi[sz]ed(?: ~ ${STUDIES})?; non ?rcts?; (?<!(?:prospective|randomi[sz]ed),? )comparative (?:\w+ )?${STUDIES}; registry (?:based )?studies
   newcastle ottawa; robins i`;
 const LESSER_TRIALS = cue`
-  quasi ?(?:randomi[sz]ed|rcts?|experimental); prospective (?:cohort|comparative)(?: ${STUDIES})?; prospective studies
+  quasi ?(?:randomi[sz]ed|rcts?|experimental); prospective (?:cohort|comparative)(?: ${STUDIES})?
   (?<!randomi[sz]ed,? )controlled clinical trials`;
-const TRIALS = cue`(?<!non )randomi[sz]ed ~ (?:trials?|studies); rcts`;
-const ROTATOR_CUFF_TEARS = cue`cuff tears? \(rcts?\)`;
-const COMPARING = cue`studies (?:that |which )?(?:directly )?compar(?:ing|ed)`;
-const DOUBTFUL_TRIALS = cue`high risk of bias; low (?:quality|certainty); certainty … low; quality of (?:the )?evidence … low`;
+const TRIALS = cue`(?<!non )randomi[sz]ed ~ (?:trials?|studies)`;
+const RCTS = cue`rcts`;
+const BESIDE_TRIALS = cue`(?<!randomi[sz]ed,? )prospective studies; cohorts; ccts`;
 
 function readIncludedLevels(wording: Wording): LevelFinding {
   const findings = wording.findAll(INCLUDED_LEVELS, STUDY).flatMap((mention) => {
@@ -34,24 +34,29 @@ function readIncludedLevels(wording: Wording): LevelFinding {
   return findings.sort((a, b) => b.value - a.value).at(0);
 }
 
-function readIncludedTrials(wording: Wording): LevelFinding {
-  const trials = wording.findOwn(TRIALS, STUDY);
-  if (!trials || (trials.words === "RCTs" && wording.find(ROTATOR_CUFF_TEARS, STUDY))) return;
+function findIncludedTrials(wording: Wording): Mention | undefined {
   return (
-    because(2, wording.find(DOUBTFUL_TRIALS, ["results", "conclusion", "body"]), trials) ??
-    because(1, trials)
+    wording.findOwn(TRIALS, STUDY) ??
+    (wording.find(ROTATOR_CUFF_TEAR, ANYWHERE) ? undefined : wording.findOwn(RCTS, STUDY))
   );
 }
 
-/** A review is as strong as the weakest studies that it includes, and has no level if it names none. */
-export function estimateReviewLevel(wording: Wording): LevelFinding {
+/**
+ * A review is as strong as the weakest studies that it includes, and has no level if it names
+ * none. Level I also takes trials alike enough to be pooled.
+ */
+export function estimateReviewLevel(
+  wording: Wording,
+  { pooled }: { pooled: boolean },
+): LevelFinding {
+  const trials = findIncludedTrials(wording);
   return (
     readIncludedLevels(wording) ??
     because(4, wording.findOwn(ANY_DESIGN, STUDY)) ??
-    (wording.find(TRIALS, STUDY) ? undefined : because(4, wording.find(SERIES_APPRAISAL, STUDY))) ??
+    because(4, trials ? undefined : wording.find(SERIES_APPRAISAL, STUDY)) ??
     because(3, wording.findOwn(OBSERVATIONAL, STUDY)) ??
     because(2, wording.findOwn(LESSER_TRIALS, STUDY)) ??
-    readIncludedTrials(wording) ??
-    because(3, wording.findOwn(COMPARING, STUDY))
+    because(2, trials && wording.findOwn(BESIDE_TRIALS, STUDY)) ??
+    because(pooled ? 1 : 2, trials)
   );
 }

@@ -3,21 +3,35 @@ import { because, type LevelFinding } from "../finding";
 import { ANYWHERE, HEADLINE } from "../passages";
 import type { Wording } from "../wording";
 
-const LESSER_TITLE = cue`pilot; feasibility; preliminary; exploratory; subgroup; proof of concept`;
+const LESSER_TITLE = cue`pilot; feasibility; exploratory; subgroup; proof of concept`;
 const LESSER = cue`
   pilot ~ (?:trial|study|rct); feasibility (?:trial|study|rct)
-  quasi ?random\w+; pseudo ?random\w+; partially randomi[sz]ed; alternat(?:e|ely|ing) (?:allocat|assign)\w+; date of birth; birth (?:date|year); odd (?:and|or) even
-  secondary (?:\w+ )?analysis; post hoc (?:\w+ )?analysis of; subgroup analysis of; exploratory analysis of; sub ?study; ancillary study; interim analysis
-  retrospective(?:ly)?(?! regist)`;
-const RANDOMIZED = cue`randomi[sz]ed(?: ~ (?:trial|study))?; rct`;
+  quasi ?random\w+; pseudo ?random\w+; partially randomi[sz]ed; odd (?:and|or) even
+  alternat(?:e|ely|ing) (?:allocat|assign|sequenc|fashio)\w+; date of birth; birth (?:date|year)
+  secondary (?:\w+ )?analysis(?! (?:was|showed|included)); post hoc (?:\w+ )?analysis of
+  subgroup analysis of; exploratory analysis of; sub ?study; ancillary study
+  subset of (?:patients|participants) from; retrospective(?:ly)?(?! regist)
+  (?<=(?:from|on|of|in) (?:a|two|\d) )previous(?:ly \w+)? (?:prospective,? )?randomi[sz]ed`;
 const SAFEGUARD = cue`
-  double blind(?:ed)?; triple blind(?:ed)?; single blind(?:ed)?; blinded; masked; placebo; sham; concealed; intention to treat
-  primary (?:outcome|end ?point); multicent(?:er|re); nct\d+; isrctn\d*`;
+  double blind(?:ed)?; triple blind(?:ed)?; double masked; assessor (?:blind(?:ed)?|masked)
+  blinded assess\w+; placebo; sham; concealed; sealed envelopes?; computer generated
+  intention to treat; non ?inferiority; \d\d% (?:ci|confidence intervals?)`;
+/** Few trials keep four fifths of their patients for more than a decade. */
+const LATE_FOLLOW_UP = cue`\d\d(?<=1[1-9]|[23]\d) years? (?:\w+ ){0,3}(?:follow up|results|outcomes|after)`;
+const TITLED_TRIAL = cue`randomi[sz]ed(?: ~ (?:trial|study))?; rct`;
+const NAMED_TRIAL = cue`randomi[sz]ed ~ (?:trial|controlled (?:\w+ )?study)`;
 
-export function findTrialWeakness(wording: Wording): LevelFinding {
-  return because(2, wording.find(LESSER_TITLE, HEADLINE) ?? wording.findOwn(LESSER));
-}
-
-export function findTrialRigor(wording: Wording): LevelFinding {
-  return because(1, wording.find(RANDOMIZED, HEADLINE) ?? wording.findOwn(SAFEGUARD, ANYWHERE));
+/**
+ * Level I goes to a trial that presents itself as one or reports a safeguard against bias. An
+ * abstract that only says that patients were randomized decides nothing here.
+ */
+export function estimateTrialLevel(wording: Wording): LevelFinding {
+  const name = wording.find(TITLED_TRIAL, HEADLINE) ?? wording.findOwn(NAMED_TRIAL);
+  const safeguard = wording.findOwn(SAFEGUARD, ANYWHERE);
+  return (
+    because(2, wording.find(LESSER_TITLE, HEADLINE) ?? wording.findOwn(LESSER)) ??
+    because(2, safeguard ? undefined : wording.find(LATE_FOLLOW_UP, HEADLINE)) ??
+    because(1, name, safeguard) ??
+    because(1, safeguard)
+  );
 }
