@@ -10,16 +10,14 @@ const END_OF_CYRILLIC = 0x500;
 
 export const ALPHABET_SIZE = FIRST_PLAIN + PLAIN.length;
 
-const SYMBOLS = Uint8Array.from({ length: END_OF_CYRILLIC }, (_, code) => {
-  const character = String.fromCharCode(code);
+/** By character code, a small number that ignores case and accent. */
+export const SYMBOLS = Uint8Array.from({ length: 0x10000 }, (_, code) =>
+  code < END_OF_CYRILLIC ? symbolOf(String.fromCharCode(code)) : GAP,
+);
+
+function symbolOf(character: string): number {
   const plain = PLAIN.indexOf(character.normalize("NFD").charAt(0).toLowerCase());
   if (plain >= 0) return FIRST_PLAIN + plain;
   if (/\p{L}/u.test(character)) return OTHER_LETTER;
   return ".,;:?!".includes(character) ? STOP : GAP;
-});
-
-/** A character as a small number that ignores its case and accent. */
-export function symbolAt(text: string, index: number): number {
-  const code = text.charCodeAt(index);
-  return code < END_OF_CYRILLIC ? (SYMBOLS[code] ?? GAP) : GAP;
 }

@@ -1,12 +1,13 @@
-import { ALPHABET_SIZE, GAP, STOP, symbolAt } from "./alphabet";
+import { ALPHABET_SIZE, GAP, STOP, SYMBOLS } from "./alphabet";
 
-/** The ids of the whole and truncated words that one word of a text matches. */
-export type WordIds = readonly number[];
-
+/** A word's id is the trie node where it ends, and whether it goes on from there. */
 export interface Lexicon {
   /** Each phrase as the ids of its words. */
   phrases: number[][];
-  read: (text: string) => WordIds[];
+  /** By the id of a text's word, the whole and truncated words of phrases that it matches. */
+  matchedBy: (readonly number[])[];
+  /** The ids of a text's words, valid until the next call. */
+  read: (text: string) => Int32Array;
 }
 
 interface Word {
@@ -15,7 +16,6 @@ interface Word {
 }
 
 const ROOT = 0;
-const NO_IDS: WordIds = [];
 
 /** A letter trie over the phrases' words, which reads a text in one pass and copies none of it. */
 export function createLexicon(phraseTexts: string[]): Lexicon {
@@ -37,49 +37,57 @@ export function createLexicon(phraseTexts: string[]): Lexicon {
   const next = new Int32Array(parents.length * ALPHABET_SIZE);
   for (const [edge, node] of edges) next[edge] = node;
 
-  // What a word matches if it leaves the trie at a node, and if it ends there.
-  const onLeaving: WordIds[] = [];
-  const onEnding: WordIds[] = [];
-  const plus = (ids: WordIds, id: number): WordIds => (usedIds.has(id) ? [...ids, id] : ids);
+  const matchedBy: (readonly number[])[] = [];
+  const plus = (ids: readonly number[], id: number): readonly number[] =>
+    usedIds.has(id) ? [...ids, id] : ids;
   parents.forEach((parent, node) => {
-    const stems = plus(onLeaving[parent] ?? NO_IDS, wordId(node, true));
-    onLeaving.push(stems);
-    onEnding.push(plus(stems, wordId(node, false)));
+    const stems = plus(matchedBy[wordId(parent, true)] ?? [], wordId(node, true));
+    matchedBy[wordId(node, false)] = plus(stems, wordId(node, false));
+    matchedBy[wordId(node, true)] = stems;
   });
 
-  function read(text: string): WordIds[] {
-    const words: WordIds[] = [];
-    let node = ROOT;
-    let hasLeft = false;
-    for (let index = 0; index <= text.length; index++) {
-      const symbol = index < text.length ? symbolAt(text, index) : GAP;
-      if (symbol > STOP) {
-        if (hasLeft) continue;
-        const child = next[node * ALPHABET_SIZE + symbol];
-        if (child) node = child;
-        else hasLeft = true;
-        continue;
-      }
-      if (hasLeft || node !== ROOT) words.push((hasLeft ? onLeaving : onEnding)[node] ?? NO_IDS);
-      if (symbol === STOP) words.push(onEnding[next[STOP] ?? ROOT] ?? NO_IDS);
-      node = ROOT;
-      hasLeft = false;
-    }
-    return words;
+  let words = new Int32Array(0);
+  function read(text: string): Int32Array {
+    if (words.length < text.length) words = new Int32Array(text.length);
+    return words.subarray(0, readInto(words, text, next));
   }
 
-  return { phrases, read };
+  return { phrases, matchedBy, read };
 }
 
-function wordId(node: number, truncated: boolean): number {
-  return node * 2 + Number(truncated);
+function readInto(words: Int32Array, text: string, next: Int32Array): number {
+  // This loop is most of the tagger's time, and an imported name costs a look-up at each use.
+  const [symbols, alphabetSize, stop] = [SYMBOLS, ALPHABET_SIZE, STOP];
+  const { length } = text;
+  let count = 0;
+  let node = ROOT;
+  let goesOn = false;
+  for (let index = 0; index <= length; index++) {
+    const symbol = index < length ? (symbols[text.charCodeAt(index)] ?? GAP) : GAP;
+    if (symbol > stop) {
+      if (goesOn) continue;
+      const child = next[node * alphabetSize + symbol];
+      if (child) node = child;
+      else goesOn = true;
+      continue;
+    }
+    if (goesOn || node !== ROOT) words[count++] = wordId(node, goesOn);
+    if (symbol === stop) words[count++] = wordId(next[stop] ?? ROOT, false);
+    node = ROOT;
+    goesOn = false;
+  }
+  return count;
+}
+
+function wordId(node: number, goesOn: boolean): number {
+  return node * 2 + (goesOn ? 1 : 0);
 }
 
 function splitWords(phrase: string): Word[] {
   const words: Word[] = [];
   let open: Word | null = null;
   for (let index = 0; index < phrase.length; index++) {
-    const symbol = symbolAt(phrase, index);
+    const symbol = SYMBOLS[phrase.charCodeAt(index)] ?? GAP;
     if (symbol > STOP) {
       if (!open) words.push((open = { symbols: [], truncated: false }));
       open.symbols.push(symbol);

@@ -1,4 +1,4 @@
-import { createLexicon, type WordIds } from "./lexicon";
+import { createLexicon } from "./lexicon";
 
 export interface PhraseMatch<Entry> extends Listed<Entry> {
   /** Word positions; the end is exclusive. */
@@ -35,31 +35,36 @@ export function createPhraseFinder<Entry extends { phrase: string }>(
     node.endingHere.push({ entry, rank });
   });
 
+  const opensPhrase = Uint8Array.from(lexicon.matchedBy, (ids) =>
+    Number(ids.some((id) => root.children.has(id))),
+  );
+
+  function collect(
+    matches: PhraseMatch<Entry>[],
+    words: Int32Array,
+    node: PhraseNode<Entry>,
+    start: number,
+    end: number,
+  ): void {
+    for (const wordId of lexicon.matchedBy[words[end - 1] ?? 0] ?? []) {
+      const child = node.children.get(wordId);
+      if (!child) continue;
+      if (end < words.length && child.children.size > 0)
+        collect(matches, words, child, start, end + 1);
+      for (const { entry, rank } of child.endingHere) {
+        insertInOrder(matches, { entry, rank, start, end });
+      }
+    }
+  }
+
   return (text) => {
     const words = lexicon.read(text);
     const matches: PhraseMatch<Entry>[] = [];
     for (let start = 0; start < words.length; start++) {
-      if (words[start]?.length) collect(root, words, start, start, matches);
+      if (opensPhrase[words[start] ?? 0]) collect(matches, words, root, start, start + 1);
     }
     return matches;
   };
-}
-
-function collect<Entry>(
-  node: PhraseNode<Entry>,
-  words: WordIds[],
-  start: number,
-  position: number,
-  matches: PhraseMatch<Entry>[],
-): void {
-  const end = position + 1;
-  for (const wordId of words[position] ?? []) {
-    const child = node.children.get(wordId);
-    if (!child) continue;
-    if (end < words.length && child.children.size > 0) collect(child, words, start, end, matches);
-    for (const { entry, rank } of child.endingHere)
-      insertInOrder(matches, { entry, rank, start, end });
-  }
 }
 
 /** Matches arrive nearly in order, so this is far cheaper than sorting them afterwards. */

@@ -35,11 +35,13 @@ export function createSignalReader(
     fieldWeight: number,
     subjectWeight: number,
   ): void {
-    // Words that several subspecialties share, such as "meniscus", speak for orthopedics once.
+    // A word speaks for a field once, though several rows list it, as they do "cruciate".
     let countedUpTo = 0;
     for (const { entry, start, end } of findMentions(text)) {
       if (entry.list === "excludedTerms") {
-        if (entry.row === generalRow) signals.otherField += fieldWeight;
+        if (entry.row !== generalRow) continue;
+        signals.otherField += fieldWeight;
+        countedUpTo = Math.max(countedUpTo, end);
         continue;
       }
       addWeight(signals, entry.row, subjectWeight);
