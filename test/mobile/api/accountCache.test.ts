@@ -41,15 +41,16 @@ test.each(['{"queryKey":["fe', "null", '{"queryKey":7}', ""])(
 test.each([
   ["the budget", Infinity, 2_000_000],
   ["a full device", 450_000, 450_000],
-])("%s evicts the oldest queries and nothing else", async (_, capacity, limit) => {
+])("%s evicts the oldest large queries and nothing else", async (_, capacity, limit) => {
   const storage = createMemoryStorage(capacity);
   await storage.setItem("lamella.appearance", "dark");
+  await store(storage, [["filters", { levels: [1] }]]);
   await store(
     storage,
     Array.from({ length: 30 }, (_, index) => [`paper${index}`, "x".repeat(100_000)]),
   );
   const kept = Object.keys(await afterRestart(storage));
-  expect(kept).toEqual(expect.arrayContaining(["paper28", "paper29"]));
+  expect(kept).toEqual(expect.arrayContaining(["filters", "paper28", "paper29"]));
   expect(kept).not.toContain("paper0");
   expect(storage.size()).toBeLessThanOrEqual(limit);
   expect(storage.values.get("lamella.appearance")).toBe("dark");

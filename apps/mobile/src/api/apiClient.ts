@@ -44,5 +44,5 @@ export function createApiClient({
       name,
       (parts?: RequestParts) => call(route, parts),
     ]),
-  ) as Api;
+  ) as Record<keyof Api, unknown> as Api;
 }

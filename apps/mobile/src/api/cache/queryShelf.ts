@@ -10,6 +10,9 @@ const CACHE_PREFIX = "lamella.cache.";
 /** Browsers allow about five million characters in all, and the user's own data comes first. */
 const BUDGET_CHARACTERS = 2_000_000;
 
+/** Values this small, such as the profile and the filters, free no room and so go last. */
+const SMALL_CHARACTERS = 2_000;
+
 /** One account's queries on the device, a key each. No method rejects: it is only a cache. */
 export interface QueryShelf {
   /** Also removes damaged values, and whatever other accounts left behind. */
@@ -21,7 +24,7 @@ export interface QueryShelf {
 
 export function createQueryShelf(storage: KeyValueStorage, userId: string): QueryShelf {
   const prefix = `${CACHE_PREFIX}v1.${userId}.`;
-  /** The size of each value, in the order of eviction: the longest unwritten first. */
+  /** The size of each value, from the least recently written. */
   const sizes = new Map<string, number>();
 
   async function listKeys(): Promise<string[]> {
@@ -40,7 +43,9 @@ export function createQueryShelf(storage: KeyValueStorage, userId: string): Quer
 
   async function shrinkTo(characters: number): Promise<void> {
     let excess = usedCharacters() - characters;
-    for (const [key, size] of sizes) {
+    const large = [...sizes].filter(([, size]) => size > SMALL_CHARACTERS);
+    const small = [...sizes].filter(([, size]) => size <= SMALL_CHARACTERS);
+    for (const [key, size] of [...large, ...small]) {
       if (excess <= 0) return;
       excess -= size;
       await drop(key);

@@ -1,14 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { describeError } from "@/api/describeError";
 import { Text } from "@/components/primitives";
 import { Card, InlineError, Skeleton, SkeletonLine } from "@/components/shared";
 import { useMe } from "@/features/account/useMe";
 import { useSubspecialties } from "@/features/account/useSubspecialties";
+import { themedStyles } from "@/theme";
 
 export function AccountCard(): ReactElement {
   const { t } = useTranslation("you");
+  const styles = useStyles();
   const { data: user, error, refetch } = useMe();
   const subspecialties = useSubspecialties().data ?? [];
 
@@ -26,22 +29,52 @@ export function AccountCard(): ReactElement {
   }
 
   const chosen = subspecialties.filter(({ id }) => user.subspecialties.includes(id));
-  const interests = [
-    user.role && t(`roles.${user.role}.name`),
-    user.subspecialties.length > 0
-      ? chosen.map(({ name }) => name).join(", ")
-      : t("defaultSubspecialties"),
-  ];
-  const facts = [t(`plans.${user.plan}`), user.orcidId && t("orcid", { orcidId: user.orcidId })];
   return (
     <Card>
-      <Text variant="heading">{user.email}</Text>
-      <Text variant="small" tone="secondary">
-        {interests.filter(Boolean).join(" · ")}
+      <View style={styles.titleLine}>
+        <Text variant="heading">{user.role ? t(`roles.${user.role}.name`) : t("noRole")}</Text>
+        <Text variant="chip" tone="accent" style={styles.plan}>
+          {t(`plans.${user.plan}`)}
+        </Text>
+      </View>
+      <Text tone="secondary">
+        {user.subspecialties.length > 0
+          ? chosen.map(({ name }) => name).join(", ")
+          : t("defaultSubspecialties")}
       </Text>
-      <Text variant="meta" tone="quiet">
-        {facts.filter(Boolean).join(" · ")}
-      </Text>
+      <View style={styles.identity}>
+        <Text variant="small" tone="quiet">
+          {user.email}
+        </Text>
+        {user.orcidId !== null && (
+          <Text variant="small" tone="quiet">
+            {t("orcid", { orcidId: user.orcidId })}
+          </Text>
+        )}
+      </View>
     </Card>
   );
 }
+
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.sm,
+  },
+  plan: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: colors.accentSoft,
+  },
+  identity: {
+    gap: space.xs,
+    marginTop: space.xs,
+    paddingTop: space.md,
+    borderTopWidth: size.hairline,
+    borderColor: colors.hairline,
+  },
+}));

@@ -22,7 +22,7 @@ export function TopicFields(): ReactElement {
         autoCorrect={false}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus("query")}
-        blurOnSubmit={false}
+        submitBehavior="submit"
       />
       <QueryField />
     </>

@@ -1,13 +1,14 @@
 import type { Topic } from "@lamella/contract";
-import { type ReactElement, useRef } from "react";
+import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, type LayoutChangeEvent, type ScrollView } from "react-native";
+import { Keyboard } from "react-native";
 
 import { Button, Text } from "@/components/primitives";
 import { ActionBar, Banner, LargeTitle, ScrollBody } from "@/components/shared";
 import { useTopicEditor } from "@/features/topics/useTopicEditor";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useReveal } from "@/hooks/useReveal";
 import { EditorExit } from "@/navigation/EditorExit";
 
 import { QueryTestCard } from "./QueryTestCard";
@@ -19,25 +20,21 @@ export function TopicForm({ topic }: { topic?: Topic }): ReactElement {
   const isOnline = useIsOnline();
   const { form, testResult, isTesting, isSaving, isSaved, test, save } = useTopicEditor(topic);
   const { errors, isDirty } = form.formState;
-  const body = useRef<ScrollView>(null);
+  const { scrollerProps, reveal } = useReveal();
 
   function startTest(): void {
     Keyboard.dismiss();
     test();
   }
 
-  function revealResult({ nativeEvent }: LayoutChangeEvent): void {
-    body.current?.scrollTo({ y: nativeEvent.layout.y });
-  }
-
   return (
     <FormProvider {...form}>
-      <ScrollBody ref={body}>
+      <ScrollBody {...scrollerProps}>
         <LargeTitle title={t(topic ? "editor.editTitle" : "editor.newTitle")} />
         <TopicFields />
         <SubspecialtyField />
         {testResult ? (
-          <QueryTestCard result={testResult} onLayout={revealResult} />
+          <QueryTestCard result={testResult} onLayout={reveal} />
         ) : (
           <Text variant="small" tone="quiet">
             {t("test.help")}

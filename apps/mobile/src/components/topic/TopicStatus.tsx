@@ -15,18 +15,20 @@ export function TopicStatus({ topic }: { topic: Topic }): ReactElement {
 
   return (
     <View aria-live="polite" style={styles.block}>
-      <View style={styles.facts}>
-        <Text variant="chip" tone={searching || weekMatchCount > 0 ? "accent" : "quiet"}>
-          {searching ? t("row.searching") : t("row.matches", { count: weekMatchCount })}
-        </Text>
-        {!searching && (
-          <Text variant="meta" tone="quiet">
-            {lastRunAt
-              ? t("row.lastRun", { ago: formatAgo(lastRunAt, tCommon) })
-              : t("row.neverRun")}
+      {lastRunAt && !searching ? (
+        <View style={styles.facts}>
+          <Text variant="chip" tone={weekMatchCount > 0 ? "accent" : "secondary"}>
+            {t("row.matches", { count: weekMatchCount })}
           </Text>
-        )}
-      </View>
+          <Text variant="meta" tone="quiet">
+            {t("row.lastRun", { ago: formatAgo(lastRunAt, tCommon) })}
+          </Text>
+        </View>
+      ) : (
+        <Text variant="meta" tone={searching ? "accent" : "quiet"}>
+          {t(searching ? "row.searching" : "row.neverRun")}
+        </Text>
+      )}
       {fault && (
         <>
           <View style={styles.badge}>
