@@ -33,3 +33,13 @@ test("shortens a well-known term only when its letters say all of it", () => {
   const qualified = "It was a non-randomized controlled trial (RCT).";
   expect(trimKnownDefinitions(qualified)).toBe(qualified);
 });
+
+test("neither repeats a word nor takes a list for a definition", () => {
+  const terms = createGlossary(
+    "",
+    "We saw tibial stress injury (TSI) with patellar tendon, gracilis and peroneus longus (PLT) grafts.",
+  );
+  expect(spellOutAbbreviations("Tibial TSI followed PLT harvest.", terms)).toBe(
+    "Tibial stress injury followed PLT harvest.",
+  );
+});

@@ -21,7 +21,7 @@ test.each([
     "Pain (2.1 vs 3.4; P = .01) and cost fell.",
   ],
   [trimComment, `${FINDING}, suggesting a role for reaming.`, `${FINDING}.`],
-  [trimToFirstFinding, `${FINDING}, while costs were equal.`, `${FINDING}.`],
+  [trimToFirstFinding, `${FINDING}, and costs were equal.`, `${FINDING}.`],
 ])("%o trims: %s", (trim, sentence, trimmed) => {
   expect(trim(sentence)).toBe(trimmed);
 });

@@ -120,7 +120,11 @@ export function spellOutAbbreviations(text: string, glossary: Glossary): string 
       copied = end + 1;
       continue;
     }
-    spelled = appendPhrase(spelled + text.slice(copied, index), longForm);
+    spelled += text.slice(copied, index);
+    // "Capitellar OCD" may be defined as "capitellar osteochondritis dissecans".
+    const firstWord = longForm.slice(0, longForm.indexOf(" ") + 1);
+    const isRepeated = firstWord !== "" && ` ${spelled}`.toLowerCase().endsWith(` ${firstWord}`);
+    spelled = appendPhrase(spelled, isRepeated ? longForm.slice(firstWord.length) : longForm);
     if (same.length > 1 && !isJoined(text, use)) {
       spelled += isInsideBrackets(findBrackets(text), index) ? ` [${word}]` : ` (${word})`;
     }

@@ -19,7 +19,7 @@ const LEAD_MARGIN = 3;
 /** A result below this says less than the sentence about what was studied. */
 const SOUND_RESULT = 5;
 /** A second result or takeaway must score this well, or the summary is better left short. */
-const STRONG_RESULT = { study: 9.5, narrative: 6, case: 5 };
+const STRONG_RESULT = { study: 10, narrative: 6, case: 5 };
 const STRONG_TAKEAWAY = 7;
 const SOUND_CAVEAT = 4;
 

@@ -56,7 +56,7 @@ export const DESCRIBES_SELECTION = wordCue(
 
 /** Bookkeeping that a results section opens with. */
 export const DESCRIBES_BASELINE = wordCue(
-  String.raw`(?:mean|median|average) (?:\S+ ){0,2}(?:age\b|follow-?up (?:\w+ )?(?:was|were))|demographic|homogen|characteristics`,
+  String.raw`(?:mean|median|average) (?:\S+ ){0,2}(?:age\b|follow-?up (?:\w+ )?(?:was|were))|demographic|homogen|^the (?:mean|median|average) preoperative(?!.*(?:post|after|final|follow| to ))|age, (?:sex|gender)|characteristics`,
   String.raw`(?:similar|comparable|balanced|differences?|groups) at baseline|lost to follow|follow-up (?:rate|duration)|response rate|were excluded|screen(?:ed|ing)|search`,
   String.raw`were (?:fe)?male|were (?:wo)?men|risk of bias|methodologic|publication bias|heterogeneity|available for|completed the`,
 );
@@ -80,7 +80,7 @@ export const OPENS_CAVEAT = /^(?:However|Nevertheless|Nonetheless)/;
 export const REPORTS_FINDING = wordCue(
   "significan|higher|lower|greater|better|worse|poorer|fewer|less|more|longer|shorter|superior|inferior",
   "improv|reduc|increas|decreas|associated|correlat|predict|similar|comparable|equivalent|differ(?:ed|ence)",
-  String.raw`not?\b|none|tolerated|effective|safe|occurred|achiev|surviv|rates?\b|risk factor|reliabl|accura|excellent|good|success|odds|favou?r`,
+  String.raw`not?\b|none|tolerated|effective|safe|occurred|achiev|surviv|rates?\b|risk factor|reliabl|accura|excellent|good|success|recover|resolv|healed|odds|favou?r`,
 );
 
 export const NAMES_MAIN_OUTCOME = /rimary (?:outcome|end ?point)/;
@@ -104,7 +104,7 @@ export const CALLS_FOR_RESEARCH = wordCue(
 );
 
 export const SAYS_LITTLE = wordCue(
-  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|previous (?:case )?reports|been able to|findings (?:highlight|underscore|emphasi|support)|explanation|on the rise|is (?:defined as|characteri[sz]ed by)|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
+  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|recent years|popularity|attention has|previous (?:case )?reports|been able to|findings (?:highlight|underscore|emphasi|support)|explanation|on the rise|is (?:defined as|characteri[sz]ed by)|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
   "(?:is|are|remains?) (?:an? )?(?:\\w+ly |very )?(?:rare|uncommon|common|challeng|controvers)",
 );
 

@@ -15,10 +15,9 @@ const MOST_LABEL_WORDS = 4;
 const SENTENCE_WORD = /\b(?:The|We|Our|were|was|are|is|had|includ\w+|showed)\b/;
 
 function isLabel(label: string): boolean {
+  if (/[A-Z]{7}/.test(label)) return true;
   if (label.split(" ").length > MOST_LABEL_WORDS || SENTENCE_WORD.test(label)) return false;
-  return (
-    sectionRole({ label }) !== "other" || /[A-Z]{7}|elevance|ignificance|imitations/.test(label)
-  );
+  return sectionRole({ label }) !== "other" || /elevance|ignificance|imitations/.test(label);
 }
 
 /** Recovers the sections that a publisher ran together: "… Results: …". */

@@ -34,7 +34,8 @@ function findByLetters(phrase: string, letters: string): number {
     } while (position === 0 && index > 0 && !isWordStart(phrase, index));
     if (index < 0) return -1;
   }
-  return index;
+  // Scattered letters can be found in any list, whose other items the abbreviation doesn't name.
+  return phrase.includes(", ", index) ? -1 : index;
 }
 
 function findDefinition(abbreviation: string, text: string): number {
@@ -43,6 +44,14 @@ function findDefinition(abbreviation: string, text: string): number {
     if (isOpened && /^(?: group)?[)\];,]/.test(text.slice(at + abbreviation.length))) return at - 1;
   }
   return -1;
+}
+
+/** The reverse order: "SSI (surgical site infection)". */
+function findTrailingLongForm(abbreviation: string, text: string): string | null {
+  const use = text.indexOf(`${abbreviation} (`);
+  if (use < 0) return null;
+  const phrase = /^[a-z -]+(?=\))/i.exec(text.slice(use + abbreviation.length + 2))?.[0] ?? "";
+  return findByInitials(phrase.toLowerCase(), abbreviation.toLowerCase()) === 0 ? phrase : null;
 }
 
 /** For letters that a paper uses without defining them: "SB" under "Single-bundle …". */
@@ -72,9 +81,16 @@ export function findInitialsInTitle(abbreviation: string, title: string): string
 /** The words that a text defines an abbreviation by, cased for the middle of a sentence. */
 export function findLongForm(abbreviation: string, text: string): string | null {
   const bracket = findDefinition(abbreviation, text);
-  if (bracket < 0) return null;
-  const before = text.slice(Math.max(0, bracket - LOOK_BACK), bracket).trimEnd();
-  const phrase = before.replace(/ \([A-Z]{2,6}\)|["“”]/g, "");
+  if (bracket < 0) return findTrailingLongForm(abbreviation, text);
+  const before = text
+    .slice(Math.max(0, bracket - LOOK_BACK), bracket)
+    .replace(/[^\S ]/g, " ")
+    .trimEnd();
+  const phrase =
+    before
+      .replace(/ \([A-Z]{2,6}\)|["“”]/g, "")
+      .split(/[([]/)
+      .at(-1) ?? "";
   const letters = abbreviation.replace(/s$|[^A-Za-z\d]/g, "").toLowerCase();
   const lowerCase = phrase.toLowerCase();
   // In "continuous ACB (CACB)" one word gives three of the letters.
@@ -89,7 +105,7 @@ export function findLongForm(abbreviation: string, text: string): string | null 
   const isPlausible =
     words.length <= letters.length + 3 &&
     !LINKING_WORD.test(words[0] ?? "") &&
-    !/[()[\];:]|\. /.test(longForm) &&
+    !/[()[\];:]|\. |^\S+, and /.test(longForm) &&
     !CLAUSE_WORD.test(longForm) &&
     !longForm.includes(abbreviation);
   if (!isPlausible) return null;

@@ -57,9 +57,10 @@ function outlineSections(passages: Passage[], takeaways: string[]): Sentences {
     return { kind: "study", subjects, results, takeaways, hasMarkedConclusion: true };
   }
   const body = sentencesOf(passages, "methods", "other", null);
+  const isPlanned = body.some((text) => text.includes(" will be "));
   const isCase = body.some((text) => cues.PRESENTS_CASE.test(text));
   return {
-    kind: isCase ? "case" : "study",
+    kind: isCase ? "case" : isPlanned ? "narrative" : "study",
     subjects: () => [...aimsOf(passages), ...body.slice(0, 2)],
     results: body.slice(1),
     takeaways,

@@ -25,7 +25,7 @@ export interface OutlinedPaper {
 
 const RESULT_CARDS = { study: STUDY_RESULT, case: CASE_OUTCOME, narrative: KEY_STATEMENT };
 const OUTCOME_WORDS = 10;
-const UNEXPLAINED_ABBREVIATION = 1.25;
+const UNEXPLAINED_ABBREVIATION = 1.75;
 
 /** From 0 to 1: each further shared word adds less, so length alone doesn't win. */
 function closeness(stems: Stem[], others: Stem[]): number {

@@ -1,4 +1,4 @@
-const LIST_MARK = String.raw`[•·➤»▪:*-]+ ?|\(?\d\) |\d\. `;
+const LIST_MARK = String.raw`[•·➢➤»▪:*-]+ ?|\(?\d\) |\d\. `;
 const CONNECTIVE =
   "(?:However|Moreover|Furthermore|Additionally|Therefore|Thus(?! far)|Hence|Consequently|Nevertheless|Nonetheless|Meanwhile|Conversely|In conclusion|In summary|Herein|Here),? " +
   "|(?:In addition|Also|Further|Overall|Finally|Lastly|Similarly|Likewise|Notably|Importantly|Interestingly|Surprisingly|Specifically|In particular|Accordingly|Collectively|Together|Altogether|Taken together|Taken as a whole|(?:In|By) (?:contrast|comparison)|On the (?:other hand|contrary)|As (?:a result|such|expected)|To conclude|To summari[sz]e|Indeed|Yet|Still|Instead|First|Second|Third|Subsequently|Ultimately|At the same time|For example|For this (?:reason|purpose)|To this end|Within the limit(?:ation)?s of (?:this|the) study|(?:Based on|According to) (?:these|our|the) (?:results|findings)), ";
@@ -12,7 +12,7 @@ const DATE = String.raw`(?:(?:\d\d? )?${MONTH},? (?:\d\d?,? )?)?(?:19|20)\d\d`;
 const PERIOD = `(?:[Bb]etween|[Ff]rom) (?:${DATE}|${MONTH}) (?:and|to|through|until) ${DATE}`;
 
 const OPENING = new RegExp(
-  `^(?:${LIST_MARK}|${CONNECTIVE}|${REPORTING_FRAME}|The conclusion is that )`,
+  `^(?:${LIST_MARK}|${CONNECTIVE}|${REPORTING_FRAME}|The conclusion is that |(?:Results|Conclusions?):? ?(?=[A-Z]))`,
 );
 const THESE_FINDINGS = /^These (?:findings|results|data) /;
 const INNER_LINK =

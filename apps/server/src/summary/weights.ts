@@ -24,7 +24,7 @@ export const DANGLING = weights(
   [cues.UNNAMED_GROUP, 20],
   [cues.LEANS_BACK, 12],
   [cues.POINTS_BACK, 5],
-  [cues.VAGUE_GROUP, 1.5],
+  [cues.VAGUE_GROUP, 1],
 );
 
 export const TAKEAWAY: Scorecard = {
@@ -42,17 +42,17 @@ export const SOUNDS_CONCLUSIVE = weights(
 
 export const STUDY_RESULT: Scorecard = {
   merits: weights(
-    [cues.HAS_MAGNITUDE, 4],
+    [cues.HAS_MAGNITUDE, 3.5],
     [cues.HAS_CONTRAST, 1.5],
-    [cues.HAS_P_VALUE, 0.5],
-    [cues.REPORTS_FINDING, 2],
+    [cues.HAS_P_VALUE, 0.75],
+    [cues.REPORTS_FINDING, 3],
     [cues.NAMES_MAIN_OUTCOME, 1.5],
   ),
   faults: weights(
     [cues.SIDE_FINDING, 2.5],
     [cues.NAMES_NO_OUTCOME, 4],
     [cues.ONE_ARM_ONLY, 3],
-    [cues.DESCRIBES_BASELINE, 7],
+    [cues.DESCRIBES_BASELINE, 8],
     [cues.DESCRIBES_SAMPLE, 8],
     [cues.DESCRIBES_METHOD, 7],
   ),
