@@ -55,20 +55,22 @@ test("every study type has words", () => {
   expect(Object.keys(evidenceWords.studyType).sort()).toEqual([...STUDY_TYPES].sort());
 });
 
-test("the box names the source of the level and of the design", () => {
+test("the box names the source of the level and of the design", async () => {
   const sources = {
     levelBasis: ["Level I, therapeutic."],
     designSource: "indexing",
     designBasis: ["Randomized Controlled Trial"],
   };
   render(<EvidenceBox paper={{ ...trial, ...sources }} />);
-  expect(screen.getByText("Level · Stated by the authors: “Level I, therapeutic.”")).toBeVisible();
+  expect(
+    await screen.findByText("Level · Stated by the authors: “Level I, therapeutic.”"),
+  ).toBeVisible();
   expect(
     screen.getByText("Design · From PubMed indexing: “Randomized Controlled Trial”"),
   ).toBeVisible();
 });
 
-test("words that decided both are quoted once", () => {
+test("words that decided both are quoted once", async () => {
   const sources = {
     levelSource: "estimated",
     levelBasis: ["randomized", "pilot"],
@@ -76,7 +78,9 @@ test("words that decided both are quoted once", () => {
     designBasis: ["were randomized"],
   };
   render(<EvidenceBox paper={{ ...trial, ...sources }} />);
-  expect(screen.getByText("Estimated from the abstract: “were randomized”, “pilot”")).toBeVisible();
+  expect(
+    await screen.findByText("Estimated from the abstract: “were randomized”, “pilot”"),
+  ).toBeVisible();
 });
 
 test.each([

@@ -36,7 +36,6 @@ export function PaperDetailScreen({
       {paper && (
         <ActionBar>
           <Button
-            role="link"
             label={t("pubmed")}
             trailingIcon="open-outline"
             onPress={() => openLink(pubmedUrl(paper.pmid))}

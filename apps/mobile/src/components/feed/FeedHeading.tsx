@@ -54,8 +54,7 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
   heading: {
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
+    paddingVertical: space.sm,
     borderBottomWidth: size.hairline,
     borderColor: colors.hairline,
   },

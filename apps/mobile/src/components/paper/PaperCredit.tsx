@@ -18,7 +18,7 @@ export function PaperCredit(): ReactElement {
       <Text variant="meta" tone="quiet">
         {t("credit.text")}
       </Text>
-      <Touchable role="link" onPress={() => openLink(DISCLAIMER_URL)} style={styles.link}>
+      <Touchable onPress={() => openLink(DISCLAIMER_URL)} style={styles.link}>
         <Text variant="chip" tone="accent">
           {t("credit.link")}
         </Text>

@@ -33,7 +33,6 @@ export const PaperRow = memo(function PaperRow({
   return (
     <View role="article" style={styles.row}>
       <Touchable
-        role="link"
         feedback="highlight"
         onPress={() => onOpen(paper)}
         style={[styles.body, hasFooter && styles.underFooter]}

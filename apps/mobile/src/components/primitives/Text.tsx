@@ -20,7 +20,7 @@ export function Text({
   const color = useTheme().colors[COLOR_OF_TONE[tone]];
   return (
     <NativeText
-      style={[styles[variant], { color }, centered && styles.centered, style]}
+      style={[styles.base, styles[variant], { color }, centered && styles.centered, style]}
       {...rest}
     />
   );
@@ -28,5 +28,7 @@ export function Text({
 
 const useStyles = themedStyles(({ typography }) => ({
   ...typography,
+  // Lets a browser break a long DOI or address inside a row, as phones do.
+  base: { minWidth: 0 },
   centered: { textAlign: "center" },
 }));
