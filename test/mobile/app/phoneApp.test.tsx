@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { queryKeys } from "@/api/queryKeys";
 import { App } from "@/App";
@@ -12,6 +13,7 @@ const PATIENT = { timeout: 30_000 };
 
 const closeApp = () => useSessionStore.setState(useSessionStore.getInitialState());
 
+notifyManager.setNotifyFunction(act);
 beforeEach(closeApp);
 
 test("signing in stores the token and opens onboarding", async () => {
