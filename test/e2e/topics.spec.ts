@@ -46,7 +46,7 @@ test("operators go in at the cursor, and leaving asks before discarding", async 
   await openTopics(page, backend);
   await button(page, "Add topic").click();
   await queryField(page).pressSequentially("hip pain");
-  for (const _ of "pain") await page.keyboard.press("ArrowLeft");
+  for (let step = 0; step < "pain".length; step++) await page.keyboard.press("ArrowLeft");
   await button(page, "Insert [tiab]").click();
   await button(page, "Insert AND").click();
   await page.keyboard.type("groin ");
