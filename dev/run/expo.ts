@@ -31,6 +31,7 @@ export function runExpo(args: string[], settings: AppSettings, stdio: StdioOptio
     env: {
       BROWSER: "none",
       // Otherwise Expo downloads a debugger and announces itself on the network, even offline.
+      // Setting it to 0 allows both, and brings back the QR code and keyboard commands.
       EXPO_UNSTABLE_HEADLESS: "1",
       ...process.env,
       TMPDIR: cacheFolderOf(settings),

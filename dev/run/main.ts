@@ -31,7 +31,7 @@ function printAddresses(rows: Record<string, string | undefined>): void {
   console.log(`\nLamella is running. Ctrl-C stops it.\n\n${lines.join("\n")}\n`);
 }
 
-/** In a terminal Expo reads Ctrl-C itself, so its exit ends the run just as a signal does. */
+/** Expo's exit ends the run just as a signal does. */
 async function serveApp(port: number, settings: AppSettings): Promise<void> {
   const reach = process.env.HOST ? "--lan" : "--localhost";
   const expo = runExpo(["start", "--web", reach, "--port", String(port)], settings, "inherit");
