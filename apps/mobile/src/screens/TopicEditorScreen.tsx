@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PendingList } from "@/components/account/PendingList";
 import { Button } from "@/components/primitives";
-import { EmptyState, Header, Screen, ScrollBody } from "@/components/shared";
+import { EmptyState, Header, PendingList, Screen, ScrollBody } from "@/components/shared";
 import { TopicForm } from "@/components/topic/TopicForm";
 import { TopicsOfflineBanner } from "@/components/topic/TopicsOfflineBanner";
 import { useTopics } from "@/features/topics/useTopics";

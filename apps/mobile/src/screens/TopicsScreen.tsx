@@ -1,8 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PendingList } from "@/components/account/PendingList";
-import { ActionBar, Header, LargeTitle, Screen, ScrollBody } from "@/components/shared";
+import {
+  ActionBar,
+  Header,
+  LargeTitle,
+  PendingList,
+  Screen,
+  ScrollBody,
+} from "@/components/shared";
 import { AddTopicButton } from "@/components/topic/AddTopicButton";
 import { TopicList } from "@/components/topic/TopicList";
 import { TopicsOfflineBanner } from "@/components/topic/TopicsOfflineBanner";

@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/primitives";
+import { PendingList } from "@/components/shared";
 import { useSubspecialties } from "@/features/account/useSubspecialties";
 import { themedStyles } from "@/theme";
-
-import { PendingList } from "./PendingList";
 
 /** The `subspecialties` field of the form around it. */
 export function SubspecialtyPicker(): ReactElement {

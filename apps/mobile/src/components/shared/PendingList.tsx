@@ -3,8 +3,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { describeError } from "@/api/describeError";
-import { InlineError, SkeletonRows } from "@/components/shared";
 import { themedStyles } from "@/theme";
+
+import { InlineError } from "./InlineError";
+import { SkeletonRows } from "./SkeletonRows";
 
 /** Holds the place, inside the page's margins, of a list whose query has no data yet. */
 export function PendingList({ query }: { query: UseQueryResult }): ReactElement {
