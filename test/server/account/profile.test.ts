@@ -13,11 +13,13 @@ test("choosing subspecialties, even none, completes onboarding", async () => {
 test("a profile is cleaned as people type it, and can't set its own plan", async () => {
   const user = await (await startTestServer()).signIn();
   const { body } = await user.patch("/me", {
+    role: " Surgeon",
     subspecialties: [" Knee", "knee", "hip"],
     orcidId: " https://orcid.org/0000-0002-1642-628x/ ",
     plan: "premium",
   });
   expect(body).toMatchObject({
+    role: "surgeon",
     subspecialties: ["knee", "hip"],
     orcidId: "0000-0002-1642-628X",
     plan: "free",

@@ -22,9 +22,11 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+const ROLE_HINT = "Choose surgeon, researcher or student.";
+
 export const userChangesSchema = z
   .object({
-    role: z.enum(ROLES, "Choose surgeon, researcher or student.").nullable(),
+    role: z.string(ROLE_HINT).trim().toLowerCase().pipe(z.enum(ROLES, ROLE_HINT)).nullable(),
     subspecialties: z.array(subspecialtyIdSchema).max(100),
     orcidId: orcidSchema.nullable(),
   })

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema, lineSchema, momentSchema, subspecialtyIdSchema } from "../fields";
+import { isPubmedLink, queryOfPubmedLink } from "../pubmedLink";
 import { defineRoute } from "../route";
 
 export const TOPIC_NAME_MAX_LENGTH = 60;
@@ -15,9 +16,14 @@ function straightenSyntax(query: string): string {
     .replaceAll("&amp;", "&");
 }
 
-export const topicQuerySchema = lineSchema("query", TOPIC_QUERY_MAX_LENGTH).overwrite(
-  straightenSyntax,
-);
+export const topicQuerySchema = z
+  .string("Enter a query.")
+  .overwrite((text) => queryOfPubmedLink(text) ?? text)
+  .refine(
+    (text) => !isPubmedLink(text),
+    "Only a link to a PubMed search without filters works here. Enter the search terms instead.",
+  )
+  .pipe(lineSchema("query", TOPIC_QUERY_MAX_LENGTH).overwrite(straightenSyntax));
 
 export const topicDraftSchema = z.object({
   name: lineSchema("name", TOPIC_NAME_MAX_LENGTH),
