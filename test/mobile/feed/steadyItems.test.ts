@@ -75,6 +75,14 @@ test.each([
   expect(feed.order()).toBe("xy");
 });
 
+test("a week that ends under a reader gives way once they are back at the heading", () => {
+  const feed = read([page("abc")], { isAtTop: false });
+  feed.change({ pages: [page("x", { weekStart: "2026-03-09" })] });
+  expect(feed.order()).toBe("abc");
+  feed.change({ isAtTop: true });
+  expect(feed.order()).toBe("x");
+});
+
 test("a place in the list is kept while a paper is open", () => {
   const feed = read([page("abc")], { isInView: false, isAtTop: false });
   feed.change({ pages: [page("cba")] });

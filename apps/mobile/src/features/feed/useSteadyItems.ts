@@ -39,12 +39,17 @@ export function useSteadyItems({
   const current = { listName, week, latest, shown: latest };
   const [held, setHeld] = useState(current);
 
-  if (held.latest !== latest || held.listName !== listName) {
+  // The heading names the new week, so the old week's rows go as soon as it can be seen.
+  const isUnderNewWeek = isAtTop && held.week !== week;
+  if (held.latest !== latest || held.listName !== listName || isUnderNewWeek) {
     const mayReplace =
+      isUnderNewWeek ||
       held.listName !== listName ||
       held.shown.every((item) => hidden.has(pmidOf(item))) ||
-      (isAtTop && (!isInView || held.week !== week));
-    setHeld(mayReplace ? current : { ...current, shown: keepOrder(held.shown, latest) });
+      (isAtTop && !isInView);
+    setHeld(
+      mayReplace ? current : { ...current, week: held.week, shown: keepOrder(held.shown, latest) },
+    );
   }
 
   const visible = useMemo(() => {
