@@ -1,6 +1,6 @@
 import { type AppServices, createDeviceServices } from "@lamella/mobile/root";
 
-const SAMPLE_NOTICE = "Sample papers: the journals, authors and findings are invented.";
+const SAMPLE_NOTICE = "Sample papers, all invented.";
 
 export function createDevServices(): AppServices {
   const hasRealPapers = process.env.EXPO_PUBLIC_REAL_PAPERS === "1";

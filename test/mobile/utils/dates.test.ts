@@ -24,8 +24,8 @@ test("a week becomes last week at midnight UTC", () => {
 
 test("a moment of an earlier day is told by its date", () => {
   const moment = new Date(2026, 2, 4, 8, 12).getTime();
-  expect(formatMoment(moment, new Date(2026, 2, 4, 22))).toBe("8:12 AM");
-  expect(formatMoment(moment, new Date(2026, 2, 5, 1))).toBe("4 Mar");
+  expect(formatMoment(moment, new Date(2026, 2, 4, 22))).toBe("8:12\u00a0AM");
+  expect(formatMoment(moment, new Date(2026, 2, 5, 1))).toBe("4\u00a0Mar");
 });
 
 test.each([

@@ -5,6 +5,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
 
+const NO_BREAK_SPACE = "\u00a0";
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -31,7 +32,7 @@ export function formatWeek(weekStart: IsoDate): string {
 
 /** The local time for a moment of today, and the day for an earlier one. */
 export function formatMoment(moment: number, now = new Date()): string {
-  return format(moment, isSameDay(moment, now) ? "p" : "d MMM");
+  return format(moment, isSameDay(moment, now) ? "p" : "d MMM").replace(" ", NO_BREAK_SPACE);
 }
 
 /** "just now", "2 h ago". */
