@@ -1,6 +1,6 @@
 import { type ChildProcess, spawn, type StdioOptions } from "node:child_process";
 import { hash } from "node:crypto";
-import { mkdirSync } from "node:fs";
+import { cpSync, mkdirSync } from "node:fs";
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -25,6 +25,10 @@ function cacheFolderOf(settings: AppSettings): string {
 
 /** Runs an Expo command on the dev entry of the app. */
 export function runExpo(args: string[], settings: AppSettings, stdio: StdioOptions): ChildProcess {
+  // Expo takes the web page only from inside its own folder, and refuses a link.
+  cpSync(join(DEV_FOLDER, "../apps/mobile/public"), join(DEV_FOLDER, "public"), {
+    recursive: true,
+  });
   return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: DEV_FOLDER,
     stdio,
