@@ -16,3 +16,9 @@ function describeError(thrown: unknown): object {
 export function createLog(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: describeError } }, destination);
 }
+
+/** One line for a person at a terminal. A refused connection has a code and no message. */
+export function explainError(error: unknown): string {
+  const { message, code } = unwrapError(error) as NodeJS.ErrnoException;
+  return message || String(code);
+}

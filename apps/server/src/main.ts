@@ -1,5 +1,5 @@
 import { WEB_BUILD_FOLDER } from "./folders";
-import { unwrapError } from "./log";
+import { explainError } from "./log";
 import { loadEnvironment, readSettings } from "./settings";
 import { startLamella } from "./start";
 
@@ -12,7 +12,6 @@ try {
   await new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   await lamella.stop();
 } catch (error) {
-  const { message, code } = unwrapError(error) as NodeJS.ErrnoException;
-  console.error(`Lamella can't run. ${message || code}`);
+  console.error(`Lamella can't run. ${explainError(error)}`);
   process.exitCode = 1;
 }

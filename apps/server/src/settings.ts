@@ -43,6 +43,11 @@ export function readSettings(env: Environment): Settings {
   return readEnvironment(settingsSchema, env);
 }
 
+/** For commands that need nothing but the database. */
+export function readDatabaseUrl(env: Environment): string {
+  return readEnvironment(settingsSchema.pick({ DATABASE_URL: true }), env).DATABASE_URL;
+}
+
 /** The process's environment, with what the working folder's .env adds to it. */
 export function loadEnvironment(): Environment {
   if (existsSync(".env")) process.loadEnvFile(".env");

@@ -5,5 +5,6 @@ export function formatCount(count: number): string {
 }
 
 export function formatImpactFactor(impactFactor: number | null): string {
-  return impactFactor?.toFixed(1) ?? "—";
+  if (impactFactor === null) return "—";
+  return impactFactor < 0.1 ? "<0.1" : impactFactor.toFixed(1);
 }

@@ -37,11 +37,11 @@ export function withCandidates(user: User, week: IsoDate): SQL {
     week_papers as (
       select ${RANKED_COLUMNS}, p.orthopedic, hits.topic_ids, hits.orcids
       from hits join papers p using (pmid)
-      where not p.is_notice and not p.retracted
+      where p.in_feeds
       union all
       select ${RANKED_COLUMNS}, true, null, null
       from papers p
-      where p.week_start = ${week} and p.orthopedic and not p.is_notice and not p.retracted
+      where p.week_start = ${week} and p.orthopedic and p.in_feeds
         and p.pmid not in (select pmid from hits)
     ),
     candidates as (

@@ -1,4 +1,5 @@
 import { ingest } from "../ingest/ingest";
+import { refreshPapers } from "../ingest/refreshPapers";
 import type { Services } from "../services";
 import { runSearch } from "../topics/runSearch";
 import { queueDueSearches } from "../topics/searchSchedule";
@@ -11,6 +12,7 @@ type Tasks = { [Name in keyof Jobs]: (job: Jobs[Name]) => Promise<void> };
 export const SCHEDULE: Partial<Record<keyof Jobs, string>> = {
   ingest: "5 */6 * * *",
   queueDueSearches: "* * * * *",
+  refreshPapers: "20 * * * *",
   sweep: "35 * * * *",
 };
 
@@ -18,6 +20,7 @@ export function tasksFor(services: Services): Tasks {
   return {
     ingest: () => ingest(services),
     queueDueSearches: () => queueDueSearches(services),
+    refreshPapers: () => refreshPapers(services),
     runSearch: ({ searchId }) => runSearch(services, searchId),
     sweep: () => sweep(services),
   };

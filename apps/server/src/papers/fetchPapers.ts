@@ -22,18 +22,28 @@ async function unheldNewestFirst(db: Database, pmids: string[]): Promise<string[
   return rows.map((row) => String(row.pmid));
 }
 
-/** Brings in those of the papers that are not held yet. */
+/** Fetches, classifies and stores the papers. Gives the PMIDs that PubMed did not send. */
+export async function fetchPapers(
+  services: Services,
+  pmids: string[],
+  priority: CallPriority,
+): Promise<string[]> {
+  if (pmids.length === 0) return [];
+  const makeRows = await loadRowMaker(services);
+  const unsent: string[] = [];
+  for (const batch of inFetchBatches(pmids)) {
+    const { records, unreadable, missing } = await services.pubmed.fetchRecords(batch, priority);
+    if (unreadable.length > 0) services.log.warn({ pmids: unreadable }, "Could not read records");
+    await storePapers(services, makeRows, records);
+    unsent.push(...missing);
+  }
+  return unsent;
+}
+
 export async function fetchUnheldPapers(
   services: Services,
   pmids: string[],
   priority: CallPriority,
 ): Promise<void> {
-  const unheld = await unheldNewestFirst(services.db, pmids);
-  if (unheld.length === 0) return;
-  const makeRows = await loadRowMaker(services);
-  for (const batch of inFetchBatches(unheld)) {
-    const { records, unreadable } = await services.pubmed.fetchRecords(batch, priority);
-    if (unreadable.length > 0) services.log.warn({ pmids: unreadable }, "Could not read records");
-    await storePapers(services, makeRows, records);
-  }
+  await fetchPapers(services, await unheldNewestFirst(services.db, pmids), priority);
 }

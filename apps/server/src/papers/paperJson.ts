@@ -11,7 +11,8 @@ const CARD_FIELDS = `
   'design', p.design, 'studyType', p.study_type, 'evidenceLevel', p.evidence_level,
   'levelSource', p.level_source, 'sampleSize', p.sample_size, 'summary', p.summary,
   'subspecialtyIds', p.subspecialty_ids, 'embeddingId', 'pubmed:' || p.pmid,
-  'retracted', p.retracted, 'preprint', p.preprint, 'expressionOfConcern', p.expression_of_concern`;
+  'retracted', p.retracted, 'preprint', p.preprint, 'expressionOfConcern', p.expression_of_concern,
+  'removed', p.removed`;
 
 /** The contract's `Paper`, from a row of `papers` named `p`. */
 export const paperJson: SQL = sql.raw(`json_build_object(${CARD_FIELDS},

@@ -6,10 +6,8 @@ import type { papers } from "../db/schema/papers";
 import type { journals } from "../db/schema/taxonomy";
 import type { PubmedRecord, RecordJournal } from "../pubmed/record";
 import type { Services } from "../services";
-import { createJournalFinder } from "../taxonomy/journalFinder";
-import { createTagger } from "../taxonomy/tagger";
-import { loadTaxonomy } from "../taxonomy/taxonomyStore";
 import { assessPaper } from "./assessPaper";
+import { loadClassifiers } from "./classifiers";
 
 export interface PaperRows {
   paper: typeof papers.$inferInsert;
@@ -31,9 +29,7 @@ function unlistedJournal({
 
 /** Classifies by the taxonomy as it stands in the database now. */
 export async function loadRowMaker({ db, now }: Pick<Services, "db" | "now">): Promise<RowMaker> {
-  const taxonomy = await loadTaxonomy(db);
-  const tagger = createTagger(taxonomy);
-  const findJournal = createJournalFinder(taxonomy.journals);
+  const { tagger, findJournal } = await loadClassifiers(db);
 
   return (record) => {
     const { journal: named, ...fields } = record;
@@ -43,6 +39,7 @@ export async function loadRowMaker({ db, now }: Pick<Services, "db" | "now">): P
       ...fields,
       ...assessPaper(record, tagger),
       journalId: journal.id,
+      removed: false,
       createdOn,
       weekStart: weekStartOf(createdOn),
       pubDate: record.pubDate ?? createdOn,

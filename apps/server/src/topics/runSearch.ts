@@ -1,22 +1,20 @@
-import { oldestWeekStart, shiftDate, utcDateOf, type TopicFault } from "@lamella/contract";
+import { oldestWeekStart, utcDateOf, type TopicFault } from "@lamella/contract";
 import { eq, sql } from "drizzle-orm";
 
 import { searches } from "../db/schema/topics";
 import { fetchUnheldPapers, inFetchBatches } from "../papers/fetchPapers";
 import { PubmedQueryError, PubmedUnavailableError } from "../pubmed/errors";
 import type { DateWindow } from "../pubmed/pubmedClient";
+import { resumeDate } from "../pubmed/searchTerm";
 import type { Services } from "../services";
 import { shiftMoment } from "../time";
 import { RUN_INTERVAL_MS } from "./searchSchedule";
 
 type Search = typeof searches.$inferSelect;
 
-/** PubMed searches by whole days, in a time zone of its own, so runs overlap. */
-const OVERLAP_DAYS = 2;
-
 function windowFor({ lastRunAt }: Search, now: Date): DateWindow {
   const oldest = oldestWeekStart(now);
-  const resume = lastRunAt ? shiftDate(utcDateOf(lastRunAt), -OVERLAP_DAYS) : oldest;
+  const resume = lastRunAt ? resumeDate(lastRunAt) : oldest;
   return { from: resume > oldest ? resume : oldest, to: utcDateOf(now), fields: ["crdt"] };
 }
 

@@ -53,6 +53,8 @@ export const paperSchema = z.object({
   retracted: z.boolean(),
   preprint: z.boolean(),
   expressionOfConcern: z.boolean(),
+  /** PubMed has deleted the record. */
+  removed: z.boolean(),
 });
 export type Paper = z.infer<typeof paperSchema>;
 

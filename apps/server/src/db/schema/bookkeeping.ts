@@ -14,6 +14,12 @@ export const ingestedWeeks = pgTable("ingested_weeks", {
   checkedAt: timestamp(WITH_ZONE).notNull(),
 });
 
+/** When the last complete run of a job began. */
+export const completedRuns = pgTable("completed_runs", {
+  job: text().primaryKey(),
+  startedAt: timestamp(WITH_ZONE).notNull(),
+});
+
 export const rateCounters = pgTable("rate_counters", {
   key: text().primaryKey(),
   used: integer().notNull(),

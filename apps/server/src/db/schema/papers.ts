@@ -64,6 +64,9 @@ export const papers = pgTable(
     journalId: text()
       .notNull()
       .references(() => journals.id),
+    /** PubMed has deleted the record. The row stays for the libraries that hold it. */
+    removed: boolean().notNull().default(false),
+    inFeeds: boolean().generatedAlwaysAs(sql`not (is_notice or retracted or removed)`),
     ...assessmentColumns,
     ...recordColumns,
   },
@@ -79,6 +82,6 @@ export const papers = pgTable(
         table.journalId,
         table.subspecialtyIds,
       )
-      .where(sql`orthopedic and not is_notice and not retracted`),
+      .where(sql`orthopedic and in_feeds`),
   ],
 );
