@@ -16,7 +16,9 @@ export async function withAdvisoryLock(
     const { rows } = await client.query(`select ${lock}(hashtext($1)) as taken`, [name]);
     if (rows[0].taken !== false) await work();
   } finally {
-    // Closing the connection frees the lock, even where the connection is broken.
-    client.release(true);
+    await client.query("select pg_advisory_unlock_all()").then(
+      () => client.release(),
+      (error) => client.release(error),
+    );
   }
 }
