@@ -1,10 +1,11 @@
-import { symbolAt, toBytes, wordKey } from "./wordIndex";
+import { symbolAt, wordKey } from "./wordIndex";
 
 /** The phrases of a cue that open with the same three letters. */
 interface Opening {
   key: number;
-  /** A bit for each symbol that may come fourth, which spares most runs of the pattern. */
+  /** A bit for each symbol that may come fourth or fifth, which spares most runs of the pattern. */
   fourthSymbols: number;
+  fifthSymbols: number;
   pattern: RegExp;
 }
 
@@ -12,15 +13,13 @@ interface Opening {
 export type Cue = Opening[];
 
 const ANY_SYMBOL = -1;
-const SPACE = String.raw`[ \u00a0\u2009\u202f\u2010-\u2014-]`;
 const LOOK_BEHIND = /^(?:\(\?<[!=](?:[^()]|\((?:[^()]|\([^()]*\))*\))*\))+/;
-const PLAIN_START = /^(?:\\d|[a-z]{3}[a-z ]?(?![?*])|[a-z]{1,2}(?: (?!\?)|$))/;
+const PLAIN_START = /^(?:\\d|[a-z]{3}(?:[a-z]| (?![~…])){0,2}(?![?*])|[a-z]{1,2}(?: (?!\?)|$))/;
 
 function expand(phrase: string): string {
   return phrase
     .replaceAll(" … ", String.raw`\b(?:[^.\n]|\.\d){1,120}?\b`)
-    .replaceAll(" ~ ", String.raw`,? (?:[\w'’(),/]{1,30} ){0,4}?`)
-    .replaceAll(" ", SPACE);
+    .replaceAll(" ~ ", String.raw`,? (?:[\w'(),/]{1,30} ){0,4}?`);
 }
 
 function plainStart(phrase: string): string {
@@ -29,25 +28,33 @@ function plainStart(phrase: string): string {
   return start.replace("\\d", "0");
 }
 
+function symbolsAt(starts: Uint8Array[], position: number): number {
+  return starts.reduce(
+    (bits, start) => bits | (position < start.length ? 1 << symbolAt(start, position) : ANY_SYMBOL),
+    0,
+  );
+}
+
 /**
- * Declares a cue. Phrases are regular expressions, set apart by "; " or a new line, that match
+ * Declares a cue. Phrases are lower-case regular expressions, set apart by "; " or a new line, that match
  * whole words in any case. A space also matches a hyphen, " ~ " skips up to four words, and " … "
  * skips part of a sentence. After any look-behind, a phrase opens with plain letters or `\d`.
  */
 export function cue(template: TemplateStringsArray, ...parts: string[]): Cue {
-  const openings = new Map<number, { fourthSymbols: number; sources: string[] }>();
+  const openings = new Map<number, { starts: Uint8Array[]; sources: string[] }>();
   const phrases = String.raw(template, ...parts).trim();
   for (const phrase of phrases.split(/; |\n\s*/)) {
-    const start = toBytes(plainStart(phrase));
+    const start = Buffer.from(plainStart(phrase));
     const key = wordKey(start, 0);
-    const opening = openings.get(key) ?? { fourthSymbols: 0, sources: [] };
-    opening.fourthSymbols |= start.length > 3 ? 1 << symbolAt(start, 3) : ANY_SYMBOL;
+    const opening = openings.get(key) ?? { starts: [], sources: [] };
+    opening.starts.push(start);
     opening.sources.push(expand(phrase));
     openings.set(key, opening);
   }
-  return [...openings].map(([key, { fourthSymbols, sources }]) => ({
+  return [...openings].map(([key, { starts, sources }]) => ({
     key,
-    fourthSymbols,
-    pattern: new RegExp(`(?:${sources.join("|")})(?![a-z])`, "iy"),
+    fourthSymbols: symbolsAt(starts, 3),
+    fifthSymbols: symbolsAt(starts, 4),
+    pattern: new RegExp(`(?:${sources.join("|")})(?![a-z])`, "y"),
   }));
 }

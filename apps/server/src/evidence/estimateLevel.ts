@@ -51,7 +51,7 @@ export function estimateLevel(
   wording: Wording,
   { indexed }: { indexed: boolean },
 ): LevelFinding {
-  // Journals give Level II to most trials whose only sign is a passing "randomly divided".
-  const usual = studyType === "rct" && !indexed ? 2 : USUAL_LEVELS[studyType];
+  // A passing "randomly divided" earns Level I too seldom, yet gives no reason for Level II.
+  const usual = studyType === "rct" && !indexed ? undefined : USUAL_LEVELS[studyType];
   return climbLadder(studyType, wording) ?? (usual && { value: usual, basis: [] });
 }

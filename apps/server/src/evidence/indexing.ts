@@ -77,12 +77,21 @@ const LOOSE_TAGS: TagRule[] = [
   ["Cells, Cultured", "laboratory-study"],
 ];
 
+const TELLING_TAGS = new Set([
+  "Animals",
+  "Humans",
+  ...[...SETTLING_TYPES, ...LOOSE_TAGS].map(([tag]) => tag),
+]);
+
 /** The design that PubMed's publication types and MeSH settle, given what the abstract suggests. */
 export function readIndexing(
   record: PubmedRecord,
   estimate: StudyType | undefined,
 ): IndexedDesign | undefined {
-  const tags = [...record.publicationTypes, ...record.meshHeadings].map(({ name }) => name);
+  const tags = [...record.publicationTypes, ...record.meshHeadings]
+    .map(({ name }) => name)
+    .filter((name) => TELLING_TAGS.has(name));
+  if (tags.length === 0) return;
   const rule =
     SETTLING_TYPES.find(([tag]) => tags.includes(tag)) ??
     LOOSE_TAGS.find(

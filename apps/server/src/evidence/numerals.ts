@@ -1,7 +1,7 @@
 import { EVIDENCE_LEVELS, type EvidenceLevel } from "@lamella/contract";
 
 /** A level as printed: "IV", "4", Oxford's "2b", or a single-character Roman numeral. */
-export const NUMERAL = String.raw`(?:IV|V|I{1,3}|[1-5Ⅰ-Ⅴ])[abc]?(?![a-z\d%])`;
+export const NUMERAL = String.raw`(?:iv|v|i{1,3}|[1-5Ⅰ-Ⅴ])[abc]?(?![a-z\d%])`;
 
 const EVERY_NUMERAL = new RegExp(String.raw`(?<![a-z\d])${NUMERAL}`, "gi");
 const SPELLINGS = { 1: "1 I Ⅰ", 2: "2 II Ⅱ", 3: "3 III Ⅲ", 4: "4 IV Ⅳ", 5: "5 V Ⅴ" };

@@ -1,7 +1,7 @@
 import type { Cue } from "./cue";
 import { concernsOtherWork } from "./otherWork";
-import { METHODS, type Passage, type Place } from "./passages";
-import { WordIndex } from "./wordIndex";
+import { HEADLINE, METHODS, type Passage, type Place } from "./passages";
+import { indexWords, symbolAt } from "./wordIndex";
 
 export interface Mention {
   /** Exactly as the paper has them. */
@@ -13,11 +13,13 @@ export interface Mention {
 /** A paper's words, indexed once so that hundreds of phrases are cheap to look up. */
 export class Wording {
   private readonly text: string;
-  private readonly index: WordIndex;
+  private readonly headlineEnd: number;
 
   constructor(readonly passages: Passage[]) {
     this.text = passages.map((passage) => passage.text).join("\n");
-    this.index = new WordIndex(this.text);
+    this.headlineEnd = passages
+      .filter(({ place }) => HEADLINE.includes(place))
+      .reduce((end, { text }) => end + text.length + 1, 0);
   }
 
   hasPlace(place: Place): boolean {
@@ -26,20 +28,22 @@ export class Wording {
 
   /** The first mention at or after `from`. */
   find(cue: Cue, places = METHODS, from = 0): Mention | undefined {
-    const { index, text } = this;
-    let first: Mention | undefined;
-    let limit = text.length;
-    for (const { key, fourthSymbols, pattern } of cue) {
-      for (let start = index.first(key); start >= 0 && start < limit; start = index.next(start)) {
-        if (start < from || !(fourthSymbols & (1 << index.fourthSymbol(start)))) continue;
-        const place = this.placeAt(start);
+    const { folded, bytes, first, next } = indexWords(this.text);
+    let mention: Mention | undefined;
+    let limit = Math.min(this.endOf(places), folded.length);
+    for (const { key, fourthSymbols, fifthSymbols, pattern } of cue) {
+      for (let start = first[key] ?? limit; start < limit; start = next[start] ?? limit) {
+        if (start < from || !(fourthSymbols & (1 << symbolAt(bytes, start + 3)))) continue;
+        if (!(fifthSymbols & (1 << symbolAt(bytes, start + 4)))) continue;
         pattern.lastIndex = start;
-        if (!places.includes(place) || !pattern.test(text)) continue;
-        first = { words: text.slice(start, pattern.lastIndex), place, start };
+        if (!pattern.test(folded)) continue;
+        const place = this.placeAt(start);
+        if (!places.includes(place)) continue;
+        mention = { words: this.text.slice(start, pattern.lastIndex), place, start };
         limit = start;
       }
     }
-    return first;
+    return mention;
   }
 
   findAll(cue: Cue, places: Place[]): Mention[] {
@@ -55,11 +59,20 @@ export class Wording {
     let mention = this.find(cue, places);
     while (
       mention &&
-      concernsOtherWork(this.text, mention.start, mention.start + mention.words.length)
+      concernsOtherWork(
+        indexWords(this.text).folded,
+        mention.start,
+        mention.start + mention.words.length,
+      )
     ) {
       mention = this.find(cue, places, mention.start + 1);
     }
     return mention;
+  }
+
+  private endOf(places: Place[]): number {
+    // Most searches read the title alone, which is among the first passages.
+    return places === HEADLINE ? this.headlineEnd : this.text.length;
   }
 
   private placeAt(position: number): Place {

@@ -17,7 +17,11 @@ const SIGNS: [weight: number, places: Place[], cue: Cue][] = [
     cue`
     comparative (?:\w+ )?(?:study|analysis|cohort|trial|series); propensity(?: score)?(?: match\w+)?; matched (?:cohorts?|controls?|pairs?|groups?|\d|to|for|by|on|with)
     control (?:group|cohort|subjects)s?; between (?:the )?(?:\w+ ){0,2}(?:groups|cohorts); between group; both (?:groups|cohorts)
-    two (?:\w+ )?(?:groups|cohorts); three (?:\w+ )?(?:groups|cohorts); four groups; \d (?:groups|cohorts); group (?:b|2|ii); among (?:the )?groups`,
+    two (?:\w+ )?(?:groups|cohorts); three (?:\w+ )?(?:groups|cohorts); four groups; \d (?:groups|cohorts); group (?:b|2|ii); among (?:the )?groups
+    treated before (?:and|or|versus) after; operated (?:on )?before (?:and|or|versus) after; before and after (?:the |an? )?(?:national|statewide|covid|pandemic|legislation|policy)
+    before and after ~ (?:implement|introduc|adopt|launch)\w+; before (?:and )?after (?:study|design|comparison|analysis); pre ?implementation; interrupted time series
+    before … after (?:its |the |a )?(?:implementation|introduction|adoption|change|switch|policy|law|pandemic); historical (?:controls?|cohort); two (?:\w+ )?(?:periods|eras)
+    before (?:[\w()=]+ ){0,5}(?:and|with|versus) \d[\d,]+ (?!min|hour|day|week|month|year)(?:\w+ ){0,3}after(?:wards?)?`,
   ],
   [
     3,

@@ -8,7 +8,8 @@ const NOT_A_GRAFT = String.raw`(?! (?:\w+ )?(?:\w*grafts?|donors?|derived|collag
 
 const CADAVER = cue`
   cadaver(?:s|ic)?${NOT_A_GRAFT}(?: (?:study|specimens|knees|shoulders|model))?; embalmed; body donors
-  fresh frozen ~ (?:specimens|knees|shoulders|limbs); anatomic(?:al)? dissections?`;
+  fresh frozen ~ (?:specimens|knees|shoulders|limbs); anatomic(?:al)? dissections?
+  limbs were dissected; specimens were dissected`;
 const ANIMAL = cue`
   rats?; mice; mouse; murine; rabbits?; sheep; goats?; dogs; beagles?; pigs; piglets; minipigs?; horses; cats
   zebrafish; monkeys; rodents?; animal (?:model|study|experiments?); animals were
@@ -20,7 +21,8 @@ const BENCH = cue`
   synthetic (?:bone models?|bones|femora|femurs|tibiae?|humeri); composite (?:femora|femurs|tibiae|humeri)
   cell (?:lines?|cultures?|viability|proliferation); cells were; western blot\w*; knock(?:down|out)
   osteogenic differentiation; chondrocytes; osteoblasts; osteoclast(?:s|ogenesis); signal+ing pathways?; hydrogels?
-  rna seq\w*; transcriptom\w+; phantoms?(?! limb| pain); wear simulator; electron microscopy`;
+  rna seq\w*; transcriptom\w+; phantoms?(?! limb| pain); wear simulator; electron microscopy
+  retrieval (?:analysis|study); retrieved (?:\w+ )?(?:liners|inserts|implants|components); biofilms? (?:were|was); scaffolds? (?:were|was); cytocompatib\w+`;
 const SIMULATION = cue`
   finite element(?: (?:analysis|study|models?))?; in silico; computational (?:model\w*|study|analysis|simulations?)
   computer (?:simulations?|model\w*); musculoskeletal (?:model\w*|simulations?); simulation study; numerical (?:model\w*|simulations?)`;
@@ -28,7 +30,8 @@ const BIOMECHANICS = cue`biomechanical (?:study|comparison|analysis|evaluation|i
 const CLINICAL = cue`
   patients (?:who )?(?:underwent|received|undergoing|treated); patients were; consecutive patients; \d+ (?:\w+ ){0,2}(?:patients|participants|women|children|volunteers)
   participants were; subjects were; women were; placebo
-  follow up; retrospective\w*; year old (?:man|woman|boy|girl|male|female)`;
+  retrospective\w*; year old (?:man|woman|boy|girl|male|female)`;
+const FOLLOW_UP = cue`follow up`;
 const PATIENTS_RANDOMIZED = cue`patients (?:\(n ?= ?\d+\) )?were random\w+`;
 const TRIAL = cue`randomi[sz]ed ~ trial`;
 const CALLS_ITSELF_LABORATORY = cue`
@@ -51,5 +54,6 @@ export function readLaboratoryStudy(wording: Wording): DesignFinding {
   if (!material || wording.find(PATIENTS_RANDOMIZED)) return;
   if (wording.find(CALLS_ITSELF_LABORATORY, HEADLINE)) return material;
   const titledTrial = material.value === "laboratory-study" && wording.find(TRIAL, HEADLINE);
-  return titledTrial || wording.find(CLINICAL, STUDY) ? undefined : material;
+  const followed = material.value !== "animal-study" && wording.find(FOLLOW_UP, STUDY);
+  return titledTrial || followed || wording.find(CLINICAL, STUDY) ? undefined : material;
 }

@@ -6,7 +6,7 @@ import { weighComparison } from "./comparison";
 import { findHeadCount } from "./people";
 import { readNonrandomizedTrial } from "./trials";
 
-const CASE_CONTROL = cue`case control(?:led)?(?: study)?; cases (?:and|were matched (?:to|with)) (?:\w+ ){0,3}controls`;
+const CASE_CONTROL = cue`case control(?:led)?(?: study)?; cases (?:and|were matched (?:to|with)) (?:\w+ ){0,3}controls; (?<! )cases\)[^.]{1,120}controls; case group … control group`;
 const DATABASE = cue`
   national ~ (?:database|registry|register|sample|data ?bank); nationwide ~ (?:database|registry|register|sample|study|cohort|analysis)
   claims (?:data\w*|analysis); administrative (?:\w+ )?data\w*; insurance (?:\w+ )?database; database (?:study|analysis)

@@ -34,7 +34,8 @@ const ENROLLED = cue`
   patients (?:who )?(?:underwent|received|had undergone); patients (?:who )?were; (?<=were )patients with; participants (?:were|completed)
   patients … were (?:included|identified|enrolled|recruited|reviewed|evaluated|analy[sz]ed)
   mean (?:age|follow up); median (?:age|follow up); average (?:age|follow up)
-  prospective ~ (?:study|trial|cohort); cohort study; case series; case control; observational study`;
+  prospective ~ (?:study|trial|cohort); cohort study; case series; case control; observational study
+  was queried; we queried; were queried`;
 
 /** Words which show that the authors studied people of their own. */
 export function findPeople(wording: Wording): Mention | undefined {

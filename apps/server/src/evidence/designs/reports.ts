@@ -1,6 +1,6 @@
 import { cue } from "../cue";
 import { because, type DesignFinding } from "../finding";
-import { ANYWHERE, HEADLINE } from "../passages";
+import { ANYWHERE, HEADLINE, STUDY } from "../passages";
 import type { Wording } from "../wording";
 
 const CASE_TITLE = cue`
@@ -16,14 +16,21 @@ const TECHNIQUE_TITLE = cue`
   technical (?:note|tips?|tricks?|report|description); surgical technique; operative technique; tips and tricks; how (?:i|we) do it; step by step`;
 const TECHNIQUE = cue`
   technical note; describes? (?:an?|our|the|this) … (?:technique|approach|procedure|method)
-  presents? (?:an?|our) … (?:technique|approach|procedure); this technique; our technique`;
+  presents? (?:an?|our) … (?:technique|approach|procedure); this technique; our technique
+  demonstrates? the (?:\w+ )?(?:steps|technique)`;
+
+/** Surveys and tests of chatbots describe a patient who doesn't exist. */
+const INVENTED_PATIENT = cue`vignettes?; hypothetical; fictitious; respondents; (?<!(?:skeletal|primary|secondary|tertiary|bone|trauma) )survey(?:ed)?; case scenarios; base case`;
 
 export function readTitledCaseReport(wording: Wording): DesignFinding {
   return because("case-report", wording.find(CASE_TITLE, HEADLINE));
 }
 
 export function readCaseReport(wording: Wording): DesignFinding {
-  return because("case-report", wording.find(ONE_PATIENT, ANYWHERE));
+  const patient = wording.find(ONE_PATIENT, ANYWHERE);
+  return patient && !wording.find(INVENTED_PATIENT, STUDY)
+    ? because("case-report", patient)
+    : undefined;
 }
 
 export function readTechnique(wording: Wording): DesignFinding {

@@ -23,22 +23,27 @@ const POOLING = cue`
   pooled ~ (?:estimates?|rates?|analys[ie]s|effects?|odds|risks?|prevalence|incidence|sensitivity|proportions?|differences?|results)
   (?<=(?:were|was|we) )pooled; standardi[sz]ed mean differences?; weighted mean differences?; smd; wmd; pooling; mantel haenszel
   risk ratios?; rr … 95%; mean difference … 95%; quantitative (?:review|synthesis)`;
+const NO_POOLING = cue`
+  without (?:\w+ )?(?:pooling|meta analysis); (?<=(?:data|results|studies|outcomes) (?:were|could) )not (?:be )?pooled
+  preclud\w+ (?:\w+ ){0,2}(?:pooling|meta analysis); too \w+ (?:to|for) (?:\w+ ){0,2}(?:pool(?:ing|ed)?|meta analysis)`;
 const NARRATIVE_NAME = cue`narrative (?:\w+ )?review; non ?systematic review; clinical review; current concepts?`;
 const NARRATIVE_TITLE = cue`
   (?<!(?:retrospective|chart|records?|case|year|database|institutional|cent(?:er|re)|cohort|radiographic|peer) )review(?! of (?:\d+|our))
-  overview; update; state of the art; what(?:'s|’s| is) new; current (?:evidence|status|trends|perspectives?|management)
+  overview; update; state of the art; what(?:'s| is) new; current (?:evidence|status|trends|perspectives?|management)
   recent advances; advances in; primer`;
 const THIS_REVIEW = cue`this (?:(?!retrospective|chart)\w+ )?review; our review; we review`;
 const NARRATIVE = cue`
   this (?:(?!retrospective|chart)\w+ ){0,2}(?:review|overview|chapter); present review; current review; review article
   (?<=(?:this|the|present) )article (?:\w+ ){0,2}(?:review|discuss|summari[sz]e|outline|provide|highlight|focus|explore|cover|address|examine)(?:s|es)?
   (?<=(?:this|the|present) )paper (?:\w+ ){0,2}(?:review|discuss|summari[sz]e|outline|highlight|focus)(?:s|es)?
+  this (?:article|paper) is to (?:review|discuss|summari[sz]e|outline)
   we (?:\w+ )?(?:review|discuss|summari[sz]e|outline|highlight); authors (?:review|discuss|summari[sz]e)
   are (?:\w+ )?(?:reviewed|discussed|summari[sz]ed|outlined); is (?:reviewed|discussed); overview of
   review(?:s|ed)? (?:of )?(?:the )?(?:\w+ ){0,2}(?:literature|evidence|knowledge); literature review
   summari[sz]es? (?:the )?(?:current|recent|available|existing)`;
 
 function readPooling(wording: Wording): DesignFinding {
+  if (wording.find(NO_POOLING, STUDY) && !wording.findOwn(META_ANALYSIS, HEADLINE)) return;
   return (
     because("network-meta-analysis", wording.findOwn(NETWORK, STUDY)) ??
     because(

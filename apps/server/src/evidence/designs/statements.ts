@@ -10,7 +10,8 @@ const PROTOCOL_TITLE = cue`
   rationale,? (?:and )?(?:study )?design; design (?:and )?rationale; statistical analysis plan`;
 const PLANNED = cue`
   will be (?:randomi[sz]ed|randomly|recruited|enrolled|allocated|searched)
-  will (?:recruit|enroll?|randomi[sz]e|search)`;
+  will (?:recruit|enroll?|randomi[sz]e|search); primary (?:outcome|endpoint)s? (?:measures? )?will be
+  describes? the (?:study )?protocol (?:of|for) (?:an?|the) ~ (?:trial|study)`;
 const OPINION_TITLE = cue`
   editorial; commentary; comments? on; letter to the editor; letter regarding; reply to; in reply
   response to (?:the )?(?:letter|comment); corr insights; viewpoint; in memoriam
