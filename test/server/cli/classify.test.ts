@@ -101,3 +101,21 @@ test("ends quietly when its reader stops", async () => {
     stderr: "",
   });
 });
+
+test("keeps lines and complaints in order when threads share a large input", async () => {
+  const pmids = Array.from({ length: 4_000 }, (_, index) => String(99_200_001 + index));
+  const isBroken = (pmid) => pmid.endsWith("000");
+  const title = `Genu valgum ≥ 10° in Malmö${", seen again".repeat(60)}.`;
+  const articles = pmids.map((pmid) => articleXml({ pmid, title: isBroken(pmid) ? "<i>" : title }));
+  writeFileSync(join(folder, "week.xml"), setXml(articles.join("")));
+
+  const { status, stdout, stderr } = await classify(["week.xml", "empty.xml"]);
+  const lines = linesOf(stdout).map((line) => JSON.parse(line));
+  expect(lines.map((line) => line.pmid)).toEqual(pmids.filter((pmid) => !isBroken(pmid)));
+  expect(new Set(lines.map((line) => line.title))).toEqual(new Set([title]));
+  expect(linesOf(stderr)).toEqual([
+    ...pmids.filter(isBroken).map((pmid) => expect.stringContaining(`Skipped record ${pmid}:`)),
+    "empty.xml: It is empty.",
+  ]);
+  expect(status).toBe(1);
+});

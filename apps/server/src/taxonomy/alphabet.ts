@@ -11,9 +11,10 @@ const END_OF_CYRILLIC = 0x500;
 export const ALPHABET_SIZE = FIRST_PLAIN + PLAIN.length;
 
 /** By character code, a small number that ignores case and accent. */
-export const SYMBOLS = Uint8Array.from({ length: 0x10000 }, (_, code) =>
-  code < END_OF_CYRILLIC ? symbolOf(String.fromCharCode(code)) : GAP,
-);
+export const SYMBOLS = new Uint8Array(0x10000).fill(GAP);
+for (let code = 0; code < END_OF_CYRILLIC; code++) {
+  SYMBOLS[code] = symbolOf(String.fromCharCode(code));
+}
 
 function symbolOf(character: string): number {
   const plain = PLAIN.indexOf(character.normalize("NFD").charAt(0).toLowerCase());

@@ -17,7 +17,7 @@ interface Word {
 
 const ROOT = 0;
 
-/** A letter trie over the phrases' words, which reads a text in one pass and copies none of it. */
+/** A letter trie over the phrases' words, which reads a text in one pass. */
 export function createLexicon(phraseTexts: string[]): Lexicon {
   const edges = new Map<number, number>();
   const parents = [ROOT];
@@ -47,23 +47,32 @@ export function createLexicon(phraseTexts: string[]): Lexicon {
   });
 
   let words = new Int32Array(0);
+  let codes = new Uint16Array(0);
+  let codeBytes = Buffer.from(codes.buffer);
   function read(text: string): Int32Array {
-    if (words.length < text.length) words = new Int32Array(text.length);
-    return words.subarray(0, readInto(words, text, next));
+    const length = text.length + 1;
+    if (words.length < length) {
+      words = new Int32Array(2 * length);
+      codes = new Uint16Array(2 * length);
+      codeBytes = Buffer.from(codes.buffer);
+    }
+    // One native copy is cheaper than charCodeAt on a slice of the XML. A gap ends the last word.
+    codeBytes.write(text, "utf16le");
+    codes[text.length] = 0;
+    return words.subarray(0, readInto(words, codes, length, next));
   }
 
   return { phrases, matchedBy, read };
 }
 
-function readInto(words: Int32Array, text: string, next: Int32Array): number {
+function readInto(words: Int32Array, codes: Uint16Array, length: number, next: Int32Array): number {
   // This loop is most of the tagger's time, and an imported name costs a look-up at each use.
   const [symbols, alphabetSize, stop] = [SYMBOLS, ALPHABET_SIZE, STOP];
-  const { length } = text;
   let count = 0;
   let node = ROOT;
   let goesOn = false;
-  for (let index = 0; index <= length; index++) {
-    const symbol = index < length ? (symbols[text.charCodeAt(index)] ?? GAP) : GAP;
+  for (let index = 0; index < length; index++) {
+    const symbol = symbols[codes[index] ?? 0] ?? GAP;
     if (symbol > stop) {
       if (goesOn) continue;
       const child = next[node * alphabetSize + symbol];

@@ -21,8 +21,9 @@ export function createMentionFinder(subspecialties: SubspecialtyDefinition[]): P
     ),
   );
 
+  const readUpTo = new Int32Array(subspecialties.length);
   return (text) => {
-    const readUpTo = subspecialties.map(() => 0);
+    readUpTo.fill(0);
     return findPhrases(text).filter(({ entry, start, end }) => {
       if (start < (readUpTo[entry.row] ?? 0)) return false;
       readUpTo[entry.row] = end;
