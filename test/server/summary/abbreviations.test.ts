@@ -43,3 +43,12 @@ test("neither repeats a word nor takes a list for a definition", () => {
     "Tibial stress injury followed PLT harvest.",
   );
 });
+
+test("reads letters from inside a compound word", () => {
+  const terms = createGlossary(
+    "Neuromuscular electrical stimulation in skiers",
+    "Each had a tear at the musculotendinous junction (MTJ).",
+  );
+  expect(terms("NMES")).toBe("neuromuscular electrical stimulation");
+  expect(terms("MTJ")).toBe("musculotendinous junction");
+});

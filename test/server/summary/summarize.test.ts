@@ -47,6 +47,47 @@ test("tells a case report by its patient, outcome and lesson", () => {
   );
 });
 
+test("prefers the result that the conclusion speaks of, wherever it stands", () => {
+  const others = [
+    "Operating time was 71 minutes after nailing vs. 88 minutes after plating (P = .01).",
+    "Hospital charges were 12% higher in winter than in summer.",
+  ];
+  fc.assert(
+    fc.property(fc.shuffledSubarray([RESULT, ...others], { minLength: 3 }), (results) => {
+      expect(structured({ ...TRIAL, RESULTS: results.join(" ") })).toContain(RESULT);
+    }),
+    { seed: 7, numRuns: 30 },
+  );
+});
+
+test.each([
+  'Deep infection was less common in the "Rod" group (P = .03).',
+  "Deep infection was lower with XQZ than with WVK (2.8% vs 9.4%).",
+  "There was an interaction for infection, F(2, 40) = 5.1, P = .01.",
+  "Hospital charges were 12% higher in winter than in summer.",
+])("tells what was studied rather than: %s", (RESULTS) => {
+  expect(structured({ ...TRIAL, RESULTS })).toBe(`${SUBJECT} ${TAKEAWAY}`);
+});
+
+test("names the arms before speaking of both groups", () => {
+  const RESULTS = "Deep infection differed between the two groups (2.8% vs 9.4%).";
+  expect(structured({ ...TRIAL, RESULTS })).toContain(`${TAKEAWAY} ${RESULTS}`);
+});
+
+test("keeps the caveat that follows the takeaway", () => {
+  const CONCLUSIONS = `${TAKEAWAY} However, nailing caused more knee pain.`;
+  expect(structured({ ...TRIAL, CONCLUSIONS })).toBe(
+    `${RESULT} ${TAKEAWAY} Nailing caused more knee pain.`,
+  );
+});
+
+test("tells a protocol by its aim and design", () => {
+  const INTRODUCTION = "This trial compares nailing with plating of distal tibial fractures.";
+  const METHODS = "In all, 300 adults will be randomized to a nail or a plate.";
+  const DISCUSSION = "The findings will provide better guidance on distal tibial fractures.";
+  expect(structured({ INTRODUCTION, METHODS, DISCUSSION })).toBe(`${INTRODUCTION} ${METHODS}`);
+});
+
 test("says so when there is no abstract", () => {
   expect(summarize({ title, sections: [] })).toBe("No abstract available.");
   expect(unstructured("  ")).toBe("No abstract available.");

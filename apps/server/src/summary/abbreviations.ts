@@ -14,7 +14,7 @@ interface Use {
 const TWO_CAPITALS = /[A-Z][a-z\d]{0,2}-?[A-Z](?![a-z]{3})/g;
 const DEFINITION = / [([](a?[A-Z]{2,6}s?)[)\]]/g;
 const KNOWN_TERM =
-  /(?:anterior cruciate ligament|total (?:knee|hip) arthroplasty|body mass index|magnetic resonance imaging|International Knee Documentation Committee)\b(?! [([][A-Z])/gi;
+  /(?:[Aa]nterior cruciate ligament|[Tt]otal (?:knee|hip) arthroplasty|[Bb]ody mass index|[Mm]agnetic resonance imaging|International Knee Documentation Committee)\b(?! [([][A-Z])/g;
 const WORD_CHARACTER = /[A-Za-z\d-]/;
 
 function singular(abbreviation: string): string {
@@ -49,13 +49,19 @@ function findUses(text: string, glossary: Glossary): Use[] {
 
 /** The abbreviations that a reader may not know and the paper never defines. */
 export function countUnexplained(text: string, glossary: Glossary): number {
-  return findUses(text, glossary).filter(({ longForm }) => longForm === null).length;
+  return findUses(text, glossary).filter(
+    ({ index, word, longForm }) =>
+      longForm === null &&
+      !text.startsWith(`(${word})`, index - 1) &&
+      !text.startsWith(" score", index + word.length),
+  ).length;
 }
 
 /** "Total knee arthroplasty (TKA)" needs no defining, so the letters alone stay. */
 export function trimKnownDefinitions(sentence: string): string {
   let trimmed = sentence;
   for (const [aside, word = ""] of sentence.matchAll(DEFINITION)) {
+    if (!KNOWN_ABBREVIATIONS.has(singular(word)) && !USUAL_MEANINGS.has(singular(word))) continue;
     const longForm = findLongForm(word, sentence);
     if (!longForm || isCoined(word, () => longForm)) continue;
     const start = trimmed.indexOf(longForm.slice(1) + aside) - 1;

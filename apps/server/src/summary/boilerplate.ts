@@ -1,16 +1,23 @@
-const REGISTRATION =
-  /NCT ?\d{6}|CRD ?\d{6}|ISRCTN|ChiCTR|ACTRN|UMIN\d|DRKS\d|IRCT\d|CTRI\/|PROSPERO|rials\. ?gov|rial [Rr]egistration|egistration (?:number|No)/;
-const LEVEL =
-  /evels? [Oo]f [Ee]vidence|OF EVIDENCE|vidence [Ll]evel|Instructions (?:for|to) Authors/;
-const COPYRIGHT = /Copyright|rights reserved|Published by|TRUNCATED/;
-const REFERENCE = /[©:;](?<=©|https?:|doi:|\d{4};(?= ?\d+[(:]))/;
+import { anyCue, rareCue } from "./cue";
+
+const REGISTRATION = rareCue(
+  ["CT", "CRD", "UMIN", "DRKS", "PROSPERO", "gov", "gistration"],
+  /NCT ?\d{6}|CRD ?\d{6}|ISRCTN|ChiCTR|ACTRN|UMIN\d|DRKS\d|IRCT\d|CTRI\/|PROSPERO|rials\. ?gov|rial [Rr]egistration|egistration (?:number|No)/,
+);
+const LEVEL = rareCue(
+  ["vidence", "VIDENCE", "Authors"],
+  /evels? [Oo]f [Ee]vidence|OF EVIDENCE|vidence [Ll]evel|Instructions (?:for|to) Authors/,
+);
+const COPYRIGHT = rareCue(
+  ["Copy", "reserved", "Publ", "TRUNC"],
+  /Copyright|rights reserved|Published by|TRUNCATED/,
+);
+const REFERENCE = rareCue(["©", ":", ";"], /[©:;](?<=©|https?:|doi:|\d{4};(?= ?\d+[(:]))/);
 const LEVEL_LINE = /^(?:[A-Z][a-z]+(?: [Ss]tudy)?[,;:]? )?(?:[Ll]evel [IV1-5]|[IV]{1,3}\b[.,;])/;
+const NOTICE = anyCue(LEVEL_LINE, LEVEL, COPYRIGHT, REFERENCE, REGISTRATION);
 const SHORTEST_SENTENCE = 22;
 
 /** Level lines, registrations, citations, copyright notices and fragments too short to inform. */
 export function isBoilerplate(sentence: string): boolean {
-  return (
-    sentence.length < SHORTEST_SENTENCE ||
-    [LEVEL_LINE, LEVEL, COPYRIGHT, REFERENCE, REGISTRATION].some((notice) => notice.test(sentence))
-  );
+  return sentence.length < SHORTEST_SENTENCE || NOTICE.test(sentence);
 }

@@ -1,27 +1,30 @@
 import { countShared } from "../text/stems";
 import { HAS_MAGNITUDE, OPENS_CAVEAT } from "./cues";
 import type { Candidate, Ranking } from "./ranking";
-import { type OutlinedPaper, rankResults, rankSubjects, rankTakeaways } from "./rankSentences";
+import {
+  type OutlinedPaper,
+  rankBackingResults,
+  rankStatements,
+  rankSubjects,
+  rankTakeaways,
+} from "./rankSentences";
 import { LONGEST_SUMMARY, type SummaryWriter } from "./writeSummary";
 
-export interface Choice {
-  sentences: Candidate[];
-  summary: string;
+/** Where to look for a sentence, how well it must score, and how long it may make the summary. */
+interface Step {
+  from: Ranking;
+  weakest: number;
+  /** A lesser result doesn't take the main one's place just because it is shorter. */
+  margin?: number;
+  longestAsSecond?: number;
+  longestAsThird?: number;
 }
 
-const FEWEST_SENTENCES = 2;
-const MOST_SENTENCES = 3;
-const SHORTLIST = 5;
-const SHORTEST_USEFUL_SENTENCE = 70;
-const REPEATED_SHARE = 0.75;
-/** A much weaker lead doesn't take the best one's place just because it is shorter. */
-const LEAD_MARGIN = 3;
-/** A result below this says less than the sentence about what was studied. */
-const SOUND_RESULT = 5;
-/** A second result or takeaway must score this well, or the summary is better left short. */
-const STRONG_RESULT = { study: 10, narrative: 6, case: 5 };
-const STRONG_TAKEAWAY = 7;
-const SOUND_CAVEAT = 4;
+const SHORTLIST = 4;
+const SHORTEST_USEFUL_SENTENCE = 55;
+const REPEATED_SHARE = 0.65;
+const COMPACT = 290;
+const ROOMY = 360;
 
 /** A sentence that says the same again is still worth having if it brings the numbers. */
 function repeats(one: Candidate, other: Candidate): boolean {
@@ -33,72 +36,85 @@ function repeats(one: Candidate, other: Candidate): boolean {
   );
 }
 
-function choosePair(leads: Ranking, partners: Ranking, write: SummaryWriter, weakest = 0): Choice {
-  const weakestLead = (leads(0)?.score ?? 0) - LEAD_MARGIN;
-  for (let place = 0; place < SHORTLIST; place++) {
-    const lead = leads(place);
-    if (!lead || lead.score < weakestLead) break;
-    const pair = extend({ sentences: [lead], summary: "" }, partners, write, weakest);
-    if (pair.summary) return pair;
+/** The "However, …" that follows the takeaway, which would overstate without it. */
+function caveatTo(
+  anchor: Candidate | undefined,
+  conclusion: string[],
+  takeaways: Ranking,
+): Ranking {
+  const next = anchor && conclusion.at(conclusion.indexOf(anchor.source) + 1);
+  return (place, weakest) =>
+    place === 0 && next && OPENS_CAVEAT.test(next)
+      ? conclusion.map((_, at) => takeaways(at, weakest)).find((found) => found?.source === next)
+      : undefined;
+}
+
+/** What may join the takeaway in each kind of paper, best first. */
+function planSteps(paper: OutlinedPaper, takeaways: Ranking, anchor?: Candidate): Step[] {
+  const { kind } = paper.outline;
+  const subjects = rankSubjects(paper);
+  const body = kind === "study" ? rankBackingResults(paper, anchor) : rankStatements(paper);
+  const caveat = {
+    from: caveatTo(anchor, paper.outline.takeaways, takeaways),
+    weakest: 4,
+    longestAsThird: LONGEST_SUMMARY,
+  };
+  const lastResorts = [
+    { from: body, weakest: 7, margin: 0.75 },
+    { from: takeaways, weakest: 6 },
+    { from: subjects, weakest: 3 },
+    { from: takeaways, weakest: 0 },
+    { from: body, weakest: 1 },
+    { from: subjects, weakest: 1 },
+  ];
+  if (kind === "study") {
+    return [
+      { from: body, weakest: 8, margin: 0.75, longestAsSecond: ROOMY },
+      { from: body, weakest: 11.5, margin: 0.75 },
+      caveat,
+      {
+        from: takeaways,
+        weakest: 7.2,
+        longestAsSecond: ROOMY,
+        longestAsThird: COMPACT + SHORTEST_USEFUL_SENTENCE,
+      },
+      { from: subjects, weakest: 5, longestAsSecond: ROOMY, longestAsThird: COMPACT },
+      ...lastResorts,
+    ];
   }
-  return { sentences: [], summary: "" };
+  const subject = { from: subjects, weakest: 4 };
+  if (kind === "protocol") return [subject, subject, ...lastResorts];
+  const longestAsThird = kind === "case" ? LONGEST_SUMMARY : COMPACT;
+  return [subject, caveat, { from: body, weakest: 6.5, longestAsThird }, ...lastResorts];
 }
 
-function isFull({ sentences, summary }: Choice): boolean {
-  const hasRoom = LONGEST_SUMMARY - summary.length >= SHORTEST_USEFUL_SENTENCE;
-  return sentences.length >= (hasRoom ? MOST_SENTENCES : FEWEST_SENTENCES);
-}
-
-/** Adds the best sentence that says something new and fits, if there is one. */
-function extend(choice: Choice, ranking: Ranking, write: SummaryWriter, weakest = 0): Choice {
-  if (isFull(choice)) return choice;
-  for (let place = 0; place < SHORTLIST; place++) {
-    const candidate = ranking(place);
-    if (!candidate || candidate.score < weakest) break;
-    if (choice.sentences.some((other) => repeats(candidate, other))) continue;
-    const sentences = [...choice.sentences, candidate];
-    const summary = write(sentences, sentences.length <= FEWEST_SENTENCES);
-    if (summary) return { sentences, summary };
-  }
-  return choice;
-}
-
-/** The "However, …" that follows a chosen takeaway, which would overstate without it. */
-function caveatsTo(choice: Choice, conclusion: string[], takeaways: Ranking): Ranking {
-  const caveat = conclusion.find(
-    (text, index) =>
-      OPENS_CAVEAT.test(text) &&
-      choice.sentences.some(({ source }) => source === conclusion[index - 1]),
-  );
-  const ranked = caveat ? conclusion.map((_, place) => takeaways(place)) : [];
-  return (place) => ranked.filter((candidate) => candidate?.source === caveat)[place];
-}
-
-/**
- * Picks up to three sentences. The title already names a study's subject, so its result and
- * takeaway come first; a case report or an essay needs its subject more than any one detail.
- */
-export function chooseSentences(paper: OutlinedPaper, write: SummaryWriter): Choice {
+/** Anchors on the authors' conclusion, which usually stands alone, and adds what supports it. */
+export function chooseSentences(paper: OutlinedPaper, write: SummaryWriter): string | null {
   const takeaways = rankTakeaways(paper);
-  const results = rankResults(paper, takeaways(0)?.stems ?? []);
-  const isStudy = paper.outline.kind === "study";
+  // A protocol has found nothing yet, so its conclusion is only a hope.
+  const anchor = paper.outline.kind === "protocol" ? undefined : takeaways(0, 0);
+  const chosen = anchor ? [anchor] : [];
+  let summary: string | null = null;
 
-  let choice = isStudy
-    ? choosePair(takeaways, results, write, SOUND_RESULT)
-    : choosePair(rankSubjects(paper), takeaways, write);
-  const lacksSubject = isStudy || !choice.summary;
-  if (!choice.summary && paper.outline.kind !== "case") choice = extend(choice, takeaways, write);
-  choice = extend(
-    choice,
-    caveatsTo(choice, paper.outline.takeaways, takeaways),
-    write,
-    SOUND_CAVEAT,
-  );
-  if (lacksSubject && !isFull(choice)) choice = extend(choice, rankSubjects(paper), write);
-  choice = extend(choice, results, write, STRONG_RESULT[paper.outline.kind]);
-  choice = extend(choice, takeaways, write, STRONG_TAKEAWAY);
-  for (const rest of [results, takeaways]) {
-    if (choice.sentences.length < FEWEST_SENTENCES) choice = extend(choice, rest, write);
+  for (const step of planSteps(paper, takeaways, anchor)) {
+    const longest =
+      chosen.length < 2 ? (step.longestAsSecond ?? LONGEST_SUMMARY) : (step.longestAsThird ?? 0);
+    if ((summary ?? anchor?.text ?? "").length + SHORTEST_USEFUL_SENTENCE > longest) continue;
+    for (let place = 0; place < SHORTLIST; place++) {
+      const candidate = step.from(place, step.weakest);
+      if (
+        !candidate ||
+        candidate.score < (step.from(0, step.weakest)?.score ?? 0) - (step.margin ?? Infinity)
+      )
+        break;
+      if (chosen.some((other) => repeats(candidate, other))) continue;
+      const longer = write([...chosen, candidate], longest);
+      if (!longer) continue;
+      chosen.push(candidate);
+      summary = longer;
+      break;
+    }
+    if (chosen.length === 3) break;
   }
-  return choice;
+  return summary ?? (anchor ? write(chosen, LONGEST_SUMMARY) : null);
 }

@@ -54,28 +54,36 @@ function findTrailingLongForm(abbreviation: string, text: string): string | null
   return findByInitials(phrase.toLowerCase(), abbreviation.toLowerCase()) === 0 ? phrase : null;
 }
 
+function findByTitleInitials(title: string, letters: string): string | null {
+  const words = title.toLowerCase();
+  const parts = words.split(/[ -]/);
+  const first = parts
+    .map((part) => part.charAt(0) || " ")
+    .join("")
+    .indexOf(letters);
+  if (first < 0) return null;
+  const named = parts.slice(first, first + letters.length);
+  const start = first === 0 ? 0 : parts.slice(0, first).join(" ").length + 1;
+  const phrase = words.slice(start, start + named.join(" ").length).replace(/[.,:;?]$/, "");
+  // Two initials meet by chance too often, unless they are hyphenated or name a graft.
+  const isCertain = letters.length > 2 || /-| (?:tendon|bundle|\w*graft)$/.test(phrase);
+  const isTerm =
+    words[start - 1] !== "-" &&
+    /^[a-z -]+$/.test(phrase) &&
+    !named.some((part) => LINKING_WORD.test(part)) &&
+    !CLAUSE_WORD.test(phrase);
+  return isCertain && isTerm ? phrase.replace("achilles", "Achilles") : null;
+}
+
 /** For letters that a paper uses without defining them: "SB" under "Single-bundle …". */
 export function findInitialsInTitle(abbreviation: string, title: string): string | null {
   if (!/^[A-Z]{2,5}$/.test(abbreviation)) return null;
-  const words = title.toLowerCase();
   const letters = abbreviation.toLowerCase();
-  for (
-    let start = words.indexOf(letters.charAt(0));
-    start >= 0;
-    start = words.indexOf(letters.charAt(0), start + 1)
-  ) {
-    if (start > 0 && words[start - 1] !== " ") continue;
-    const parts = words.slice(start).split(/[ -]/, letters.length);
-    const phrase = words.slice(start, start + parts.join(" ").length).replace(/[.,:;?]$/, "");
-    const isMatch =
-      parts.map((part) => part[0]).join("") === letters &&
-      !parts.some((part) => LINKING_WORD.test(part));
-    // Two initials meet by chance too often, unless a hyphen binds their words.
-    const isCertain = /^[a-z -]+$/.test(phrase) && (letters.length > 2 || phrase.includes("-"));
-    if (isMatch && isCertain && !CLAUSE_WORD.test(phrase))
-      return phrase.replace("achilles", "Achilles");
-  }
-  return null;
+  const phrase = findByTitleInitials(title, letters);
+  if (phrase !== null || letters.length < 4) return phrase;
+  // The first word may give two letters: "NeuroMuscular Electrical Stimulation".
+  const compound = findByTitleInitials(title, letters.charAt(0) + letters.slice(2));
+  return compound?.split(" ")[0]?.includes(letters.charAt(1), 1) ? compound : null;
 }
 
 /** The words that a text defines an abbreviation by, cased for the middle of a sentence. */
@@ -86,16 +94,15 @@ export function findLongForm(abbreviation: string, text: string): string | null 
     .slice(Math.max(0, bracket - LOOK_BACK), bracket)
     .replace(/[^\S ]/g, " ")
     .trimEnd();
-  const phrase =
-    before
-      .replace(/ \([A-Z]{2,6}\)|["“”]/g, "")
-      .split(/[([]/)
-      .at(-1) ?? "";
+  const plain = before.replace(/ \([A-Z]{2,6}\)|["“”]/g, "");
+  const phrase = plain.slice(Math.max(plain.lastIndexOf("("), plain.lastIndexOf("[")) + 1);
   const letters = abbreviation.replace(/s$|[^A-Za-z\d]/g, "").toLowerCase();
   const lowerCase = phrase.toLowerCase();
   // In "continuous ACB (CACB)" one word gives three of the letters.
   let start = /[A-Z]{2}s?$/.test(phrase) ? -1 : findByInitials(lowerCase, letters);
-  if (start < 0) start = findByLetters(lowerCase, letters);
+  // Initials out of order are a last resort: "tear at the musculotendinous junction (MTJ)".
+  if (!letters.startsWith(lowerCase[start] ?? " "))
+    start = Math.max(start, findByLetters(lowerCase, letters));
   if (start < 0) return null;
   // The whole of a hyphenated word, or "non-weight-bearing" would lose its negation.
   start = phrase.lastIndexOf(" ", start) + 1;
@@ -109,7 +116,7 @@ export function findLongForm(abbreviation: string, text: string): string | null 
     !CLAUSE_WORD.test(longForm) &&
     !longForm.includes(abbreviation);
   if (!isPlausible) return null;
-  const opensSentence = start === 0 || ".:?".includes(phrase.charAt(start - 2));
+  const opensSentence = start === 0 || ".:?•➢➤»".includes(phrase.charAt(start - 2));
   const isName = EPONYM.test(longForm) || /^.[^a-z]|^\w+[A-Z]|[ -][A-Z][a-z]/.test(longForm);
   return opensSentence && !isName ? longForm.charAt(0).toLowerCase() + longForm.slice(1) : longForm;
 }

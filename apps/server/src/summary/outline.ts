@@ -8,15 +8,15 @@ import { splitAtInlineLabels } from "./inlineLabels";
 
 /** The sentences that could fill each place in a summary, in the abstract's order. */
 export interface Outline {
-  kind: "study" | "case" | "narrative";
+  kind: "study" | "case" | "protocol" | "narrative";
   /** What was studied. Read on demand, because most summaries are full without it. */
   subjects: () => string[];
   results: string[];
   takeaways: string[];
   /** The words that name the primary outcome, where the methods declare one. */
   primaryOutcome: string;
-  /** False when the place where the conclusion starts is a guess. */
-  hasMarkedConclusion: boolean;
+  /** Where among the takeaways the conclusion seems to start, or null when a label marks it. */
+  guessedStart: number | null;
 }
 
 type Sentences = Omit<Outline, "primaryOutcome">;
@@ -54,17 +54,17 @@ function outlineSections(passages: Passage[], takeaways: string[]): Sentences {
       ...sentencesOf(passages, "methods").slice(0, 2),
       ...results.slice(0, 1).filter((text) => cues.DESCRIBES_SAMPLE.test(text)),
     ];
-    return { kind: "study", subjects, results, takeaways, hasMarkedConclusion: true };
+    return { kind: "study", subjects, results, takeaways, guessedStart: null };
   }
   const body = sentencesOf(passages, "methods", "other", null);
   const isPlanned = body.some((text) => text.includes(" will be "));
   const isCase = body.some((text) => cues.PRESENTS_CASE.test(text));
   return {
-    kind: isCase ? "case" : isPlanned ? "narrative" : "study",
-    subjects: () => [...aimsOf(passages), ...body.slice(0, 2)],
+    kind: isCase ? "case" : isPlanned ? "protocol" : "study",
+    subjects: () => [...aimsOf(passages), ...body.slice(0, isPlanned ? 4 : 2)],
     results: body.slice(1),
     takeaways,
-    hasMarkedConclusion: true,
+    guessedStart: null,
   };
 }
 
@@ -94,9 +94,10 @@ function outlineProse(prose: string[]): Sentences {
     return {
       kind: "narrative",
       subjects: () => scope,
-      results: statements.slice(0, -1),
-      takeaways: statements.slice(-3),
-      hasMarkedConclusion: false,
+      // An essay opens with background.
+      results: statements.slice(statements.length > 2 ? 1 : 0),
+      takeaways: statements.slice(-4),
+      guessedStart: 1,
     };
   }
   const earliest = Math.max(
@@ -111,6 +112,7 @@ function outlineProse(prose: string[]): Sentences {
   const hasFigures = !isCase && lastFigure > start;
   const conclusion =
     announced >= 0 ? announced : hasFigures ? afterFigures : Math.max(earliest, last - 1);
+  const firstTakeaway = announced >= 0 ? announced : Math.max(earliest, conclusion - 1);
   const firstResult = Math.max(start + 1, isCase ? 0 : Math.floor(last / 3));
   return {
     kind: isCase ? "case" : "study",
@@ -119,14 +121,15 @@ function outlineProse(prose: string[]): Sentences {
       firstResult,
       isCase ? undefined : Math.max(conclusion, hasFigures ? 0 : last),
     ),
-    takeaways: sentences.slice(conclusion),
-    hasMarkedConclusion: false,
+    takeaways: sentences.slice(firstTakeaway),
+    guessedStart: conclusion - firstTakeaway,
   };
 }
 
 function findPrimaryOutcome(passages: Passage[]): string {
   for (const { role, text } of passages) {
-    const outcome = (role === "methods" || role === null) && PRIMARY_OUTCOME.exec(text)?.[1];
+    const mayDeclare = (role === "methods" || role === null) && text.includes("rimary ");
+    const outcome = mayDeclare && PRIMARY_OUTCOME.exec(text)?.[1];
     if (outcome) return outcome;
   }
   return "";

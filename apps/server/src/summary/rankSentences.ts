@@ -1,21 +1,8 @@
 import { type Stem, contentStems, countShared } from "../text/stems";
-import { countUnexplained } from "./abbreviations";
-import { isBoilerplate } from "./boilerplate";
+import * as checks from "./checks";
 import type { Glossary } from "./glossary";
 import type { Outline } from "./outline";
-import { type Ranking, rankLazily } from "./ranking";
-import { trimOpening, trimStudyPeriod } from "./trimSentence";
-import {
-  CASE_OUTCOME,
-  DANGLING,
-  KEY_STATEMENT,
-  SOUNDS_CONCLUSIVE,
-  STUDY_RESULT,
-  SUBJECT,
-  type Scorecard,
-  TAKEAWAY,
-  weigh,
-} from "./weights";
+import { type Candidate, type Ranking, rankLazily } from "./ranking";
 
 export interface OutlinedPaper {
   title: Stem[];
@@ -23,72 +10,100 @@ export interface OutlinedPaper {
   glossary: Glossary;
 }
 
-const RESULT_CARDS = { study: STUDY_RESULT, case: CASE_OUTCOME, narrative: KEY_STATEMENT };
-const OUTCOME_WORDS = 10;
-const UNEXPLAINED_ABBREVIATION = 1.75;
+/** A conclusion gives a verdict ("effective") where the results give what was measured. */
+const VERDICTS = contentStems(
+  "function outcomes effective efficacy viable option benefit satisfactory good excellent reliable durable restored",
+);
+const MEASURES = contentStems("score failure survival survivorship union improved PROMs");
+const LEADING_WORDS = 4;
+const CONCESSION = /^(?:Although|While|Despite) [^,]+,/;
 
 /** From 0 to 1: each further shared word adds less, so length alone doesn't win. */
-function closeness(stems: Stem[], others: Stem[]): number {
-  const shared = countShared(stems, others);
+function closeness(shared: number): number {
   return shared / (shared + 3);
 }
 
-function rank(
+function candidatesOf(
   sentences: string[],
-  card: Scorecard,
-  glossary: Glossary,
-  relevance: (stems: Stem[], index: number, source: string) => number,
-): Ranking {
-  const candidates = sentences.map((source, index) => {
-    const text = card === SUBJECT ? trimStudyPeriod(trimOpening(source)) : trimOpening(source);
-    const stems = contentStems(text);
-    return {
-      source,
-      text,
-      stems,
-      score: weigh(text, card.merits) + relevance(stems, index, source),
-    };
-  });
-  return rankLazily(candidates, card.weakest, ({ text }) => {
-    if (text.endsWith("?") || text.endsWith(":") || isBoilerplate(text)) return Infinity;
-    const unexplained = Math.min(2, countUnexplained(text, glossary));
-    return (
-      weigh(text, card.faults) + weigh(text, DANGLING) + UNEXPLAINED_ABBREVIATION * unexplained
-    );
+  relevance: (stems: Stem[], index: number) => number,
+): Candidate[] {
+  return sentences.map((source, index) => {
+    const stems = contentStems(source);
+    return { source, text: source, stems, score: relevance(stems, index) };
   });
 }
 
 /** Authors open their conclusion with the answer to the title's question. */
 export function rankTakeaways({ title, outline, glossary }: OutlinedPaper): Ranking {
-  return rank(outline.takeaways, TAKEAWAY, glossary, (stems, index, source) => {
-    const place = outline.hasMarkedConclusion
-      ? 3.5 / (index + 1)
-      : 1 / (index + 1) + weigh(source, SOUNDS_CONCLUSIVE);
-    return 2 + place + 6 * closeness(stems, title);
-  });
+  const { takeaways, guessedStart } = outline;
+
+  function placeScore(index: number): number {
+    if (guessedStart === null) return 4 + 3.5 / (index + 1);
+    return index < guessedStart ? 7.5 : 8.5 + 1 / (index - guessedStart + 1);
+  }
+
+  return rankLazily(
+    () =>
+      candidatesOf(takeaways, (stems, index) => {
+        return placeScore(index) + 6 * closeness(countShared(stems, title));
+      }),
+    guessedStart === null ? checks.TAKEAWAY : checks.UNMARKED_TAKEAWAY,
+    glossary,
+  );
 }
 
-/** The main result comes early, has numbers, and is the one that the takeaway speaks of. */
-export function rankResults(
+/** A result counts only if it speaks of the takeaway's outcome, or of the declared primary one. */
+export function rankBackingResults(
   { title, outline, glossary }: OutlinedPaper,
-  takeaway: Stem[],
+  anchor: Candidate | undefined,
 ): Ranking {
-  const { kind, results } = outline;
-  // The takeaway's first words, less the title's, name the outcome that mattered.
-  const outcome = takeaway.filter((stem) => !title.includes(stem)).slice(0, OUTCOME_WORDS);
   const primaryOutcome = contentStems(outline.primaryOutcome);
-  return rank(results, RESULT_CARDS[kind], glossary, (stems, index) => {
-    const lateness = (index + 1) / results.length;
-    const place = kind === "study" ? 3 * (1 - lateness) : 3 * lateness;
+  const claim = contentStems(anchor?.text.replace(CONCESSION, "") ?? "");
+  // The title names the patients and treatments, so what the takeaway adds is the outcome.
+  const outcome = claim.filter((stem) => !title.includes(stem));
+  const leading = outcome.slice(0, LEADING_WORDS);
+  if (countShared(VERDICTS, claim) > 0) outcome.push(...MEASURES);
+
+  function backing(stems: Stem[], index: number): number {
+    const inOutcome = countShared(stems, outcome);
+    const inTitle = countShared(stems, title);
+    const inPrimary = countShared(stems, primaryOutcome);
+    if (inPrimary < 2 && 2 * inOutcome + inTitle < (index === 0 ? 1 : 2)) return -Infinity;
+    const focus = (inOutcome + inTitle) / Math.max(6, stems.length);
+    const earliness = (index === 0 ? 1.2 : 1) - index / outline.results.length;
     return (
-      place +
-      4 * closeness(stems, title) +
-      5 * closeness(stems, outcome) +
-      7 * closeness(stems, primaryOutcome)
+      5.5 +
+      3 * earliness +
+      3 * focus +
+      4 * closeness(inTitle) +
+      5 * closeness(inOutcome) +
+      3 * closeness(countShared(stems, leading)) +
+      7 * closeness(inPrimary)
     );
-  });
+  }
+
+  return rankLazily(() => candidatesOf(outline.results, backing), checks.STUDY_RESULT, glossary);
+}
+
+/** How a case ended, or what an essay holds. Both come late. */
+export function rankStatements({ title, outline, glossary }: OutlinedPaper): Ranking {
+  const { kind, results } = outline;
+  return rankLazily(
+    () =>
+      candidatesOf(
+        results,
+        (stems, index) =>
+          6 + (3 * (index + 1)) / results.length + 4 * closeness(countShared(stems, title)),
+      ),
+    kind === "case" ? checks.CASE_OUTCOME : checks.KEY_STATEMENT,
+    glossary,
+  );
 }
 
 export function rankSubjects({ title, outline, glossary }: OutlinedPaper): Ranking {
-  return rank(outline.subjects(), SUBJECT, glossary, (stems) => 4 * closeness(stems, title));
+  return rankLazily(
+    () => candidatesOf(outline.subjects(), (stems) => 8 + 5 * closeness(countShared(stems, title))),
+    outline.kind === "case" ? checks.CASE_SUBJECT : checks.SUBJECT,
+    glossary,
+  );
 }

@@ -1,40 +1,47 @@
 import type { Stem } from "../text/stems";
+import type { Glossary } from "./glossary";
 
 export interface Candidate {
   /** As the abstract prints it. */
   source: string;
-  /** Without the opening words that tie it to its neighbor. */
+  /** As the summary would print it, once the candidate has passed every check. */
   text: string;
   stems: Stem[];
   score: number;
 }
 
-/** The candidate in a given place, where 0 is the best. */
-export type Ranking = (place: number) => Candidate | undefined;
+/** Gives the points that a candidate loses. */
+export type Check = (candidate: Candidate, glossary: Glossary) => number;
+
+/** The candidate in a given place, where 0 is the best, if it scores `weakest` or more. */
+export type Ranking = (place: number, weakest: number) => Candidate | undefined;
 
 /**
- * Orders candidates by their score less their faults. Faults are slow to find and only ever
- * lower a score, so a candidate is examined only when it would otherwise come next.
+ * Orders candidates by their score less what the checks take. Checks are slow and only ever
+ * lower a score, so each runs only on the candidate that would otherwise come next.
  */
 export function rankLazily(
-  candidates: Candidate[],
-  weakest: number,
-  faultsOf: (candidate: Candidate) => number,
+  candidates: () => Candidate[],
+  checks: Check[],
+  glossary: Glossary,
 ): Ranking {
-  const waiting = candidates.map((candidate) => ({ candidate, isExamined: false }));
+  let waiting: { candidate: Candidate; passed: number }[] | undefined;
   const ranked: Candidate[] = [];
-  return (place) => {
+  return (place, weakest) => {
+    waiting ??= candidates().map((candidate) => ({ candidate, passed: 0 }));
     while (ranked.length <= place && waiting.length > 0) {
       const next = waiting.reduce((a, b) => (b.candidate.score > a.candidate.score ? b : a));
       if (next.candidate.score < weakest) break;
-      if (next.isExamined) {
+      let lost = 0;
+      while (lost === 0 && next.passed < checks.length)
+        lost = checks[next.passed++]?.(next.candidate, glossary) ?? 0;
+      next.candidate.score -= lost;
+      if (lost === 0) {
         ranked.push(next.candidate);
         waiting.splice(waiting.indexOf(next), 1);
-      } else {
-        next.candidate.score -= faultsOf(next.candidate);
-        next.isExamined = true;
       }
     }
-    return ranked[place];
+    const candidate = ranked.at(place);
+    return candidate && candidate.score >= weakest ? candidate : undefined;
   };
 }

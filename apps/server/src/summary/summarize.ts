@@ -1,20 +1,23 @@
 import type { AbstractSection } from "@lamella/contract";
 
 import { splitSentences } from "../text/sentences";
-import { contentStems } from "../text/stems";
 import { isBoilerplate } from "./boilerplate";
 import { chooseSentences } from "./chooseSentences";
 import { createGlossary } from "./glossary";
+import { splitAtInlineLabels } from "./inlineLabels";
 import { outlineAbstract } from "./outline";
+import { titleStems } from "./titleStems";
 import { trimOpening } from "./trimSentence";
 import { LONGEST_SUMMARY, createSummaryWriter } from "./writeSummary";
 
 const NO_ABSTRACT = "No abstract available.";
 
 /** For an abstract with no sentence that both stands alone and fits. The cut is shown. */
-function quoteOpening(abstract: string): string {
+function quoteOpening(sections: AbstractSection[]): string {
   const opening = trimOpening(
-    splitSentences(abstract)
+    sections
+      .flatMap(splitAtInlineLabels)
+      .flatMap(({ text }) => splitSentences(text))
       .filter((text) => !isBoilerplate(text))
       .slice(0, 2)
       .join(" "),
@@ -25,11 +28,16 @@ function quoteOpening(abstract: string): string {
 
 /** Two or three of the abstract's own sentences that stand alone under the paper's title. */
 export function summarize(paper: { title: string; sections: AbstractSection[] }): string {
+  if (paper.sections.length === 0) return NO_ABSTRACT;
   const abstract = paper.sections.map(({ text }) => text).join(" ");
   const glossary = createGlossary(paper.title, abstract);
-  const { summary } = chooseSentences(
-    { title: contentStems(paper.title), outline: outlineAbstract(paper.sections), glossary },
+  const summary = chooseSentences(
+    {
+      title: titleStems(paper.title, abstract),
+      outline: outlineAbstract(paper.sections),
+      glossary,
+    },
     createSummaryWriter(abstract, glossary),
   );
-  return summary || quoteOpening(abstract) || NO_ABSTRACT;
+  return summary ?? (quoteOpening(paper.sections) || NO_ABSTRACT);
 }

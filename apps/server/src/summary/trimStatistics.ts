@@ -10,18 +10,22 @@ const IS = String.raw`[\s,:=]{0,3}`;
 /** Matches the detail when it is a whole aside, or one item of an aside, with its punctuation. */
 function asideItem(detail: string): RegExp {
   return new RegExp(
-    String.raw`\s[([](?:${detail})[)\]]|[;,]\s?(?:${detail})(?=[;)\]]|,\s)|(?<=[([])(?:${detail})[;,]\s`,
+    String.raw`\s[([](?:${detail})\s?[)\]]|[;,]\s?(?:${detail})(?=[;)\]]|,\s)|(?<=[([])(?:${detail})[;,]\s`,
     "g",
   );
 }
 
 const SPREAD = String.raw`(?:SD|SEM?|standard deviation|±)${IS}±?${NUMBER}${UNIT}|(?:range|IQR|interquartile range)${IS}${BOUNDS}`;
-const TEST_STATISTIC = String.raw`(?:I\s?(?:2|²|\(2\))|χ\s?(?:2|²|\(2\))|[tFZzUQ]|df|dz|rrb)\s?=\s?${NUMBER}${UNIT}`;
+const TEST_STATISTIC = String.raw`(?:I\s?(?:2|²|\(2\))|χ\s?(?:2|²|\(2\))|[tFZzUQ](?:\s?[([][\d,. ]+[)\]]|[\d,]+|-statistics?)?|(?:partial )?η\S{0,4}|df|dz|rrb)\s?=\s?${NUMBER}${UNIT}`;
 const INTERVAL = String.raw`95\s?%\s?(?:CI|CrI|[Cc]onfidence [Ii]ntervals?(?:\s[[(](?:95% )?CI[\])])?)${IS}${BOUNDS}`;
 
 const MINOR_DETAIL = asideItem(`${SPREAD}|${TEST_STATISTIC}`);
 const PLUS_MINUS = new RegExp(String.raw`(\d)(%|°)?\s?(?:±|\+/-)\s?${NUMBER}(%|°)?`, "g");
 const CONFIDENCE_INTERVAL = asideItem(INTERVAL);
+/** Around a plain share, an interval can't overturn the finding as it can around a difference. */
+const SHARE_INTERVAL = new RegExp(String.raw`%\s[([]${INTERVAL}[)\]]`, "g");
+const COMPARES =
+  / by \d|[ ([,][-−–]\d|differen|than|vs|versus|ompared|reduc|increas|decreas|higher|lower|chang|improv/;
 const STATES_CERTAINTY = /significant|[Nn]o difference/;
 const STATES_LIKENESS =
   /\b(?:[Nn]o (?:\w+ ){0,2}differences?|not (?:\w+ly )?differ|similar|comparable)/;
@@ -31,8 +35,10 @@ const STATISTICAL_WORD =
 
 /** Drops spreads and test statistics. Estimates, intervals and P values stay. */
 export function trimSpreads(sentence: string): string {
-  if (!/\d/.test(sentence)) return sentence;
-  const trimmed = sentence.replace(MINOR_DETAIL, "");
+  const trimmed =
+    sentence.includes(")") || sentence.includes("]")
+      ? sentence.replace(MINOR_DETAIL, "")
+      : sentence;
   // A margin ("within 0 ± 3°") is part of the finding, and "mean ± SD" promises a second number.
   if (!/±|\+\/-/.test(trimmed) || /within|target|SD|standard dev/.test(trimmed)) return trimmed;
   return trimmed.replace(
@@ -50,6 +56,8 @@ function isEchoedInWords(aside: string, sentence: string): boolean {
 
 /** Keeps the first estimate of a list, and drops the other figures that the words already give. */
 export function trimEchoedFigures(sentence: string): string {
+  // After a colon come bare items, which say nothing without their figures.
+  if (/: [a-z]/.test(sentence)) return sentence;
   const figures = findBrackets(sentence)
     .map(({ start, end }) => ({ start, end, aside: sentence.slice(start, end) }))
     .filter(({ aside }) => /[=<>A-Z]|vs|versus/.test(aside) && /\d/.test(aside))
@@ -63,13 +71,16 @@ export function trimEchoedFigures(sentence: string): string {
     );
 }
 
-/** Drops a confidence interval only where a P value or the wording still shows the certainty. */
+/** Drops the interval of a comparison only where a P value or the wording shows the certainty. */
 export function trimIntervals(sentence: string): string {
   if (!sentence.includes("95")) return sentence;
   if (STATES_CERTAINTY.test(sentence)) return sentence.replace(CONFIDENCE_INTERVAL, "");
-  return findBrackets(sentence).reduceRight((text, { start, end }) => {
-    const aside = text.slice(start, end);
-    if (!HAS_P_VALUE.test(aside)) return text;
-    return text.slice(0, start) + aside.replace(CONFIDENCE_INTERVAL, "") + text.slice(end);
-  }, sentence);
+  return findBrackets(sentence).reduceRight(
+    (text, { start, end }) => {
+      const aside = text.slice(start, end);
+      if (!HAS_P_VALUE.test(aside)) return text;
+      return text.slice(0, start) + aside.replace(CONFIDENCE_INTERVAL, "") + text.slice(end);
+    },
+    COMPARES.test(sentence) ? sentence : sentence.replace(SHARE_INTERVAL, "%"),
+  );
 }
