@@ -98,3 +98,8 @@ test.each([
 ])("stays unclassified: %s", (abstract) => {
   expect(assessPaper({ abstract })).toMatchObject({ design: null, evidenceLevel: null });
 });
+
+test("deciding words are quoted with their own case and hyphens", () => {
+  const title = "İzmir’s β-blocker users: a Case–Control Study.";
+  expect(assessPaper({ title }).designBasis).toEqual(["Case–Control Study"]);
+});

@@ -40,7 +40,7 @@ test.each([
   [4, "Studies of all levels of evidence were eligible."],
   [4, "We took studies reporting outcomes after repair."],
   [4, "The pooled failure rate was 9%."],
-  [3, "We took studies comparing two grafts. The pooled failure rate was 9%."],
+  [null, "We took studies comparing two grafts. The pooled failure rate was 9%."],
   [null, "Fourteen studies met the inclusion criteria."],
   [null, "Nine studies were included. Large randomized trials are needed."],
   [null, "We studied rotator cuff tears (RCTs). Massive RCTs healed least."],

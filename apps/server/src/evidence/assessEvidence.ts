@@ -88,5 +88,5 @@ export function assessEvidence(record: PubmedRecord): Evidence {
   const level: LevelEvidence = stated
     ? { evidenceLevel: stated.level, levelSource: "stated", levelBasis: [stated.line] }
     : deriveLevel(design, wording);
-  return { ...design, ...level };
+  return Object.assign(design, level);
 }

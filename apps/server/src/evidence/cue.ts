@@ -1,13 +1,4 @@
-import { symbolAt, wordKey } from "./wordIndex";
-
-/** The phrases of a cue that open with the same three letters. */
-interface Opening {
-  key: number;
-  /** A bit for each symbol that may come fourth or fifth, which spares most runs of the pattern. */
-  fourthSymbols: number;
-  fifthSymbols: number;
-  pattern: RegExp;
-}
+import { type Opening, symbolAt, wordKey } from "./wordIndex";
 
 /** Ways of saying one thing, filed by how they begin, so that only likely words are tried. */
 export type Cue = Opening[];
@@ -45,7 +36,7 @@ export function cue(template: TemplateStringsArray, ...parts: string[]): Cue {
   const phrases = String.raw(template, ...parts).trim();
   for (const phrase of phrases.split(/; |\n\s*/)) {
     const start = Buffer.from(plainStart(phrase));
-    const key = wordKey(start, 0);
+    const key = wordKey(symbolAt(start, 0), symbolAt(start, 1), symbolAt(start, 2));
     const opening = openings.get(key) ?? { starts: [], sources: [] };
     opening.starts.push(start);
     opening.sources.push(expand(phrase));

@@ -18,7 +18,7 @@ export function concernsOtherWork(folded: string, start: number, end: number): b
   return (
     matchesAt(INTRODUCES_OTHER_WORK, folded, start) ||
     matchesAt(DISOWNS, folded, end) ||
-    matchesAt(EXCLUDED_BEFORE, folded, start) ||
-    matchesAt(EXCLUDED_AFTER, folded, end)
+    (folded.includes("exclu") &&
+      (matchesAt(EXCLUDED_BEFORE, folded, start) || matchesAt(EXCLUDED_AFTER, folded, end)))
   );
 }

@@ -48,7 +48,7 @@ export function readSampleSize(
   const texts = record.sections
     .filter((section) => REPORTING_ROLES.includes(sectionRole(section)))
     .map(({ text }) => text);
-  const headcounts = texts.flatMap(findHeadcounts).filter(({ kind }) => kind !== "screened");
+  const headcounts = findHeadcounts(texts).filter(({ kind }) => kind !== "screened");
   const total = headcounts.reduce((most, { count }) => Math.max(most, count), 0);
   const isStated = headcounts.some(
     ({ count, kind }, index) =>
@@ -58,7 +58,7 @@ export function readSampleSize(
   if (!isStated || total < 2) return null;
 
   const rivals = [
-    ...texts.flatMap(findRemainders),
+    ...findRemainders(texts),
     ...headcounts.filter((other) => isRival(total, other, headcounts)).map(({ count }) => count),
   ];
   return rivals.some((count) => count < total && count > total * SMALLEST_RIVAL) ? null : total;

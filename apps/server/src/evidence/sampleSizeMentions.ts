@@ -75,31 +75,34 @@ const NUMBER_BEFORE = new RegExp(
 );
 
 /** The counts, with or without a noun, of those who stayed in: "with 44 completing treatment". */
-export function findRemainders(text: string): number[] {
+export function findRemainders(texts: string[]): number[] {
   const counts: number[] = [];
-  for (let verb = REMAINED.exec(text); verb; verb = REMAINED.exec(text)) {
-    NUMBER_BEFORE.lastIndex = verb.index;
-    const number = NUMBER_BEFORE.exec(text)?.[1];
-    if (number) counts.push(parseWholeNumber(number));
+  for (const text of texts) {
+    for (let verb = REMAINED.exec(text); verb; verb = REMAINED.exec(text)) {
+      NUMBER_BEFORE.lastIndex = verb.index;
+      const number = NUMBER_BEFORE.exec(text)?.[1];
+      if (number) counts.push(parseWholeNumber(number));
+    }
   }
   return counts;
 }
 
-export function findHeadcounts(text: string): Headcount[] {
+export function findHeadcounts(texts: string[]): Headcount[] {
   const headcounts: Headcount[] = [];
-  PEOPLE_WORD.lastIndex = 0;
-  for (let noun = PEOPLE_WORD.exec(text); noun; noun = PEOPLE_WORD.exec(text)) {
-    COUNT_BEFORE.lastIndex = noun.index;
-    const [, number, modifiers = ""] = COUNT_BEFORE.exec(text) ?? [];
-    if (!number || modifiers.endsWith(",")) continue;
-    const start = noun.index - modifiers.length - number.length;
-    const before = text.slice(Math.max(0, start - LEAD_IN), start);
-    if (NOT_A_COUNT.test(before) || (/^(?:19|20)\d\d$/.test(number) && YEAR_FOLLOWS.test(before)))
-      continue;
-    const [after = ""] = text
-      .slice(PEOPLE_WORD.lastIndex, PEOPLE_WORD.lastIndex + CONTEXT)
-      .split(SENTENCE_BREAK, 1);
-    headcounts.push({ count: parseWholeNumber(number), kind: kindOf(before, modifiers, after) });
+  for (const text of texts) {
+    for (let noun = PEOPLE_WORD.exec(text); noun; noun = PEOPLE_WORD.exec(text)) {
+      COUNT_BEFORE.lastIndex = noun.index;
+      const [, number, modifiers = ""] = COUNT_BEFORE.exec(text) ?? [];
+      if (!number || modifiers.endsWith(",")) continue;
+      const start = noun.index - modifiers.length - number.length;
+      const before = text.slice(Math.max(0, start - LEAD_IN), start);
+      if (NOT_A_COUNT.test(before) || (/^(?:19|20)\d\d$/.test(number) && YEAR_FOLLOWS.test(before)))
+        continue;
+      const context = text.slice(PEOPLE_WORD.lastIndex, PEOPLE_WORD.lastIndex + CONTEXT);
+      const end = context.search(SENTENCE_BREAK);
+      const after = end < 0 ? context : context.slice(0, end);
+      headcounts.push({ count: parseWholeNumber(number), kind: kindOf(before, modifiers, after) });
+    }
   }
   return headcounts;
 }

@@ -27,89 +27,119 @@ export function symbolAt(bytes: Uint8Array, position: number): number {
   return SYMBOLS[bytes[position] ?? 0] ?? 0;
 }
 
-/** A hash of a word's first three letters. All numbers share one. */
-export function wordKey(bytes: Uint8Array, start: number): number {
-  const first = symbolAt(bytes, start);
-  if (first === DIGIT) return 0;
-  const second = symbolAt(bytes, start + 1);
-  const third = second && symbolAt(bytes, start + 2);
-  return (first * 784 + second * 28 + third) & (KEYS - 1);
+/** A hash of a word's first three symbols, without a branch. All numbers share one. */
+export function wordKey(first: number, second: number, third: number): number {
+  const letters = first * 784 + second * 28 + (third & (-second >> 31));
+  return letters & ((first - DIGIT) >> 31) & (KEYS - 1);
 }
 
-const bytes = Buffer.alloc(LONGEST_TEXT + MARGIN);
-/** Hot loops take these into locals: in a bundle, a module's constants are reloaded at each use. */
-const BUFFERS = {
-  characters: new Uint16Array(LONGEST_TEXT),
-  wordStarts: new Uint16Array(LONGEST_TEXT),
-  bytes,
-  folding: FOLDED,
-  inWord: SYMBOLS.map(Math.sign),
-};
-const characterBytes = Buffer.from(BUFFERS.characters.buffer);
+/** The phrases of a cue that open with the same three letters. */
+export interface Opening {
+  key: number;
+  /** A bit for each symbol that may come fourth or fifth, which spares most runs of the pattern. */
+  fourthSymbols: number;
+  fifthSymbols: number;
+  pattern: RegExp;
+}
 
-/** Where a text's words begin, chained by key in reading order. A chain ends past the text. */
+interface Span {
+  start: number;
+  end: number;
+}
+
 interface WordIndex {
-  /** In lower case, with a space for each hyphen. */
-  folded: string;
-  bytes: Uint8Array;
-  first: Uint16Array;
-  next: Uint16Array;
+  /** Indexes a text in place of the last one, and returns it in lower case with no hyphens. */
+  load(text: string): string;
+  /** The first phrase of the loaded text that starts at or after `from` and before `to`. */
+  search(openings: Opening[], from: number, to: number): Span | undefined;
 }
 
-const index: WordIndex = {
-  folded: "",
-  bytes,
-  first: new Uint16Array(KEYS),
-  next: new Uint16Array(LONGEST_TEXT),
-};
-let indexedText: string | undefined;
+/** A closure, since V8 compiles its constants into the loops, and a bundled module's it does not. */
+function createWordIndex(): WordIndex {
+  const folding = FOLDED;
+  const symbols = SYMBOLS;
+  const inWord = SYMBOLS.map(Math.sign);
+  const characters = new Uint16Array(LONGEST_TEXT);
+  const characterBytes = Buffer.from(characters.buffer);
+  const bytes = Buffer.alloc(LONGEST_TEXT + MARGIN);
+  const wordStarts = new Uint16Array(LONGEST_TEXT);
+  // Where words begin, chained by key in reading order. A chain ends past the text.
+  const first = new Uint16Array(KEYS).fill(LONGEST_TEXT);
+  const next = new Uint16Array(LONGEST_TEXT);
+  let loaded = "";
+  let folded = "";
 
-/** Returns the number of words. The loop has no branch, since word ends defeat branch prediction. */
-function foldAndSplit(length: number): number {
-  const { characters, wordStarts, bytes, folding, inWord } = BUFFERS;
-  let count = 0;
-  let previous = 0;
-  for (let position = 0; position < length; position++) {
-    const byte = folding[characters[position] ?? 0] ?? 0;
-    const current = inWord[byte] ?? 0;
-    bytes[position] = byte;
-    wordStarts[count] = position;
-    count += current & ~previous;
-    previous = current;
+  const symbol = (position: number): number => symbols[bytes[position] ?? 0] ?? 0;
+
+  /** Returns the number of words. The loop has no branch, since word ends defeat prediction. */
+  function foldAndSplit(length: number): number {
+    let count = 0;
+    let previous = 0;
+    for (let position = 0; position < length; position++) {
+      const byte = folding[characters[position] ?? 0] ?? 0;
+      const current = inWord[byte] ?? 0;
+      bytes[position] = byte;
+      wordStarts[count] = position;
+      count += current & ~previous;
+      previous = current;
+    }
+    return count;
   }
-  return count;
-}
 
-/** Most numbers in an abstract are decimals, which count nothing. */
-function isInDecimal(start: number): boolean {
-  if (start > 1 && bytes[start - 1] === FULL_STOP && symbolAt(bytes, start - 2) === DIGIT) {
-    return true;
+  function chainWords(count: number): void {
+    for (let word = count - 1; word >= 0; word--) {
+      const start = wordStarts[word] ?? 0;
+      const key = wordKey(symbol(start), symbol(start + 1), symbol(start + 2));
+      // Most numbers in an abstract are parts of decimals, which count nothing.
+      if (
+        key === 0 &&
+        (isDecimalPoint(start - 1) || isDecimalPoint(start + 1) || isDecimalPoint(start + 2))
+      )
+        continue;
+      next[start] = first[key] ?? 0;
+      first[key] = start;
+    }
   }
-  let end = start;
-  while (symbolAt(bytes, end) === DIGIT) end++;
-  return bytes[end] === FULL_STOP && symbolAt(bytes, end + 1) === DIGIT;
-}
 
-function chainWords(count: number): void {
-  const { wordStarts } = BUFFERS;
-  const { bytes, first, next } = index;
-  first.fill(LONGEST_TEXT);
-  for (let word = count - 1; word >= 0; word--) {
-    const start = wordStarts[word] ?? 0;
-    if (symbolAt(bytes, start) === DIGIT && isInDecimal(start)) continue;
-    const key = wordKey(bytes, start);
-    next[start] = first[key] ?? LONGEST_TEXT;
-    first[key] = start;
+  const isDecimalPoint = (position: number): boolean =>
+    position > 0 &&
+    bytes[position] === FULL_STOP &&
+    symbol(position - 1) === DIGIT &&
+    symbol(position + 1) === DIGIT;
+
+  function load(text: string): string {
+    if (text !== loaded) {
+      const length = characterBytes.write(text, "utf16le") >> 1;
+      bytes.fill(0, length, length + MARGIN);
+      first.fill(LONGEST_TEXT);
+      chainWords(foldAndSplit(length));
+      folded = bytes.toString("latin1", 0, length);
+    }
+    loaded = text;
+    return folded;
   }
+
+  function search(openings: Opening[], from: number, to: number): Span | undefined {
+    let limit = Math.min(to, folded.length);
+    let end = 0;
+    for (const opening of openings) {
+      for (let start = first[opening.key] ?? limit; start < limit; start = next[start] ?? limit) {
+        const fits =
+          (opening.fourthSymbols >> symbol(start + 3)) &
+          (opening.fifthSymbols >> symbol(start + 4)) &
+          1;
+        if (!fits || start < from) continue;
+        opening.pattern.lastIndex = start;
+        if (!opening.pattern.test(folded)) continue;
+        limit = start;
+        end = opening.pattern.lastIndex;
+      }
+    }
+    return end ? { start: limit, end } : undefined;
+  }
+
+  return { load, search };
 }
 
-/** Valid until another text is indexed: one set of buffers serves every paper in turn. */
-export function indexWords(text: string): WordIndex {
-  if (text === indexedText) return index;
-  const length = characterBytes.write(text, "utf16le") / 2;
-  bytes.fill(0, length, length + MARGIN);
-  chainWords(foldAndSplit(length));
-  index.folded = bytes.toString("latin1", 0, length);
-  indexedText = text;
-  return index;
-}
+/** One set of buffers serves every paper in turn. */
+export const wordIndex = createWordIndex();

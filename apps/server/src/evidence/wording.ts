@@ -1,7 +1,7 @@
 import type { Cue } from "./cue";
 import { concernsOtherWork } from "./otherWork";
 import { HEADLINE, METHODS, type Passage, type Place } from "./passages";
-import { indexWords, symbolAt } from "./wordIndex";
+import { wordIndex } from "./wordIndex";
 
 export interface Mention {
   /** Exactly as the paper has them. */
@@ -28,22 +28,18 @@ export class Wording {
 
   /** The first mention at or after `from`. */
   find(cue: Cue, places = METHODS, from = 0): Mention | undefined {
-    const { folded, bytes, first, next } = indexWords(this.text);
-    let mention: Mention | undefined;
-    let limit = Math.min(this.endOf(places), folded.length);
-    for (const { key, fourthSymbols, fifthSymbols, pattern } of cue) {
-      for (let start = first[key] ?? limit; start < limit; start = next[start] ?? limit) {
-        if (start < from || !(fourthSymbols & (1 << symbolAt(bytes, start + 3)))) continue;
-        if (!(fifthSymbols & (1 << symbolAt(bytes, start + 4)))) continue;
-        pattern.lastIndex = start;
-        if (!pattern.test(folded)) continue;
-        const place = this.placeAt(start);
-        if (!places.includes(place)) continue;
-        mention = { words: this.text.slice(start, pattern.lastIndex), place, start };
-        limit = start;
-      }
+    wordIndex.load(this.text);
+    // Many searches read the headline alone, which comes first.
+    const to = places === HEADLINE ? this.headlineEnd : this.text.length;
+    for (
+      let span = wordIndex.search(cue, from, to);
+      span;
+      span = wordIndex.search(cue, span.start + 1, to)
+    ) {
+      const { start, end } = span;
+      const place = this.placeAt(start);
+      if (places.includes(place)) return { words: this.text.slice(start, end), place, start };
     }
-    return mention;
   }
 
   findAll(cue: Cue, places: Place[]): Mention[] {
@@ -60,7 +56,7 @@ export class Wording {
     while (
       mention &&
       concernsOtherWork(
-        indexWords(this.text).folded,
+        wordIndex.load(this.text),
         mention.start,
         mention.start + mention.words.length,
       )
@@ -68,11 +64,6 @@ export class Wording {
       mention = this.find(cue, places, mention.start + 1);
     }
     return mention;
-  }
-
-  private endOf(places: Place[]): number {
-    // Most searches read the title alone, which is among the first passages.
-    return places === HEADLINE ? this.headlineEnd : this.text.length;
   }
 
   private placeAt(position: number): Place {

@@ -83,10 +83,12 @@ export interface Comparison {
 
 /** Authors call almost any group a cohort, so the name counts for less than what they did. */
 export function weighComparison(wording: Wording): Comparison {
-  const signs = SIGNS.flatMap(([weight, places, phrases]) => {
-    const mention = wording.find(phrases, places);
-    return mention ? [{ weight, mention }] : [];
-  }).sort((a, b) => Math.abs(b.weight) - Math.abs(a.weight));
+  const signs = SIGNS.map(([weight, places, phrases]) => ({
+    weight,
+    mention: wording.find(phrases, places),
+  }))
+    .filter(({ mention }) => mention)
+    .sort((a, b) => Math.abs(b.weight) - Math.abs(a.weight));
   const comparesGroups = signs.reduce((sum, { weight }) => sum + weight, 0) >= COMPARATIVE_FROM;
   return {
     comparesGroups,

@@ -8,12 +8,14 @@ const AFFIRMED = "(?<!(?:non|not|without|mendelian) )";
 const NAMED_TRIAL = cue`
   ${AFFIRMED}randomi[sz]ed,? (?:(?!trials|studies|order)[\w/():]+,? ){0,7}?(?:trial|study|comparison|design|investigation|evaluation|experiment)
   (?<=(?:an?|this|pilot|blind|blinded|cent(?:er|re)|prospective|pragmatic) )rct(?! (?:repair|size|group))`;
-const THIS_TRIAL = cue`(?<=(?:this|present|we (?:conducted|performed|did) a) (?:[\w,]+ ){0,4})${AFFIRMED}randomi[sz]ed ~ (?:trial|study)`;
+const THIS_TRIAL = cue`(?<=(?:this|our|present|we (?:conducted|performed|did|undertook|designed) a) (?:[\w,]+ ){0,4})${AFFIRMED}randomi[sz]ed ~ (?:trial|study)
+  (?<=\ba (?:[\w,]+ ){0,4})${AFFIRMED}randomi[sz]ed ~ (?:trial|study) … was (?:conducted|performed|undertaken|carried out)`;
 const ALLOCATION = cue`
   ${AFFIRMED}randomly (?:and \w+ )?(?:assigned|allocated|divided|distributed|separated|placed|received?|treated|grouped|split|allotted|categori[sz]ed|classified|closed|given|administered|to|into)
   (?<!(?:images|radiographs|scans|order|responses) (?:were|was) )(?<=(?:were|was|we|been|and|then|being|patients|participants) (?:\w+ly |then |block |cluster )?)randomi[sz]ed(?! (?:\w+ ){0,2}(?:trials|studies))
   ${AFFIRMED}randomi[sz]ed (?:to|into|\d+|in a|fashion|manner); ${AFFIRMED}randomi[sz]ation
   ${AFFIRMED}random (?:allocation|assignment|number table); assigned (?:randomly|at random); allocated (?:randomly|at random)
+  randomly selected patients (?:also )?received; (?<=(?:a|was) )random (?:basis|manner|fashion); (?<=(?:performed|determined|chosen|decided) )(?<!(?:were|was) chosen )randomly
   randomly (?:selected|chosen) (?:to|for) (?:receive|undergo|have|either|one of); (?<!mendelian )random (?:division|grouping|selection into)
   divided ~ (?:randomly|at random); assigned ~ (?:randomly|at random); allocated ~ (?:randomly|at random); ${AFFIRMED}randomi[sz]ed (?:groups|arms|series); randomly underwent
   random(?:i[sz]ed)? order … (?:visits|sessions|days|washout)`;

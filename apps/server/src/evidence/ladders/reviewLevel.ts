@@ -23,7 +23,9 @@ const UNCONTROLLED = cue`
   studies ${REPORTING_OUTCOMES}; articles ${REPORTING_OUTCOMES}
   pooled (?:\w+ ){0,3}(?:rates?|proportions?|prevalence|incidence); meta analysis of proportions; proportion(?:al)? meta analysis
   overall (?:\w+ ){0,3}rates? (?:was|of); rates? (?:\w+ ){0,5}rang(?:ed|ing) from; improved from; weighted (?:means?|averages?)(?! differences?); pre ?(?:operative(?:ly)?)? (?:to|and) post ?operative(?:ly)?`;
-const COMPARING = cue`studies (?:that |which )?(?:directly )?compar(?:ing|ed?); comparative cohorts; matched cohorts; downs (?:and|&) black`;
+/** These may be trials or cohorts, so they settle no level. */
+const COMPARING = cue`studies (?:that |which )?(?:directly )?compar(?:ing|ed?)`;
+const COHORTS = cue`comparative cohorts; matched cohorts`;
 const OBSERVATIONAL = cue`
   retrospective(?: ~ ${STUDIES})?; observational(?: ${STUDIES})?; case control(?:led)?; (?<!prospective )cohort (?:stud(?:y|ies)|and|or); cohort(?=,)
   non ?randomi[sz]ed(?: ~ ${STUDIES})?; non ?rcts?; (?<!(?:prospective|randomi[sz]ed),? )comparative (?:\w+ )?${STUDIES}; registry (?:based )?studies
@@ -67,7 +69,7 @@ export function estimateReviewLevel(
     because(2, wording.findOwn(LESSER_TRIALS, STUDY)) ??
     because(2, trials && wording.findOwn(BESIDE_TRIALS, STUDY)) ??
     because(pooled ? 1 : 2, trials) ??
-    because(3, wording.findOwn(COMPARING)) ??
-    because(4, wording.findOwn(UNCONTROLLED, STUDY))
+    because(3, wording.findOwn(COHORTS, STUDY)) ??
+    because(4, wording.find(COMPARING) ? undefined : wording.findOwn(UNCONTROLLED, STUDY))
   );
 }

@@ -29,7 +29,7 @@ const NAMED_TRIAL = cue`randomi[sz]ed ~ (?:trial|controlled (?:\w+ )?study)`;
 
 /**
  * Level I goes to a trial that presents itself as one or reports a safeguard against bias. An
- * abstract that only says that patients were randomized decides nothing here.
+ * abstract that only says that patients were randomized has no level, unless it shows a weakness.
  */
 export function estimateTrialLevel(wording: Wording): LevelFinding {
   const name = wording.find(TITLED_TRIAL, HEADLINE) ?? wording.findOwn(NAMED_TRIAL);
