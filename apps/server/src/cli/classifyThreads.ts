@@ -8,6 +8,8 @@ import { type Batch, countBytes, readBatches } from "./classifyInput";
 const BYTES_PER_WORKER = 2_000_000;
 /** Each has a heap of its own, and the command stays under 300 MB. */
 const MAX_WORKERS = 2;
+/** V8 collects a bounded heap sooner, which keeps the peak down. */
+const WORKER_HEAP = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 2_000 };
 /** Enough to keep a worker busy while the main thread does a batch itself. */
 const WORKER_BACKLOG = 8;
 const MAX_BATCHES_HELD = 64;
@@ -50,7 +52,7 @@ class BatchWorker extends Worker {
   private readonly waiting: ((outcome: Outcome) => void)[] = [];
 
   constructor(script: URL) {
-    super(script);
+    super(script, { resourceLimits: WORKER_HEAP });
     this.on("message", (outcome: Outcome) => this.waiting.shift()?.(outcome));
   }
 
