@@ -52,3 +52,13 @@ test("reads letters from inside a compound word", () => {
   expect(terms("NMES")).toBe("neuromuscular electrical stimulation");
   expect(terms("MTJ")).toBe("musculotendinous junction");
 });
+
+test("neither echoes the next word nor takes a trial's design for a term", () => {
+  const terms = createGlossary(
+    "Two grafts: a single-blind trial",
+    "We used the Harris hip score (HHS).",
+  );
+  expect(spellOutAbbreviations("The HHS score rose after SB.", terms)).toBe(
+    "The Harris hip score rose after SB.",
+  );
+});

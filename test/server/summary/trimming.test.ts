@@ -29,6 +29,7 @@ test.each([
 });
 
 test.each([
+  [trimLinks, `${FINDING}, however, the trials were small.`],
   [trimOpening, "Overall survival was 91%."],
   [trimOpening, "Our results suggest that casts suffice."],
   [trimSpreads, "Most knees were within 0 ± 3° of neutral."],

@@ -127,10 +127,16 @@ export function spellOutAbbreviations(text: string, glossary: Glossary): string 
       continue;
     }
     spelled += text.slice(copied, index);
-    // "Capitellar OCD" may be defined as "capitellar osteochondritis dissecans".
+    // The definition may hold the word before ("capitellar OCD") or after ("HHS score").
     const firstWord = longForm.slice(0, longForm.indexOf(" ") + 1);
     const isRepeated = firstWord !== "" && ` ${spelled}`.toLowerCase().endsWith(` ${firstWord}`);
-    spelled = appendPhrase(spelled, isRepeated ? longForm.slice(firstWord.length) : longForm);
+    const lastWord = longForm.slice(longForm.lastIndexOf(" "));
+    const isEchoed = firstWord !== "" && text.startsWith(lastWord.toLowerCase(), end);
+    const phrase = longForm.slice(
+      isRepeated ? firstWord.length : 0,
+      isEchoed ? -lastWord.length : undefined,
+    );
+    spelled = appendPhrase(spelled, phrase);
     if (same.length > 1 && !isJoined(text, use)) {
       spelled += isInsideBrackets(findBrackets(text), index) ? ` [${word}]` : ` (${word})`;
     }

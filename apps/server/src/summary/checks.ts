@@ -68,7 +68,7 @@ export const TAKEAWAY: Check[] = [
       ? 6
       : 0,
   ...STANDS_ALONE,
-  when(cues.SAYS_LITTLE, 3),
+  when(cues.SAYS_LITTLE, 4),
   when(cues.UNNAMED_ARMS, 0.75),
   whenLong(0.6),
   whenUnexplained(1.25),
@@ -123,8 +123,11 @@ export const KEY_STATEMENT: Check[] = [
 ];
 
 export const SUBJECT: Check[] = [
-  unless(cues.COUNTS_SUBJECTS, 3),
-  ({ text }) => (cues.NAMES_ARMS.test(text) || cues.STATES_AIM.test(text) ? 0 : 3),
+  ({ text }) => {
+    const statesPlan = cues.NAMES_ARMS.test(text) || cues.STATES_AIM.test(text);
+    if (cues.COUNTS_SUBJECTS.test(text)) return statesPlan ? 0 : 3;
+    return statesPlan ? 3 : 8;
+  },
   when(cues.BARE_AIM, 1.5),
   when(cues.OPENS_WITH_AVERAGE, 4),
   when(cues.DESCRIBES_SELECTION, 6),

@@ -56,7 +56,7 @@ export const COUNTS_SUBJECTS =
 export const NAMES_ARMS = /random(?:i[sz]ed|ly \w+) (?:in)?to/;
 
 export const DESCRIBES_SELECTION = wordCue(
-  "to (?:two|three|four|[2-4]) (?:\\w+ )?groups\\.$|hypothesi|knowledge|secondary (?:measure|outcome)|eligible,|search|PubMed|exclu[ds]|screened|PRISMA|eligible studies|complete data|sought to include|secondary (?:aim|objective)",
+  "to (?:two|three|four|[2-4]) (?:\\w+ )?groups\\.$|hypothesi|knowledge|previous stud|secondary (?:measure|outcome)|eligible,|search|PubMed|exclu[ds]|screened|PRISMA|eligible studies|complete data|sought to include|secondary (?:aim|objective)",
   "criteria (?:were|was|includ|for|consist)(?!.{0,4}(?:included|enrolled))",
 );
 
@@ -118,12 +118,12 @@ export const GENERALIZES =
 
 export const CALLS_FOR_RESEARCH = wordCue(
   String.raw`(?:further|future|additional) (?:\S+ ){0,3}(?:research|stud|trial|investigat|work|validat|RCT)`,
-  String.raw`(?:research|studies|trials|RCTs|investigations?|validation|data|follow-up)\b[^.]{0,90}(?:needed|required|warranted|necessary|should)`,
+  String.raw`(?:research|studies|trials?|RCTs|investigations?|validation|data|follow-up)\b[^.]{0,90}(?:needed|required|warranted|necessary|should)`,
   "in the future|we plan|limitations?|cautio|to our knowledge|we are aware|small sample",
 );
 
 export const SAYS_LITTLE = wordCue(
-  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|(?:less|not) well (?:characteri|underst|describ|establ)|advantages and disadvantages|has not been|paucity|unique presentation|new information|to be novel|theori[sz]e|speculate|increased attention|will (?:provide|contribute)|recent years|popularity|attention has|previous (?:case )?reports|been able to|findings (?:highlight|underscore|emphasi|support)|explanation|on the rise|is (?:defined as|characteri[sz]ed by)|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
+  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|all included studies|(?:less|not) well (?:characteri|underst|describ|establ)|advantages and disadvantages|has not been|paucity|unique presentation|new information|to be novel|theori[sz]e|speculate|increased attention|will (?:provide|contribute)|recent years|popularity|attention has|previous (?:case )?reports|been able to|findings (?:highlight|underscore|emphasi|support)|explanation|on the rise|is (?:defined as|characteri[sz]ed by)|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
   "(?:is|are|remains?) (?:an? )?(?:\\w+ly |very )?(?:rare|uncommon|common|challeng|controvers)",
 );
 

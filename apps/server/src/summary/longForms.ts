@@ -2,6 +2,8 @@ const LOOK_BACK = 120;
 const LINKING_WORD = /^(?:of|the|and|or|for|in|on|to|with|an?|after|by|at|from)$/i;
 const CLAUSE_WORD =
   /\b(?:was|were|is|are|had|has|who|that|than|underwent|received|versus|vs|either|using|included?)\b/;
+/** A title's "single-blind" is not what its "SB" stands for. */
+const DESIGN_WORD = /blind|cent(?:er|re)|randomi|controlled|spective|study/;
 const EPONYM =
   /^(?:Achilles|Harris|Oxford|Cobb|Kirschner|Latarjet|Bankart|Charlson|Constant|Lysholm|Tegner|Kellgren|Hounsfield|Schatzker|Ewing|Charcot|Dupuytren|Staphylococcus|Cutibacterium|Japanese|Chinese|American|\w+['’]s)\b/;
 
@@ -71,6 +73,7 @@ function findByTitleInitials(title: string, letters: string): string | null {
     words[start - 1] !== "-" &&
     /^[a-z -]+$/.test(phrase) &&
     !named.some((part) => LINKING_WORD.test(part)) &&
+    !DESIGN_WORD.test(phrase) &&
     !CLAUSE_WORD.test(phrase);
   return isCertain && isTerm ? phrase.replace("achilles", "Achilles") : null;
 }

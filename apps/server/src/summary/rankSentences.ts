@@ -16,6 +16,8 @@ const VERDICTS = contentStems(
 );
 const MEASURES = contentStems("score failure survival survivorship union improved PROMs");
 const LEADING_WORDS = 4;
+/** The main result is among the first. */
+const EARLY_RESULTS = 6;
 const CONCESSION = /^(?:Although|While|Despite) [^,]+,/;
 
 /** From 0 to 1: each further shared word adds less, so length alone doesn't win. */
@@ -38,7 +40,7 @@ export function rankTakeaways({ title, outline, glossary }: OutlinedPaper): Rank
   const { takeaways, guessedStart } = outline;
 
   function placeScore(index: number): number {
-    if (guessedStart === null) return 4 + 3.5 / (index + 1);
+    if (guessedStart === null) return index === 0 ? 9 : 4 + 3.5 / (index + 1);
     return index < guessedStart ? 7.5 : 8.5 + 1 / (index - guessedStart + 1);
   }
 
@@ -82,7 +84,11 @@ export function rankBackingResults(
     );
   }
 
-  return rankLazily(() => candidatesOf(outline.results, backing), checks.STUDY_RESULT, glossary);
+  return rankLazily(
+    () => candidatesOf(outline.results.slice(0, EARLY_RESULTS), backing),
+    checks.STUDY_RESULT,
+    glossary,
+  );
 }
 
 /** How a case ended, or what an essay holds. Both come late. */

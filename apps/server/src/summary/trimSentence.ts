@@ -16,7 +16,7 @@ const OPENING = new RegExp(
 );
 const THESE_FINDINGS = /^These (?:findings|results|data) /;
 const INNER_LINK =
-  /, (?:however|therefore),(?<=^[^,;]+, \w+,)| (?:also|therefore)(?= )(?<!(?:\b(?:and|but|only|as)\b|[,;]).*)/;
+  /, (?:however|therefore),(?<=^[^,;]{1,25}, \w+,)| (?:also|therefore)(?= )(?<!(?:\b(?:and|but|only|as)\b|[,;]).*)/;
 const SELF_REFERENCE =
   / (?:of (?:this|our|the) (?:present |current )?(?:study|paper|article)(?= (?:was|is) to )|in (?:this|our|the) (?:present |current |final )?(?:study|review|analysis)(?<=(?:included|enrolled) in [a-z ]+)(?=\.$))/;
 const STUDY_PERIOD = new RegExp(`^${PERIOD}(?:, ?| )|,? ${PERIOD},?(?= (?:were|was) )`);

@@ -22,7 +22,7 @@ const LABEL_ROLES: [RegExp, SectionRole][] = [
     "other",
   ],
   [
-    /method|material|design|setting|patient|participant|subject|population|sample|animal|intervention|exposure|procedure|technique|measure|\bdata\b|search|selection|criteria|analys|^evidence (?:review|acquisition)|\bcases?\b|presentation|diagnos/,
+    /method|^scope$|material|design|setting|patient|participant|subject|population|sample|animal|intervention|exposure|procedure|technique|measure|\bdata\b|search|selection|criteria|analys|^evidence (?:review|acquisition)|\bcases?\b|presentation|diagnos/,
     "methods",
   ],
 ];
