@@ -9,5 +9,6 @@ export const { signInCodeOf } = load("mail/signInCode");
 export const { runExpo } = load("run/expo");
 export const { corpusSource, SAMPLE_SOURCE } = load("run/paperSource");
 export const { startBackend } = load("run/startBackend");
+export const { createThrowawayDatabase } = load("run/throwawayDatabase");
 
 loader.unregister();

@@ -1,8 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 
-import { createTestDatabase } from "../../support/database";
 import { createAccount } from "./accounts";
-import { corpusSource, SAMPLE_SOURCE, startBackend } from "./devModules";
+import { corpusSource, createThrowawayDatabase, SAMPLE_SOURCE, startBackend } from "./devModules";
 
 const START_TIMEOUT_MS = 180_000;
 
@@ -20,7 +19,7 @@ export const test = base.extend({
 
   backend: [
     async ({ corpus }, use) => {
-      const database = await createTestDatabase();
+      const database = await createThrowawayDatabase();
       let backend;
       try {
         backend = await startBackend({
