@@ -9,6 +9,7 @@ import { type EvidenceOrigin, originsOf } from "@/features/papers/evidence";
 import { themedStyles } from "@/theme";
 
 import { EvidenceChips } from "./EvidenceChips";
+import { evidenceGapOf } from "./evidenceGap";
 import { LevelGuide } from "./LevelGuide";
 
 /** The chips, and where each comes from. */
@@ -17,6 +18,7 @@ export function EvidenceBox({ paper }: { paper: Paper | PaperDetail }): ReactEle
   const styles = useStyles();
   const [showsGuide, setShowsGuide] = useState(false);
   const origins = originsOf(paper);
+  const gap = evidenceGapOf(paper);
 
   function describe(origin: EvidenceOrigin): string {
     const source = t(`source.${origin.source}`);
@@ -46,9 +48,9 @@ export function EvidenceBox({ paper }: { paper: Paper | PaperDetail }): ReactEle
           {describe(origin)}
         </Text>
       ))}
-      {paper.design === null && (
+      {gap && (
         <Text variant="small" tone="secondary">
-          {t("unclassifiedNote")}
+          {t(`gap.${gap}`)}
         </Text>
       )}
       <LevelGuide visible={showsGuide} onClose={() => setShowsGuide(false)} />

@@ -11,6 +11,7 @@ import { themedStyles } from "@/theme";
 import { Abstract } from "./Abstract";
 import { AuthorLine } from "./AuthorLine";
 import { BuildNotice } from "./BuildNotice";
+import { displayTitle } from "./displayTitle";
 import { EvidenceBox } from "./EvidenceBox";
 import { PaperCredit } from "./PaperCredit";
 import { PaperFacts } from "./PaperFacts";
@@ -25,19 +26,13 @@ export function PaperReader({ paper, detail, error, retry }: PaperReading): Reac
     <ScrollBody contentContainerStyle={styles.page}>
       {paper && (
         <>
-          {flagsOf(paper).map(({ name, tone }) => (
-            <Banner
-              key={name}
-              inset
-              tone={tone}
-              icon="warning-outline"
-              message={t(`flag.${name}.notice`)}
-            />
+          {flagsOf(paper).map(({ name, tone, icon }) => (
+            <Banner key={name} inset tone={tone} icon={icon} message={t(`flag.${name}.notice`)} />
           ))}
           <View style={styles.heading}>
             <SourceLine paper={paper} />
             <Text selectable role="heading" variant="paperTitle">
-              {paper.title}
+              {displayTitle(paper.title)}
             </Text>
             <AuthorLine authors={paper.authors} />
           </View>

@@ -8,6 +8,7 @@ import { Chip } from "@/components/shared";
 import { flagsOf } from "@/features/papers/flags";
 import { themedStyles } from "@/theme";
 
+import { displayTitle } from "./displayTitle";
 import { EvidenceChips } from "./EvidenceChips";
 import { SourceLine } from "./SourceLine";
 
@@ -44,7 +45,7 @@ export const PaperRow = memo(function PaperRow({
         </EvidenceChips>
         <View style={styles.heading}>
           <Text role="heading" aria-level={2} variant="cardTitle">
-            {paper.title}
+            {displayTitle(paper.title)}
           </Text>
           <SourceLine paper={paper} />
         </View>
