@@ -121,3 +121,13 @@ test("any text gives a summary that fits and invents no number", () => {
     { seed: 7, numRuns: 300 },
   );
 });
+
+test.each([
+  " Cite this article as: Tester A. Nails or plates for the distal tibia. Test J.",
+  "3.Retrospective Cohort Analysis.",
+])("a publisher's tail stays out: %s", (tail) => {
+  const sections = [{ label: null, text: `${SUBJECT} ${TAKEAWAY}${tail}` }];
+  expect(summarize({ title: "Nails or plates for the distal tibia", sections })).toMatch(
+    /than plating\.$/,
+  );
+});

@@ -1,3 +1,5 @@
+import type { AbstractSection } from "@lamella/contract";
+
 import { anyCue, rareCue } from "./cue";
 
 const REGISTRATION = rareCue(
@@ -14,8 +16,15 @@ const COPYRIGHT = rareCue(
 );
 const REFERENCE = rareCue(["©", ":", ";"], /[©:;](?<=©|https?:|doi:|\d{4};(?= ?\d+[(:]))/);
 const LEVEL_LINE = /^(?:[A-Z][a-z]+(?: [Ss]tudy)?[,;:]? )?(?:[Ll]evel [IV1-5]|[IV]{1,3}\b[.,;])/;
-const NOTICE = anyCue(LEVEL_LINE, LEVEL, COPYRIGHT, REFERENCE, REGISTRATION);
+const ABBREVIATION_LIST = /^[A-Z][\w-]{1,8} = [A-Za-z]{3}/;
+const NOTICE = anyCue(LEVEL_LINE, ABBREVIATION_LIST, LEVEL, COPYRIGHT, REFERENCE, REGISTRATION);
 const SHORTEST_SENTENCE = 22;
+
+/** Some journals close the abstract with the paper's own citation, title and all. */
+export function withoutOwnCitation(section: AbstractSection): AbstractSection {
+  const start = section.text.indexOf("Cite this article");
+  return start < 0 ? section : { ...section, text: section.text.slice(0, start) };
+}
 
 /** Level lines, registrations, citations, copyright notices and fragments too short to inform. */
 export function isBoilerplate(sentence: string): boolean {

@@ -25,6 +25,8 @@ const SHORTEST_USEFUL_SENTENCE = 55;
 const REPEATED_SHARE = 0.65;
 const COMPACT = 290;
 const ROOMY = 360;
+/** Below this score a conclusion reports nothing, and the results speak instead. */
+const EMPTY_CONCLUSION = 6.8;
 
 /** A sentence that says the same again is still worth having if it brings the numbers. */
 function repeats(one: Candidate, other: Candidate): boolean {
@@ -72,12 +74,10 @@ function planSteps(paper: OutlinedPaper, takeaways: Ranking, anchor?: Candidate)
       { from: body, weakest: 8, margin: 0.75, longestAsSecond: ROOMY },
       { from: body, weakest: 11.5, margin: 0.75 },
       caveat,
-      {
-        from: takeaways,
-        weakest: 7.2,
-        longestAsSecond: ROOMY,
-        longestAsThird: COMPACT + SHORTEST_USEFUL_SENTENCE,
-      },
+      { from: body, weakest: 7, margin: 1.5 },
+      { from: takeaways, weakest: 7.2, longestAsThird: ROOMY },
+      // The title already says what was studied, so even a plain finding adds more than the aim.
+      { from: body, weakest: 4.5, margin: 1.5 },
       { from: subjects, weakest: 5, longestAsSecond: ROOMY, longestAsThird: COMPACT },
       ...lastResorts,
     ];
@@ -91,8 +91,10 @@ function planSteps(paper: OutlinedPaper, takeaways: Ranking, anchor?: Candidate)
 /** Anchors on the authors' conclusion, which usually stands alone, and adds what supports it. */
 export function chooseSentences(paper: OutlinedPaper, write: SummaryWriter): string | null {
   const takeaways = rankTakeaways(paper);
+  const { kind, results } = paper.outline;
+  const weakest = kind === "study" && results.length > 2 ? EMPTY_CONCLUSION : 0;
   // A protocol has found nothing yet, so its conclusion is only a hope.
-  const anchor = paper.outline.kind === "protocol" ? undefined : takeaways(0, 0);
+  const anchor = kind === "protocol" ? undefined : takeaways(0, weakest);
   const chosen = anchor ? [anchor] : [];
   let summary: string | null = null;
 

@@ -105,8 +105,14 @@ export const SURGICAL_STEP =
   / (?:is|are) (?:then |first )?(?:pull|pass|loop|drill|insert|plac|sutur|ti|fix|secur|harvest|prepar|position|advanc|tension|retriev|introduc)ed /;
 
 export const SIDE_FINDING = wordCue(
-  String.raw`also\b|other\b|secondary (?:outcome|end)|subgroup|in the groups that|univaria|sub-?analys|sensitivity analys|post hoc|ranked|effect of time|time effect|interaction|meta-regression|remaining|intra-?group|within-group|one (?:study|trial)|baseline scores`,
+  String.raw`also\b|other\b|secondary (?:outcome|end)|subgroup|in the groups that|univaria|sub-?analys|sensitivity analys|post hoc|ranked|meta-regression|remaining|intra-?group|within-group|one (?:study|trial)|baseline scores`,
 );
+
+/** Says that a model's term mattered, and not in which direction. */
+export const NAMES_MODEL_TERM = / (?:effect of time|time effect|main effect|interaction)/;
+
+/** In a review, the outlier rather than the finding. */
+export const CITES_ONE_STUDY = /^(?:Only )?(?:[Oo]ne|1|A single) (?:\w+ )?(?:study|trial|RCT)\b/;
 
 export const CONCLUDES = wordCue(
   "in (?:conclusion|summary)|conclude|taken together",
@@ -123,7 +129,7 @@ export const CALLS_FOR_RESEARCH = wordCue(
 );
 
 export const SAYS_LITTLE = wordCue(
-  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|all included studies|(?:less|not) well (?:characteri|underst|describ|establ)|advantages and disadvantages|has not been|paucity|unique presentation|new information|to be novel|theori[sz]e|speculate|increased attention|will (?:provide|contribute)|recent years|popularity|attention has|previous (?:case )?reports|been able to|findings (?:highlight|underscore|emphasi|support)|explanation|on the rise|is (?:defined as|characteri[sz]ed by)|(?:may|can|could|will) (?:help|inform|guide|aid|serve)",
+  "insights?\\b|understanding|the (?:importance|need|first)|knowledge|challenges|aiding|all included studies|(?:less|not) well (?:characteri|underst|describ|establ)|advantages and disadvantages|has not been|paucity|unique presentation|new information|to be novel|theori[sz]e|speculate|increased attention|will (?:provide|contribute)|recent years|popularity|attention has|previous (?:case )?reports|been able to|is the (?:largest|longest|only)|research questions|warrants? (?:further|explor|investig)|findings (?:encourage|highlight|underscore|emphasi|support)|explanation|on the rise|is (?:defined as|characteri[sz]ed by)|(?:may|can|could|will) (?:be used to )?(?:help|inform|guide|aid|serve)",
   "(?:is|are|remains?) (?:an? )?(?:\\w+ly |very )?(?:rare|uncommon|common|challeng|controvers)",
 );
 

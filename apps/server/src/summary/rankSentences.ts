@@ -17,7 +17,7 @@ const VERDICTS = contentStems(
 const MEASURES = contentStems("score failure survival survivorship union improved PROMs");
 const LEADING_WORDS = 4;
 /** The main result is among the first. */
-const EARLY_RESULTS = 6;
+const EARLY_RESULTS = 8;
 const CONCESSION = /^(?:Although|While|Despite) [^,]+,/;
 
 /** From 0 to 1: each further shared word adds less, so length alone doesn't win. */
@@ -47,7 +47,7 @@ export function rankTakeaways({ title, outline, glossary }: OutlinedPaper): Rank
   return rankLazily(
     () =>
       candidatesOf(takeaways, (stems, index) => {
-        return placeScore(index) + 6 * closeness(countShared(stems, title));
+        return placeScore(index) + 7 * closeness(countShared(stems, title));
       }),
     guessedStart === null ? checks.TAKEAWAY : checks.UNMARKED_TAKEAWAY,
     glossary,

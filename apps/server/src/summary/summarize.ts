@@ -1,7 +1,7 @@
 import type { AbstractSection } from "@lamella/contract";
 
 import { splitSentences } from "../text/sentences";
-import { isBoilerplate } from "./boilerplate";
+import { isBoilerplate, withoutOwnCitation } from "./boilerplate";
 import { chooseSentences } from "./chooseSentences";
 import { createGlossary } from "./glossary";
 import { splitAtInlineLabels } from "./inlineLabels";
@@ -29,15 +29,16 @@ function quoteOpening(sections: AbstractSection[]): string {
 /** Two or three of the abstract's own sentences that stand alone under the paper's title. */
 export function summarize(paper: { title: string; sections: AbstractSection[] }): string {
   if (paper.sections.length === 0) return NO_ABSTRACT;
-  const abstract = paper.sections.map(({ text }) => text).join(" ");
+  const sections = paper.sections.map(withoutOwnCitation);
+  const abstract = sections.map(({ text }) => text).join(" ");
   const glossary = createGlossary(paper.title, abstract);
   const summary = chooseSentences(
     {
       title: titleStems(paper.title, abstract),
-      outline: outlineAbstract(paper.sections),
+      outline: outlineAbstract(sections),
       glossary,
     },
     createSummaryWriter(abstract, glossary),
   );
-  return summary ?? (quoteOpening(paper.sections) || NO_ABSTRACT);
+  return summary ?? (quoteOpening(sections) || NO_ABSTRACT);
 }

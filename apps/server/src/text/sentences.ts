@@ -2,7 +2,7 @@ import { type BracketSpan, findBrackets, isInsideBrackets } from "./brackets";
 
 /** The second form is a stop that lost its space: "healed.The". */
 const STOP =
-  /[.?!](?:["'”’)\]]{0,3}(?=\s+\S)|(?<=(?:\w\w|[%)\]])\.)(?=[A-Z][a-z]+[ ,:-]|[A-Z]+ [a-z]|[©➢➤•»]))/g;
+  /[.?!](?:["'”’)\]]{0,3}(?=\s+\S)|(?<=(?:\w\w|[%)\]])\.)(?=[A-Z][a-z]+[ ,:-]|[A-Z]+ [a-z]|(?:[1-5]|[IV]{1,3})\.(?:[A-Z]|$)|[©➢➤•»]))/g;
 const NEVER_ENDS =
   /(?<=\b(?:[Vv]s|VS|v|e\. ?g|i\. ?e|eg|ie|cf|viz|approx|ca|incl|Drs?|Prof|Mrs?|St|Mt|Figs?))\./y;
 const MAY_END =
