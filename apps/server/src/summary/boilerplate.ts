@@ -15,7 +15,8 @@ const COPYRIGHT = rareCue(
   /Copyright|rights reserved|Published by|TRUNCATED/,
 );
 const REFERENCE = rareCue(["©", ":", ";"], /[©:;](?<=©|https?:|doi:|\d{4};(?= ?\d+[(:]))/);
-const LEVEL_LINE = /^(?:[A-Z][a-z]+(?: [Ss]tudy)?[,;:]? )?(?:[Ll]evel [IV1-5]|[IV]{1,3}\b[.,;])/;
+const LEVEL_LINE =
+  /^(?:[A-Z][a-z]+(?: [Ss]tudy)?[,;:]? )?(?:[Ll]evel [IV1-5]|[IV]{1,3}\b[.,;]|[1-5]\.[A-Z][A-Za-z -]{5,40}\.$)/;
 const ABBREVIATION_LIST = /^[A-Z][\w-]{1,8} = [A-Za-z]{3}/;
 const NOTICE = anyCue(LEVEL_LINE, ABBREVIATION_LIST, LEVEL, COPYRIGHT, REFERENCE, REGISTRATION);
 const SHORTEST_SENTENCE = 22;
