@@ -1,11 +1,11 @@
 import { shiftDate, weekStartOf } from "@lamella/contract";
 
-import { isFeedCall, pullToRefresh, rowOf, scrollThroughFeed } from "./feedPage";
+import { headingOf, isFeedCall, pullToRefresh, rowOf, scrollThroughFeed } from "./feedPage";
 import { createAccount } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { openAppAs, signInQuickly, signInThroughScreens } from "./support/signIn";
 
-const titlesOf = (feed) => feed.items.map(({ paper }) => paper.title);
+const titlesOf = (feed) => feed.items.map(({ paper }) => headingOf(paper));
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 /** Opens the feed without its best paper, which then turns up on the server. */

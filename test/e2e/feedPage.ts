@@ -2,10 +2,12 @@ import { expect } from "./support/fixtures";
 
 export const isFeedCall = (url) => url.pathname === "/feed";
 
-export function rowOf(page, { title }) {
+export const headingOf = ({ title }) => title.replace(/\.$/, "");
+
+export function rowOf(page, paper) {
   return page
     .getByRole("article")
-    .filter({ has: page.getByRole("heading", { name: title, exact: true }) });
+    .filter({ has: page.getByRole("heading", { name: headingOf(paper), exact: true }) });
 }
 
 /** Runs in the page. The list recycles rows, so only their positions tell their order. */

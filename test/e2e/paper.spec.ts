@@ -1,6 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
-import { rowOf } from "./feedPage";
+import { headingOf, rowOf } from "./feedPage";
 import { expect, test } from "./support/fixtures";
 import { signInQuickly } from "./support/signIn";
 
@@ -27,7 +27,7 @@ test("a paper shows its evidence, abstract and metadata, and links to PubMed", a
   const paper = await openFirstPaper(page, backend);
 
   const expected = [
-    paper.title,
+    headingOf(paper),
     paper.summary,
     paper.journal.name,
     paper.pmid,
@@ -53,7 +53,7 @@ test("a paper shows its evidence, abstract and metadata, and links to PubMed", a
 test("a paper opens from its row's data before the server answers", async ({ page, backend }) => {
   await page.route(isPaperCall, () => {});
   const paper = await openFirstPaper(page, backend);
-  await expect(page.getByRole("heading", { level: 1, name: paper.title })).toBeVisible();
+  await expect(page.getByRole("heading", { level: 1, name: headingOf(paper) })).toBeVisible();
   await expect(shown(page, paper.summary)).toBeVisible();
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
 });
@@ -61,7 +61,7 @@ test("a paper opens from its row's data before the server answers", async ({ pag
 test("a paper opens from the keyboard", async ({ page, backend }) => {
   const paper = await readFirstPaper(page, backend);
   await rowOf(page, paper).getByRole("button").first().press("Enter");
-  await expect(page.getByRole("heading", { level: 1, name: paper.title })).toBeVisible();
+  await expect(page.getByRole("heading", { level: 1, name: headingOf(paper) })).toBeVisible();
 });
 
 test("a link to an unknown paper leads back to the feed", async ({ page, backend }) => {
