@@ -8,7 +8,6 @@ export const ERROR_STATUS = {
   unauthorized: 401,
   plan_limit: 402,
   not_found: 404,
-  duplicate: 409,
   too_large: 413,
   rate_limited: 429,
   server_error: 500,

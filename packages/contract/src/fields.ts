@@ -27,6 +27,7 @@ export function commaListSchema<Item>(item: z.ZodType<Item, string>): z.ZodType<
 }
 
 export const pmidSchema = z.string().regex(/^[1-9]\d{0,8}$/, "That is not a PubMed ID.");
+export const journalIdSchema = z.string().regex(/^[\w-]{1,40}$/, "That is not a journal's id.");
 export const idSchema = z.uuid("That is not a valid id.").toLowerCase();
 export const dateSchema = z.iso
   .date("Give the date as YYYY-MM-DD.")

@@ -8,5 +8,8 @@ export const SCORE_WEIGHTS = {
   journal: 0.05,
 } as const;
 
+export type ScoreTerm = keyof typeof SCORE_WEIGHTS;
+export const SCORE_TERMS = Object.keys(SCORE_WEIGHTS) as ScoreTerm[];
+
 /** The impact factor from which a journal earns the whole impact term. */
 export const FULL_IMPACT_FACTOR = 10;

@@ -7,5 +7,9 @@ export const queryKeys = {
   subspecialties: ["subspecialties", 1],
   topics: ["topics", 1],
   feed: ["feed", 1],
+  matrix: ["matrix", 1],
+  journals: ["journals", 1],
+  search: ["search", 1],
+  topicSuggestions: ["topicSuggestions", 1],
   paper: ["paper", 1],
 } as const;

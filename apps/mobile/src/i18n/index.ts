@@ -7,13 +7,30 @@ import common from "./en/common.json";
 import errors from "./en/errors.json";
 import evidence from "./en/evidence.json";
 import feed from "./en/feed.json";
+import journals from "./en/journals.json";
+import matrix from "./en/matrix.json";
 import navigation from "./en/navigation.json";
 import onboarding from "./en/onboarding.json";
 import paper from "./en/paper.json";
+import search from "./en/search.json";
 import topics from "./en/topics.json";
 import you from "./en/you.json";
 
-const en = { auth, common, errors, evidence, feed, navigation, onboarding, paper, topics, you };
+const en = {
+  auth,
+  common,
+  errors,
+  evidence,
+  feed,
+  journals,
+  matrix,
+  navigation,
+  onboarding,
+  paper,
+  search,
+  topics,
+  you,
+};
 
 declare module "i18next" {
   interface CustomTypeOptions {

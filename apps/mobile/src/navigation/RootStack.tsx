@@ -6,6 +6,7 @@ import { SignInScreen } from "@/screens/auth/SignInScreen";
 import { FilteredFeedScreen } from "@/screens/FilteredFeedScreen";
 import { InterestsScreen } from "@/screens/InterestsScreen";
 import { PaperDetailScreen } from "@/screens/PaperDetailScreen";
+import { SearchScreen } from "@/screens/SearchScreen";
 import { TopicEditorScreen } from "@/screens/TopicEditorScreen";
 import { TopicsScreen } from "@/screens/TopicsScreen";
 import { useSessionStore } from "@/stores/sessionStore";
@@ -32,6 +33,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="PaperDetail" component={PaperDetailScreen} />
           <Stack.Screen name="FilteredFeed" component={FilteredFeedScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Topics" component={TopicsScreen} />
           <Stack.Screen name="TopicEditor" component={TopicEditorScreen} />
           <Stack.Screen name="Interests" component={InterestsScreen} />

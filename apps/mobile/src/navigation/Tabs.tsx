@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/primitives";
 import { useTopics } from "@/features/topics/useTopics";
 import { FeedScreen } from "@/screens/tabs/FeedScreen";
+import { MatrixScreen } from "@/screens/tabs/MatrixScreen";
 import { YouScreen } from "@/screens/tabs/YouScreen";
 import { useTheme } from "@/theme";
 
@@ -18,6 +19,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const ICONS: Record<keyof TabParamList, { open: IconName; closed: IconName }> = {
   Feed: { open: "newspaper", closed: "newspaper-outline" },
+  Matrix: { open: "grid", closed: "grid-outline" },
   You: { open: "person-circle", closed: "person-circle-outline" },
 };
 
@@ -48,6 +50,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
       <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Matrix" component={MatrixScreen} />
       <Tab.Screen name="You" component={YouScreen} />
     </Tab.Navigator>
   );

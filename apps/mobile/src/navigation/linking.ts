@@ -12,9 +12,10 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
       screens: {
         SignIn: "sign-in",
         Onboarding: "welcome",
-        Tabs: { screens: { Feed: "feed", You: "you" } },
+        Tabs: { screens: { Feed: "feed", Matrix: "matrix", You: "you" } },
         PaperDetail: "papers/:pmid",
         FilteredFeed: "weeks/:week",
+        Search: "search",
         Topics: "topics",
         TopicEditor: "topics/edit/:topicId?",
         Interests: "you/interests",

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
   Feed: undefined;
+  Matrix: { view?: "topics" | "journals" } | undefined;
   You: undefined;
 };
 
@@ -12,7 +13,9 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PaperDetail: { pmid: string };
-  FilteredFeed: { week: IsoDate };
+  /** With any of the three ids it lists a matrix cell, a topic or a journal. */
+  FilteredFeed: { week: IsoDate; subspecialty?: string; topic?: string; journal?: string };
+  Search: undefined;
   Topics: undefined;
   /** With no `topicId` it makes a new topic. */
   TopicEditor: { topicId?: string } | undefined;

@@ -1,7 +1,15 @@
 import { z } from "zod";
 
 import { DESIGNS, EVIDENCE_LEVELS } from "../evidence";
-import { commaListSchema, dateSchema, momentSchema } from "../fields";
+import {
+  commaListSchema,
+  dateSchema,
+  idSchema,
+  journalIdSchema,
+  momentSchema,
+  subspecialtyIdSchema,
+} from "../fields";
+import { SCORE_TERMS } from "../ranking";
 import { defineRoute } from "../route";
 import { paperParamsSchema, paperSchema } from "./papers";
 
@@ -20,6 +28,10 @@ export const feedItemSchema = z.object({
   score: z.number(),
   /** In the order of `REASON_TYPES`; a card shows the first. */
   reasons: z.array(reasonSchema),
+  /** What each term adds to the score. */
+  scoreParts: z.record(z.enum(SCORE_TERMS), z.number()),
+  /** An older paper, here because PubMed indexed it this week and it now matches a topic. */
+  newlyIndexed: z.boolean(),
 });
 export type FeedItem = z.infer<typeof feedItemSchema>;
 
@@ -31,6 +43,11 @@ export const feedQuerySchema = z
     week: dateSchema,
     levels: commaListSchema(levelSchema),
     designs: commaListSchema(z.string().pipe(z.enum(DESIGNS))),
+    favoritesOnly: z.stringbool(),
+    /** These three list a matrix cell, a topic or a journal in place of the user's own feed. */
+    subspecialty: subspecialtyIdSchema,
+    topic: idSchema,
+    journal: journalIdSchema,
     cursor: z.string().max(200),
     limit: z.coerce.number<number>().int().min(1).max(100),
   })
@@ -47,6 +64,9 @@ export const feedPageSchema = z.object({
   previousWeekTotal: z.number().nullable(),
   /** When PubMed was last read for new papers. */
   checkedAt: momentSchema.nullable(),
+  isCheckOverdue: z.boolean(),
+  /** How many of the week's papers Lamella has read and classified. */
+  screened: z.number(),
   /** While a new server still loads past weeks: the share done, from 0 to 1. */
   backfillProgress: z.number().nullable(),
 });

@@ -2,7 +2,10 @@ import { accountRoutes } from "./account";
 import { authRoutes } from "./auth";
 import { feedRoutes } from "./feed";
 import { healthRoutes } from "./health";
+import { journalRoutes } from "./journals";
+import { matrixRoutes } from "./matrix";
 import { paperRoutes } from "./papers";
+import { searchRoutes } from "./search";
 import { topicRoutes } from "./topics";
 
 /** The whole API. */
@@ -13,4 +16,7 @@ export const routes = {
   ...feedRoutes,
   ...paperRoutes,
   ...topicRoutes,
+  ...matrixRoutes,
+  ...journalRoutes,
+  ...searchRoutes,
 };

@@ -49,17 +49,40 @@ export const topicSchema = z.object({
   weekMatchCount: z.number(),
   status: z.enum(["active", "error", "paused"]),
   fault: topicFaultSchema.nullable(),
-  /** True until the query's first run ends. */
+  /** True until the run that follows a save or a resume has ended. */
   searching: z.boolean(),
 });
 export type Topic = z.infer<typeof topicSchema>;
 
+/** A query with more hits in seven days is refused as too broad. */
+export const TOPIC_WEEKLY_HIT_LIMIT = 1000;
+
+/** Broken syntax is refused with `invalid_query`; what comes back here did run. */
 export const queryTestSchema = z.object({
   count: z.number(),
+  last30DaysCount: z.number(),
+  latest: z.array(z.object({ pmid: z.string(), title: z.string() })),
+  /** In plain words. One that blocks, such as "too broad", also makes a save fail. */
+  faults: z.array(z.object({ message: z.string(), blocks: z.boolean() })),
+  /** For a query that relies on MeSH: the same, searching titles and abstracts too. */
+  widerQuery: z.string().nullable(),
   /** How PubMed read the query. */
   translation: z.string(),
 });
 export type QueryTest = z.infer<typeof queryTestSchema>;
+
+export const topicSuggestionSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  query: z.string(),
+  subspecialtyId: z.string(),
+});
+export type TopicSuggestion = z.infer<typeof topicSuggestionSchema>;
+
+export const topicChangesSchema = topicDraftSchema
+  .extend({ status: z.enum(["active", "paused"]) })
+  .partial();
+export type TopicChanges = z.infer<typeof topicChangesSchema>;
 
 const topicParamsSchema = z.object({ id: idSchema });
 
@@ -81,9 +104,9 @@ export const topicRoutes = {
   updateTopic: defineRoute({
     method: "PATCH",
     path: "/topics/:id",
-    summary: "Change a topic",
+    summary: "Change, pause or resume a topic",
     params: topicParamsSchema,
-    body: topicDraftSchema.partial(),
+    body: topicChangesSchema,
     response: topicSchema,
   }),
   deleteTopic: defineRoute({
@@ -91,6 +114,12 @@ export const topicRoutes = {
     path: "/topics/:id",
     summary: "Stop tracking a topic",
     params: topicParamsSchema,
+  }),
+  listTopicSuggestions: defineRoute({
+    method: "GET",
+    path: "/topic-suggestions",
+    summary: "List ready-made topics, by subspecialty",
+    response: z.object({ items: z.array(topicSuggestionSchema) }),
   }),
   testQuery: defineRoute({
     method: "POST",
