@@ -40,6 +40,7 @@ export function createMemoryServices() {
         listeners.forEach((listener) => listener(next));
       },
     },
+    haptics: { tick: jest.fn() },
     links: { open: jest.fn(async () => {}) },
   };
 }

@@ -1,4 +1,5 @@
 import type { Connectivity } from "./connectivity";
+import type { Haptics } from "./haptics";
 import type { Links } from "./links";
 import type { TokenStore } from "./tokenStore";
 
@@ -17,6 +18,7 @@ export interface AppServices {
   storage: KeyValueStorage;
   connectivity: Connectivity;
   links: Links;
+  haptics: Haptics;
   /** A quiet line about this build, shown with the papers. */
   notice?: string;
 }

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import type { AppServices } from "./appServices";
 import { browserConnectivity, phoneConnectivity } from "./connectivity";
+import { deviceHaptics } from "./haptics";
 import { browserLinks, phoneLinks } from "./links";
 import { browserTokenStore, phoneTokenStore } from "./tokenStore";
 
@@ -20,5 +21,5 @@ export function createDeviceServices(): AppServices {
     Platform.OS === "web"
       ? { tokenStore: browserTokenStore, connectivity: browserConnectivity, links: browserLinks }
       : { tokenStore: phoneTokenStore, connectivity: phoneConnectivity, links: phoneLinks };
-  return { apiUrl: readApiUrl(), storage: AsyncStorage, ...adapters };
+  return { apiUrl: readApiUrl(), storage: AsyncStorage, haptics: deviceHaptics, ...adapters };
 }

@@ -26,6 +26,14 @@ export const lightColors = {
     4: { text: "#6B4700", ground: "#F6E7C8", edge: "#6B4700" },
     5: { text: "#444F4D", ground: "#E6E6E3", edge: "#444F4D" },
   },
+  /** A matrix cell, from few papers to the most in its column. */
+  heat: {
+    1: { text: "#17201F", ground: "#DCEFEC" },
+    2: { text: "#17201F", ground: "#B2DDD6" },
+    3: { text: "#17201F", ground: "#74C0B7" },
+    4: { text: "#FFFFFF", ground: "#0A6E6A" },
+  },
+  noHeat: "#F0F1EF",
 };
 
 export type Colors = typeof lightColors;
@@ -57,6 +65,13 @@ export const darkColors: Colors = {
     4: { text: "#F1D79C", ground: "#42351A", edge: "#F1D79C" },
     5: { text: "#C0C9C7", ground: "#303736", edge: "#C0C9C7" },
   },
+  heat: {
+    1: { text: "#F0F3F2", ground: "#1B4440" },
+    2: { text: "#F0F3F2", ground: "#1F5C57" },
+    3: { text: "#FFFFFF", ground: "#287D76" },
+    4: { text: "#06302D", ground: "#5CCBC1" },
+  },
+  noHeat: "#1C2221",
 };
 
 /** The colors that text and icons may take. */

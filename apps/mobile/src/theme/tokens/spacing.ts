@@ -29,6 +29,8 @@ export const size = {
   dialog: 360,
   column: 640,
   icon: { sm: 16, md: 20, lg: 24 },
+  /** A column widens with the longest word in its head, by `letter` for each letter. */
+  matrix: { row: 48, names: 108, narrowColumn: 60, wideColumn: 92, letter: 6.5 },
   mark: { md: 28, lg: 64 },
 } as const;
 

@@ -1,0 +1,27 @@
+import { weekStartOf } from "@lamella/contract";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactElement, useCallback } from "react";
+
+import { CountsFrame } from "@/components/matrix/CountsFrame";
+import { SkeletonRows } from "@/components/shared";
+import { useJournals } from "@/features/journals/useJournals";
+
+import { JournalList } from "./JournalList";
+
+export function FavoriteJournals(): ReactElement {
+  const query = useJournals();
+  const { refetch } = query;
+  // Read on every visit, so that a count agrees with the feed that it opens.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  return (
+    <CountsFrame query={query} skeleton={<SkeletonRows />}>
+      {(journals) => (
+        <JournalList
+          journals={journals}
+          week={weekStartOf(new Date(query.dataUpdatedAt))}
+          onRefresh={refetch}
+        />
+      )}
+    </CountsFrame>
+  );
+}
