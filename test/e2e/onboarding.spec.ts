@@ -51,6 +51,22 @@ test("answers outlast Back and a mistyped ORCID iD", async ({ page, backend }) =
   });
 });
 
+test("a first topic takes one tap and no typing", async ({ page, backend }) => {
+  const { call } = await openOnboarding(page, backend);
+  await button(page, "Skip").click();
+  await page.getByRole("checkbox", { name: "Spine" }).click();
+  await button(page, "Continue").click();
+  await page.getByRole("radio").nth(3).click();
+  await button(page, "Show my feed").click();
+
+  await expect(page.getByRole("heading", { name: "This week", exact: true })).toBeVisible();
+  const { items } = await call("GET", "/topic-suggestions");
+  const { name, query } = items.filter(({ subspecialtyId }) => subspecialtyId === "spine")[3];
+  expect((await call("GET", "/topics")).items).toMatchObject([
+    { name, query, subspecialtyId: "spine" },
+  ]);
+});
+
 test("a lost reply loses nothing typed, and the retry makes no second topic", async ({
   page,
   backend,

@@ -22,6 +22,8 @@ test("signing in stores the token and opens onboarding", async () => {
     "/auth/start": { expiresInSeconds: 600 },
     "/auth/verify": { token: "new-token", user },
     "/subspecialties": { items: [] },
+    "/topics": { items: [] },
+    "/topic-suggestions": { items: [] },
   };
   answerWith((url) => reply(200, replies[new URL(url).pathname]));
   const services = createMemoryServices();

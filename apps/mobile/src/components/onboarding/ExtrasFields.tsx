@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { TextField } from "@/components/primitives";
 import { SectionLabel } from "@/components/shared";
 import { TopicFields } from "@/components/topic/TopicFields";
+import { TopicSuggestions } from "@/components/topic/TopicSuggestions";
+import type { OnboardingValues } from "@/features/account/onboardingSchema";
 import { useTextField } from "@/hooks/useTextField";
 import { themedStyles } from "@/theme";
 
@@ -12,8 +15,10 @@ export function ExtrasFields(): ReactElement {
   const { t } = useTranslation("onboarding");
   const styles = useStyles();
   const orcidField = useTextField("orcidId");
+  const followedIds = useWatch<OnboardingValues, "subspecialties">({ name: "subspecialties" });
   return (
     <>
+      <TopicSuggestions wrap followedIds={followedIds} />
       <TopicFields />
       <View style={styles.orcid}>
         <SectionLabel label={t("extras.orcidSection")} />

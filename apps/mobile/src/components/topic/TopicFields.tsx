@@ -6,8 +6,9 @@ import { TextField } from "@/components/primitives";
 import { useTextField } from "@/hooks/useTextField";
 
 import { QueryField } from "./QueryField";
+import { SubspecialtyField } from "./SubspecialtyField";
 
-/** The `name` and `query` fields of the form around it. */
+/** The `name`, `query` and `subspecialtyId` fields of the form around it. */
 export function TopicFields(): ReactElement {
   const { t } = useTranslation("topics");
   const { setFocus } = useFormContext();
@@ -25,6 +26,7 @@ export function TopicFields(): ReactElement {
         submitBehavior="submit"
       />
       <QueryField />
+      <SubspecialtyField />
     </>
   );
 }

@@ -4,42 +4,40 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { Button, Text } from "@/components/primitives";
+import { Button } from "@/components/primitives";
 import { ActionBar, Banner, LargeTitle, ScrollBody } from "@/components/shared";
+import { useMe } from "@/features/account/useMe";
+import { useQueryTester } from "@/features/topics/useQueryTester";
 import { useTopicEditor } from "@/features/topics/useTopicEditor";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useReveal } from "@/hooks/useReveal";
 import { EditorExit } from "@/navigation/EditorExit";
 
 import { QueryTestCard } from "./QueryTestCard";
-import { SubspecialtyField } from "./SubspecialtyField";
 import { TopicFields } from "./TopicFields";
+import { TopicSuggestions } from "./TopicSuggestions";
 
 export function TopicForm({ topic }: { topic?: Topic }): ReactElement {
   const { t } = useTranslation("topics");
   const isOnline = useIsOnline();
-  const { form, testResult, isTesting, isSaving, isSaved, test, save } = useTopicEditor(topic);
+  const { form, isSaving, isSaved, save } = useTopicEditor(topic);
+  const tester = useQueryTester(form);
+  const followedIds = useMe().data?.subspecialties ?? [];
   const { errors, isDirty } = form.formState;
   const { scrollerProps, reveal } = useReveal();
 
   function startTest(): void {
     Keyboard.dismiss();
-    test();
+    tester.test();
   }
 
   return (
     <FormProvider {...form}>
       <ScrollBody {...scrollerProps}>
         <LargeTitle title={t(topic ? "editor.editTitle" : "editor.newTitle")} />
+        {!topic && <TopicSuggestions followedIds={followedIds} />}
         <TopicFields />
-        <SubspecialtyField />
-        {testResult ? (
-          <QueryTestCard result={testResult} onLayout={reveal} />
-        ) : (
-          <Text variant="small" tone="quiet">
-            {t("test.help")}
-          </Text>
-        )}
+        <QueryTestCard tester={tester} onFreshLayout={reveal} />
       </ScrollBody>
       {errors.root?.message !== undefined && (
         <Banner tone="error" icon="alert-circle-outline" message={errors.root.message} />
@@ -49,7 +47,7 @@ export function TopicForm({ topic }: { topic?: Topic }): ReactElement {
           kind="secondary"
           label={t("editor.test")}
           disabled={!isOnline}
-          loading={isTesting}
+          loading={tester.isTesting}
           onPress={startTest}
         />
         <Button

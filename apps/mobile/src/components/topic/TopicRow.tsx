@@ -1,4 +1,4 @@
-import type { Topic } from "@lamella/contract";
+import { type Topic, weekStartOf } from "@lamella/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -6,33 +6,50 @@ import { View } from "react-native";
 import { Icon, Spinner, Text, Touchable } from "@/components/primitives";
 import { themedStyles } from "@/theme";
 
-import { DeleteTopicButton } from "./DeleteTopicButton";
+import { TopicMenu } from "./TopicMenu";
 import { TopicStatus } from "./TopicStatus";
+import { TopicWarning } from "./TopicWarning";
 
 export function TopicRow({ topic }: { topic: Topic }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isPaused = topic.status === "paused";
+
+  function openPapers(): void {
+    navigation.navigate("FilteredFeed", { week: weekStartOf(new Date()), topic: topic.id });
+  }
+
   return (
     <View role="listitem" style={styles.row}>
-      <Touchable
-        feedback="highlight"
-        onPress={() => navigation.navigate("TopicEditor", { topicId: topic.id })}
-        style={styles.summary}
-      >
-        <View style={styles.tile}>
-          {topic.searching ? <Spinner /> : <Icon name="pricetag-outline" tone="accent" />}
+      <Touchable feedback="highlight" onPress={openPapers} style={styles.summary}>
+        <View style={[styles.tile, isPaused && styles.pausedTile]}>
+          {topic.searching ? (
+            <Spinner />
+          ) : (
+            <Icon
+              name={isPaused ? "pause" : "pricetag-outline"}
+              tone={isPaused ? "quiet" : "accent"}
+            />
+          )}
         </View>
         <View style={styles.words}>
-          <Text variant="cardTitle">{topic.name}</Text>
-          <Text variant="small" tone="secondary" numberOfLines={3}>
+          <Text variant="cardTitle" tone={isPaused ? "secondary" : "main"}>
+            {topic.name}
+          </Text>
+          <Text variant="small" tone="secondary" numberOfLines={2}>
             {topic.query}
           </Text>
           <TopicStatus topic={topic} />
         </View>
       </Touchable>
       <View style={styles.action}>
-        <DeleteTopicButton topic={topic} />
+        <TopicMenu topic={topic} />
       </View>
+      {topic.fault && !isPaused && (
+        <View role="status" style={styles.warning}>
+          <TopicWarning topicId={topic.id} fault={topic.fault} />
+        </View>
+      )}
     </View>
   );
 }
@@ -48,6 +65,8 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.accentSoft,
   },
+  pausedTile: { backgroundColor: colors.fill },
   words: { flex: 1, gap: space.xxs },
   action: { position: "absolute", top: space.lg, right: space.xs },
+  warning: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

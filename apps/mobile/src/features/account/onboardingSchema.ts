@@ -15,6 +15,7 @@ export const onboardingSchema = userChangesSchema
   .extend({
     name: blankOr(topicDraftSchema.shape.name),
     query: blankOr(topicDraftSchema.shape.query),
+    subspecialtyId: topicDraftSchema.shape.subspecialtyId,
     orcidId: blankOr(orcidSchema),
   })
   .superRefine(({ name, query }, context) => {

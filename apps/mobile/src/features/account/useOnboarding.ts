@@ -3,7 +3,6 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
-import { isRefusal } from "@/api/errors";
 import { showFormError } from "@/api/showFormError";
 import { useSaveTopic } from "@/features/topics/topicActions";
 import { useRuntime } from "@/services/runtime";
@@ -21,6 +20,7 @@ const NO_ANSWERS: OnboardingValues = {
   subspecialties: [],
   name: "",
   query: "",
+  subspecialtyId: null,
   orcidId: "",
 };
 
@@ -49,12 +49,8 @@ export function useOnboarding(): Onboarding {
 
   const save = useMutation({
     // The topic goes first: saving the profile ends onboarding, and a refused query needs its form.
-    async mutationFn({ name, query, ...profile }: OnboardingAnswers) {
-      if (name && query) {
-        await saveTopic.mutateAsync({ name, query }).catch((error: unknown) => {
-          if (!isRefusal(error, "duplicate")) throw error;
-        });
-      }
+    async mutationFn({ name, query, subspecialtyId, ...profile }: OnboardingAnswers) {
+      if (name && query) await saveTopic.mutateAsync({ name, query, subspecialtyId });
       await updateMe.mutateAsync(profile);
     },
     onError: (error) => showFormError(form.setError, error, ["name", "query", "orcidId"]),

@@ -2,6 +2,7 @@ import type { User, UserChanges } from "@lamella/contract";
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/queryKeys";
+import { renewCounts } from "@/api/renewCounts";
 import { useApi } from "@/hooks/useApi";
 
 export function useUpdateMe(): UseMutationResult<User, Error, UserChanges> {
@@ -13,6 +14,7 @@ export function useUpdateMe(): UseMutationResult<User, Error, UserChanges> {
       await queryClient.cancelQueries({ queryKey: queryKeys.me });
       queryClient.setQueryData(queryKeys.me, user);
       void queryClient.invalidateQueries({ queryKey: queryKeys.feed });
+      renewCounts(queryClient);
     },
   });
 }

@@ -1,22 +1,17 @@
-import type { QueryTest, Topic, TopicDraft } from "@lamella/contract";
-import {
-  type QueryClient,
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from "@tanstack/react-query";
+import type { Topic, TopicChanges, TopicDraft } from "@lamella/contract";
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { isRefusal } from "@/api/errors";
-import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/hooks/useApi";
 
+import { storeTopics } from "./storeTopics";
 import { createTopicCreator } from "./topicCreator";
 
-function changeTopics(queryClient: QueryClient, change: (topics: Topic[]) => Topic[]): void {
-  queryClient.setQueryData<Topic[]>(queryKeys.topics, (topics = []) => change(topics));
-  void queryClient.invalidateQueries({ queryKey: queryKeys.topics });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.feed });
+function withSaved(topics: Topic[], saved: Topic): Topic[] {
+  return topics.some((topic) => topic.id === saved.id)
+    ? topics.map((topic) => (topic.id === saved.id ? saved : topic))
+    : [...topics, saved];
 }
 
 /** Changes the topic given, or makes a new one. */
@@ -26,12 +21,7 @@ export function useSaveTopic(id?: string): UseMutationResult<Topic, Error, Topic
   const [create] = useState(() => createTopicCreator(api));
   return useMutation({
     mutationFn: (body) => (id ? api.updateTopic({ params: { id }, body }) : create(body)),
-    onSuccess: (saved) =>
-      changeTopics(queryClient, (topics) =>
-        topics.some((topic) => topic.id === saved.id)
-          ? topics.map((topic) => (topic.id === saved.id ? saved : topic))
-          : [...topics, saved],
-      ),
+    onSuccess: (saved) => storeTopics(queryClient, (topics) => withSaved(topics, saved)),
   });
 }
 
@@ -44,11 +34,17 @@ export function useDeleteTopic(): UseMutationResult<void, Error, string> {
         if (!isRefusal(error, "not_found")) throw error;
       }),
     onSuccess: (_, id) =>
-      changeTopics(queryClient, (topics) => topics.filter((topic) => topic.id !== id)),
+      storeTopics(queryClient, (topics) => topics.filter((topic) => topic.id !== id)),
   });
 }
 
-export function useTestQuery(): UseMutationResult<QueryTest, Error, string> {
+export function useSetTopicStatus(
+  id: string,
+): UseMutationResult<Topic, Error, TopicChanges["status"]> {
   const api = useApi();
-  return useMutation({ mutationFn: (query) => api.testQuery({ body: { query } }) });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (status) => api.updateTopic({ params: { id }, body: { status } }),
+    onSuccess: (saved) => storeTopics(queryClient, (topics) => withSaved(topics, saved)),
+  });
 }

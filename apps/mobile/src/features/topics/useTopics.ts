@@ -5,14 +5,24 @@ import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/hooks/useApi";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
+import { storeTopics } from "./storeTopics";
+
 const SEARCH_POLL_MS = 1_000;
+const OUTAGE_POLL_MS = 30_000;
 
 function hasEndedSearch(before: Topic[], after: Topic[]): boolean {
-  const searched = new Set(before.filter((topic) => topic.searching).map((topic) => topic.id));
-  return after.some((topic) => searched.has(topic.id) && !topic.searching);
+  return after.some(({ id, searching, lastRunAt }) => {
+    const known = before.find((topic) => topic.id === id);
+    return known && !searching && (known.searching || known.lastRunAt !== lastRunAt);
+  });
 }
 
-/** The user's topics. It follows a running search, and renews the feed when that ends. */
+function pollInterval(topics: Topic[] = []): number | false {
+  if (topics.some((topic) => topic.searching)) return SEARCH_POLL_MS;
+  return topics.some((topic) => topic.fault?.kind === "outage") && OUTAGE_POLL_MS;
+}
+
+/** The user's topics. It follows a running search, and renews feeds and counts when that ends. */
 export function useTopics(): UseQueryResult<Topic[]> {
   const api = useApi();
   const isOnline = useIsOnline();
@@ -21,11 +31,10 @@ export function useTopics(): UseQueryResult<Topic[]> {
     async queryFn({ client }): Promise<Topic[]> {
       const { items } = await api.listTopics();
       if (hasEndedSearch(client.getQueryData(queryKeys.topics) ?? [], items)) {
-        void client.invalidateQueries({ queryKey: queryKeys.feed });
+        storeTopics(client, () => items);
       }
       return items;
     },
-    refetchInterval: ({ state }) =>
-      isOnline && state.data?.some((topic) => topic.searching) ? SEARCH_POLL_MS : false,
+    refetchInterval: ({ state }) => isOnline && pollInterval(state.data),
   });
 }

@@ -18,13 +18,14 @@ import {
 } from "@/components/shared";
 import { useOnboarding } from "@/features/account/useOnboarding";
 import { useSubspecialties } from "@/features/account/useSubspecialties";
+import { useTopicSuggestions } from "@/features/topics/useTopicSuggestions";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { DiscardDialog } from "@/navigation/DiscardDialog";
 
 const STEPS = [
   { name: "role", Fields: RolePicker, fields: ["role"] },
   { name: "subspecialties", Fields: SubspecialtyPicker, fields: ["subspecialties"] },
-  { name: "extras", Fields: ExtrasFields, fields: ["name", "query", "orcidId"] },
+  { name: "extras", Fields: ExtrasFields, fields: ["name", "query", "subspecialtyId", "orcidId"] },
 ] as const;
 
 export function OnboardingScreen(): ReactElement {
@@ -32,8 +33,9 @@ export function OnboardingScreen(): ReactElement {
   const { form, isSaving, clear, finish } = useOnboarding();
   const [index, setIndex] = useState(0);
   const [isAskingToSkip, setAskingToSkip] = useState(false);
-  // Read ahead, so that the second step opens full.
+  // Read ahead, so that the later steps open full.
   useSubspecialties();
+  useTopicSuggestions();
 
   const { name, Fields, fields } = STEPS[index] ?? STEPS[0];
   const isLast = index === STEPS.length - 1;
