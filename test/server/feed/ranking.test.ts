@@ -60,6 +60,9 @@ test("every page of any feed follows the formula, in order, with its reasons", a
       reasons: reasons.map((reason) => reason.refId),
     }));
     expect(items).toEqual(expectedFeed(world, WEEKS[0], query));
+    for (const { score, scoreParts } of feed.items) {
+      expect(Object.values(scoreParts).reduce((sum, part) => sum + part)).toBeCloseTo(score, 9);
+    }
     expect(feed.total).toBe(items.length);
     expect(feed.previousWeekTotal).toBe(expectedFeed(world, WEEKS[1], query).length);
   });

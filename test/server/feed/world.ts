@@ -51,6 +51,7 @@ export const worldArbitrary = fc.record({
   ),
   subspecialties: fc.subarray(SUBSPECIALTIES, { minLength: 1 }),
   topics: fc.subarray(TOPICS),
+  topicRows: fc.tuple(...TOPICS.map(() => fc.constantFrom(null, "knee", "trauma"))),
   follows: fc.subarray(RESEARCHERS),
   favorites: fc.subarray(JOURNALS),
 });
@@ -111,6 +112,7 @@ export async function storeWorld({ services, sql }, user, world) {
       name: `Topic ${n}`,
       query: `q${n}`,
       search_id: n,
+      subspecialty_id: world.topicRows[n - 1],
     })),
   );
   await insert(

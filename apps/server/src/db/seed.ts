@@ -2,9 +2,11 @@ import { getTableName } from "drizzle-orm";
 import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
 
 import { SEED_TAXONOMY } from "../taxonomy/seedTaxonomy";
+import { SEED_SUGGESTIONS } from "../topics/suggestions/seedSuggestions";
 import type { Database, Queryable } from "./database";
 import { seededRows } from "./schema/bookkeeping";
 import { journals, subspecialties } from "./schema/taxonomy";
+import { topicSuggestions } from "./schema/topics";
 
 /** Plants each row once in a database's life, so the operator's edits and deletions stand. */
 async function plant<Table extends PgTable>(
@@ -29,5 +31,6 @@ export async function seedDatabase(db: Database): Promise<void> {
   await db.transaction(async (tx) => {
     await plant(tx, subspecialties, SEED_TAXONOMY.subspecialties);
     await plant(tx, journals, SEED_TAXONOMY.journals);
+    await plant(tx, topicSuggestions, SEED_SUGGESTIONS);
   });
 }

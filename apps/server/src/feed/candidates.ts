@@ -27,6 +27,7 @@ export function withCandidates(user: User, week: IsoDate): SQL {
         select m.pmid, t.id as topic_id, null as orcid
         from topics t join search_matches m using (search_id)
         where t.user_id = ${user.id} and m.week_start = ${week}
+          and (t.paused_at is null or m.found_at <= t.paused_at)
         union all
         select r.pmid, null, r.orcid
         from follows f join researcher_papers r on r.orcid = f.researcher_orcid
@@ -35,11 +36,12 @@ export function withCandidates(user: User, week: IsoDate): SQL {
       group by pmid
     ),
     week_papers as (
-      select ${RANKED_COLUMNS}, p.orthopedic, hits.topic_ids, hits.orcids
+      select ${RANKED_COLUMNS}, p.orthopedic, hits.topic_ids, hits.orcids,
+        p.week_start < ${week} as newly_indexed
       from hits join papers p using (pmid)
       where p.in_feeds
       union all
-      select ${RANKED_COLUMNS}, true, null, null
+      select ${RANKED_COLUMNS}, true, null, null, false
       from papers p
       where p.week_start = ${week} and p.orthopedic and p.in_feeds
         and p.pmid not in (select pmid from hits)
@@ -57,3 +59,6 @@ export function withCandidates(user: User, week: IsoDate): SQL {
 export const isForUser: SQL = sql.raw(
   "(in_subspecialty or in_favorite or topic_ids is not null or orcids is not null)",
 );
+
+/** The journal that a candidate counts for: a general journal brings only its orthopedic papers. */
+export const journalOf: SQL = sql.raw("(case when orthopedic then journal_id end)");

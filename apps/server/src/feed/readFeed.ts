@@ -18,7 +18,7 @@ import { withCandidates } from "./candidates";
 import { readCursor, writeCursor, type Cursor } from "./cursor";
 import { filterFor } from "./filters";
 import { reasonsJson } from "./reasons";
-import { points, POINTS_PER_SCORE } from "./score";
+import { points, POINTS_PER_SCORE, scorePartsJson } from "./score";
 
 const DEFAULT_PAGE_SIZE = 20;
 
@@ -40,8 +40,8 @@ async function rank(
   const statement = sql`
     ${withCandidates(user, week)},
     scored as materialized (
-      select c.*, ${points} as points
-      from (select * from candidates where ${filterFor(query)}) c
+      select c.*, j.impact_factor, ${points} as points
+      from (select * from candidates where ${filterFor(user.id, query)}) c
       join journals j on j.id = c.journal_id
     ),
     page as (
@@ -52,6 +52,8 @@ async function rank(
       select json_build_object(
         'paper', (select ${paperJson} from papers p where p.pmid = c.pmid),
         'score', c.points / ${POINTS_PER_SCORE}::float8,
+        'scoreParts', ${scorePartsJson},
+        'newlyIndexed', c.newly_indexed,
         'reasons', ${reasonsJson(user.id)})
       from page c order by points desc, pub_date desc, pmid desc
     )) as items`;
@@ -61,7 +63,7 @@ async function rank(
 async function count(db: Database, { user, week, query }: FeedList): Promise<number> {
   const statement = sql`
     ${withCandidates(user, week)}
-    select count(*)::integer as total from candidates where ${filterFor(query)}`;
+    select count(*)::integer as total from candidates where ${filterFor(user.id, query)}`;
   return onlyRow(await queryRows<{ total: number }>(db, statement)).total;
 }
 
@@ -82,7 +84,7 @@ export async function readFeed(
   const week = weekStartOf(after?.week ?? query.week ?? now());
   const [{ items, total }, ingestStatus] = await Promise.all([
     rank(db, { user, week, query }, after, limit + 1),
-    readIngestStatus(services),
+    readIngestStatus(services, week),
   ]);
   const lastBeforeMore = items.length > limit ? items[limit - 1] : undefined;
   const weekBefore = { user, week: shiftDate(week, -7), query };
@@ -93,5 +95,7 @@ export async function readFeed(
     weekStart: week,
     previousWeekTotal: lastBeforeMore ? null : await count(db, weekBefore),
     ...ingestStatus,
+    // Topics bring papers between two ingests, which take the count.
+    screened: Math.max(ingestStatus.screened, total),
   };
 }

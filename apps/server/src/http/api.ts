@@ -6,7 +6,10 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { serveAccount } from "../account/accountRoutes";
 import { serveAuth } from "../auth/authRoutes";
 import { serveFeed } from "../feed/feedRoutes";
+import { serveJournals } from "../journals/journalRoutes";
+import { serveMatrix } from "../matrix/matrixRoutes";
 import { servePapers } from "../papers/paperRoutes";
+import { serveSearch } from "../search/searchRoutes";
 import type { Services } from "../services";
 import { serveTaxonomy } from "../taxonomy/taxonomyRoutes";
 import { serveTopics } from "../topics/topicRoutes";
@@ -16,7 +19,17 @@ import { serveWebApp } from "./webApp";
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 
-const SUBJECTS = [serveAuth, serveAccount, serveTaxonomy, serveFeed, servePapers, serveTopics];
+const SUBJECTS = [
+  serveAuth,
+  serveAccount,
+  serveTaxonomy,
+  serveFeed,
+  servePapers,
+  serveTopics,
+  serveMatrix,
+  serveJournals,
+  serveSearch,
+];
 
 /** Browsers keep the token in web storage, so no script but our own may run. */
 const CONTENT_SECURITY_POLICY = {

@@ -1,7 +1,9 @@
 import { PAST_WEEKS, shiftDate, weekStartOf, type IsoDate } from "@lamella/contract";
+import { eq } from "drizzle-orm";
 
 import { withAdvisoryLock } from "../db/advisoryLock";
 import { ingestedWeeks } from "../db/schema/bookkeeping";
+import { papers } from "../db/schema/papers";
 import { fetchUnheldPapers } from "../papers/fetchPapers";
 import { PubmedQueryError } from "../pubmed/errors";
 import type { DateWindow } from "../pubmed/pubmedClient";
@@ -33,10 +35,11 @@ async function ingestWeek(
   const found: string[][] = [];
   for (const source of sources) found.push(await searchSource(services, source, window));
   await fetchUnheldPapers(services, found.flat(), "background");
+  const screened = await services.db.$count(papers, eq(papers.weekStart, weekStart));
   await services.db
     .insert(ingestedWeeks)
-    .values({ weekStart, checkedAt })
-    .onConflictDoUpdate({ target: ingestedWeeks.weekStart, set: { checkedAt } });
+    .values({ weekStart, checkedAt, screened })
+    .onConflictDoUpdate({ target: ingestedWeeks.weekStart, set: { checkedAt, screened } });
 }
 
 /**

@@ -24,6 +24,11 @@ async function writeRows(db: Database, rows: PaperRows[]): Promise<void> {
     // A paper keeps its week, so a revision never brings it back into a feed.
     const paperRows = rows.map(({ paper }) => paper);
     await upsertRows(tx, papers, paperRows, ["weekStart", "createdOn"]);
+    await tx.execute(sql`
+      insert into paper_index select pmid, paper_words(papers) from papers
+      where pmid = any(${sql.param(pmids)})
+      on conflict (pmid) do update set words = excluded.words
+      where paper_index.words <> excluded.words`);
     await tx.delete(researcherPapers).where(inArray(researcherPapers.pmid, pmids));
     await tx.execute(sql`
       insert into researcher_papers (orcid, pmid, week_start)

@@ -1,5 +1,5 @@
-import type { TopicDraft, User } from "@lamella/contract";
-import { and, eq, type SQL } from "drizzle-orm";
+import type { TopicChanges, TopicDraft, User } from "@lamella/contract";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import { lockUser } from "../account/users";
 import type { Queryable } from "../db/database";
@@ -7,8 +7,11 @@ import { onlyRow } from "../db/queryRows";
 import { topics } from "../db/schema/topics";
 import { Refusal } from "../http/refusal";
 import { requireRoomInPlan } from "../limits/planLimit";
+import { PubmedUnavailableError } from "../pubmed/errors";
 import type { Services } from "../services";
 import { requireSubspecialties } from "../taxonomy/taxonomyStore";
+import { refuseTooBroad } from "./query/breadth";
+import { refuseBrokenQuery } from "./query/checkSyntax";
 import { startSearch } from "./searchSchedule";
 
 export function topicNotFound(): Refusal {
@@ -19,19 +22,35 @@ function ownTopic(user: User, id: string): SQL | undefined {
   return and(eq(topics.id, id), eq(topics.userId, user.id));
 }
 
-async function checkSubspecialty(
-  tx: Queryable,
-  { subspecialtyId }: Partial<TopicDraft>,
+async function checkFields(
+  services: Services,
+  { query, subspecialtyId }: TopicChanges,
 ): Promise<void> {
-  if (subspecialtyId) await requireSubspecialties(tx, [subspecialtyId], "subspecialtyId");
+  if (subspecialtyId) await requireSubspecialties(services.db, [subspecialtyId], "subspecialtyId");
+  if (!query) return;
+  refuseBrokenQuery(query);
+  await refuseTooBroad(services, query, "interactive").catch((error) => {
+    // An outage doesn't stop a save: the first run checks again.
+    if (!(error instanceof PubmedUnavailableError)) throw error;
+  });
 }
 
-export function createTopic({ db, now }: Services, user: User, draft: TopicDraft): Promise<string> {
-  return db.transaction(async (tx) => {
+async function requireRoom(db: Queryable, user: User): Promise<void> {
+  requireRoomInPlan(user, "topics", await db.$count(topics, eq(topics.userId, user.id)));
+}
+
+export async function createTopic(
+  services: Services,
+  user: User,
+  draft: TopicDraft,
+): Promise<string> {
+  // Once here to spare PubMed a call, and again under the lock, where it is certain.
+  await requireRoom(services.db, user);
+  await checkFields(services, draft);
+  return services.db.transaction(async (tx) => {
     await lockUser(tx, user.id);
-    requireRoomInPlan(user, "topics", await tx.$count(topics, eq(topics.userId, user.id)));
-    await checkSubspecialty(tx, draft);
-    const searchId = await startSearch(tx, draft.query, now());
+    await requireRoom(tx, user);
+    const searchId = await startSearch(tx, draft.query, services.now());
     const rows = await tx
       .insert(topics)
       .values({ ...draft, userId: user.id, searchId })
@@ -40,21 +59,32 @@ export function createTopic({ db, now }: Services, user: User, draft: TopicDraft
   });
 }
 
-export function updateTopic(
-  { db, now }: Services,
+export async function updateTopic(
+  services: Services,
   user: User,
   id: string,
-  changes: Partial<TopicDraft>,
+  { status, ...fields }: TopicChanges,
 ): Promise<void> {
-  return db.transaction(async (tx) => {
-    const [topic] = await tx.select().from(topics).where(ownTopic(user, id)).for("update");
-    if (!topic) throw topicNotFound();
-    await checkSubspecialty(tx, changes);
-    const searchId = await startSearch(tx, changes.query ?? topic.query, now());
-    await tx
-      .update(topics)
-      .set({ ...changes, searchId })
-      .where(ownTopic(user, id));
+  const [topic] = await services.db.select().from(topics).where(ownTopic(user, id));
+  if (!topic) throw topicNotFound();
+  const { query = topic.query, name = topic.name, subspecialtyId } = fields;
+  const isNewQuery = query !== topic.query;
+  await checkFields(services, { subspecialtyId, ...(isNewQuery && { query }) });
+
+  // Writing a new query is asking for its papers, so it also ends a pause.
+  const starts = isNewQuery || status === "active";
+  await services.db.transaction(async (tx) => {
+    const changes = {
+      name,
+      subspecialtyId,
+      ...(starts && {
+        query,
+        searchId: await startSearch(tx, query, services.now()),
+        pausedAt: null,
+      }),
+      ...(status === "paused" && { pausedAt: sql`coalesce(paused_at, now())` }),
+    };
+    await tx.update(topics).set(changes).where(ownTopic(user, id));
   });
 }
 

@@ -11,11 +11,13 @@ export async function listTopics({ db, now }: Services, user: User): Promise<Top
     sql`
       ${withCandidates(user, weekStartOf(now()))},
       counts as (select unnest(topic_ids) as id, count(*)::integer from candidates group by 1)
-      select t.id, t.name, t.query, t.subspecialty_id as "subspecialtyId", s.fault,
+      select t.id, t.name, t.query, t.subspecialty_id as "subspecialtyId",
+        case when t.paused_at is null then s.fault end as fault,
         s.last_run_at as "lastRunAt",
         coalesce(counts.count, 0) as "weekMatchCount",
-        case when s.fault is null then 'active' else 'error' end as status,
-        s.last_run_at is null and s.fault is null as searching
+        case when t.paused_at is not null then 'paused'
+          when s.fault is null then 'active' else 'error' end as status,
+        s.awaited and t.paused_at is null as searching
       from topics t join searches s on s.id = t.search_id left join counts on counts.id = t.id
       where t.user_id = ${user.id}
       order by t.created_at, t.id`,

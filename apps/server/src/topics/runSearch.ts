@@ -1,31 +1,47 @@
-import { oldestWeekStart, utcDateOf, type TopicFault } from "@lamella/contract";
-import { eq, sql } from "drizzle-orm";
+import {
+  oldestWeekStart,
+  shiftDate,
+  TOPIC_WEEKLY_HIT_LIMIT,
+  utcDateOf,
+  type TopicFault,
+} from "@lamella/contract";
+import { eq } from "drizzle-orm";
 
 import { searches } from "../db/schema/topics";
-import { fetchUnheldPapers, inFetchBatches } from "../papers/fetchPapers";
+import { inFetchBatches } from "../papers/fetchPapers";
 import { PubmedQueryError, PubmedUnavailableError } from "../pubmed/errors";
-import type { DateWindow } from "../pubmed/pubmedClient";
 import { resumeDate } from "../pubmed/searchTerm";
 import type { Services } from "../services";
 import { shiftMoment } from "../time";
+import { refuseTooBroad } from "./query/breadth";
+import { dependsOnIndexing } from "./query/indexing";
 import { RUN_INTERVAL_MS } from "./searchSchedule";
+import { storeMatches } from "./storeMatches";
 
 type Search = typeof searches.$inferSelect;
 
-function windowFor({ lastRunAt }: Search, now: Date): DateWindow {
+async function collectMatches(services: Services, search: Search, now: Date): Promise<void> {
+  const { query, lastRunAt, fault } = search;
   const oldest = oldestWeekStart(now);
   const resume = lastRunAt ? resumeDate(lastRunAt) : oldest;
-  return { from: resume > oldest ? resume : oldest, to: utcDateOf(now), fields: ["crdt"] };
-}
+  const watchesIndexing = dependsOnIndexing(query);
 
-async function collectMatches(services: Services, search: Search, now: Date): Promise<void> {
-  const pmids = await services.pubmed.searchAll(search.query, windowFor(search, now));
-  for (const batch of inFetchBatches(pmids)) {
-    await fetchUnheldPapers(services, batch, "background");
-    await services.db.execute(sql`
-      insert into search_matches (search_id, pmid, week_start)
-      select ${search.id}, pmid, week_start from papers where pmid = any(${sql.param(batch)})
-      order by pmid on conflict do nothing`);
+  // A routine run measures its breadth only once its own hits give cause, which saves a call.
+  const isUnproven = !lastRunAt || fault?.kind === "query";
+  if (isUnproven) await refuseTooBroad(services, query, "background");
+  const found = await services.pubmed.searchAll(query, {
+    from: resume > oldest ? resume : oldest,
+    to: utcDateOf(now),
+    fields: watchesIndexing ? ["crdt", "mhda"] : ["crdt"],
+  });
+  if (!isUnproven && found.length > TOPIC_WEEKLY_HIT_LIMIT) {
+    await refuseTooBroad(services, query, "background");
+  }
+
+  const lastDayCovered = lastRunAt ? utcDateOf(lastRunAt) : shiftDate(oldest, -1);
+  const passedOverUntil = watchesIndexing ? lastDayCovered : null;
+  for (const pmids of inFetchBatches(found)) {
+    await storeMatches(services, { searchId: search.id, pmids, passedOverUntil });
   }
 }
 
@@ -39,20 +55,18 @@ function faultFor(error: unknown): TopicFault {
 }
 
 export async function runSearch(services: Services, searchId: number): Promise<void> {
-  const { db } = services;
   const now = services.now();
   const thisSearch = eq(searches.id, searchId);
-  const [search] = await db.select().from(searches).where(thisSearch);
+  const [search] = await services.db.select().from(searches).where(thisSearch);
   if (!search) return;
-  const dueAt = shiftMoment(now, RUN_INTERVAL_MS);
-  try {
-    await collectMatches(services, search, now);
-    await db.update(searches).set({ lastRunAt: now, dueAt, fault: null }).where(thisSearch);
-  } catch (error) {
-    const fault = faultFor(error);
-    await db
-      .update(searches)
-      .set(fault.kind === "outage" ? { fault } : { fault, dueAt })
-      .where(thisSearch);
-  }
+  const fault = await collectMatches(services, search, now).then(() => null, faultFor);
+  await services.db
+    .update(searches)
+    .set({
+      fault,
+      awaited: false,
+      ...(!fault && { lastRunAt: now }),
+      ...(fault?.kind !== "outage" && { dueAt: shiftMoment(now, RUN_INTERVAL_MS) }),
+    })
+    .where(thisSearch);
 }

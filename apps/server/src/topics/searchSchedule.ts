@@ -1,4 +1,4 @@
-import { and, eq, exists, lte } from "drizzle-orm";
+import { and, eq, exists, isNull, lte } from "drizzle-orm";
 
 import type { Queryable } from "../db/database";
 import { onlyRow } from "../db/queryRows";
@@ -24,8 +24,8 @@ export async function startSearch(tx: Queryable, query: string, now: Date): Prom
   const dueAt = shiftMoment(now, RETRY_INTERVAL_MS);
   const job = await tx
     .insert(searches)
-    .values({ query: foldCase(query), dueAt })
-    .onConflictDoUpdate({ target: searches.query, set: { dueAt } })
+    .values({ query: foldCase(query), dueAt, awaited: true })
+    .onConflictDoUpdate({ target: searches.query, set: { dueAt, awaited: true } })
     .returning({ searchId: searches.id })
     .then(onlyRow);
   await queueJobs(tx, "runSearch", [job], PRIORITY.someoneWaits);
@@ -33,7 +33,12 @@ export async function startSearch(tx: Queryable, query: string, now: Date): Prom
 }
 
 export async function queueDueSearches({ db, now }: Services): Promise<void> {
-  const isTracked = exists(db.select().from(topics).where(eq(topics.searchId, searches.id)));
+  const isTracked = exists(
+    db
+      .select()
+      .from(topics)
+      .where(and(eq(topics.searchId, searches.id), isNull(topics.pausedAt))),
+  );
   const jobs = await db
     .update(searches)
     .set({ dueAt: shiftMoment(now(), RETRY_INTERVAL_MS) })

@@ -1,19 +1,13 @@
 import { routes, type Topic, type User } from "@lamella/contract";
 
 import type { Serve } from "../http/serve";
-import { spendAllowance, type RateLimit } from "../limits/rateLimit";
+import { PUBMED_CALLS } from "../limits/pubmedCalls";
+import { spendAllowance } from "../limits/rateLimit";
 import type { Services } from "../services";
-import { MINUTE_MS } from "../time";
 import { createTopic, deleteTopic, topicNotFound, updateTopic } from "./editTopics";
+import { listSuggestions } from "./listSuggestions";
 import { listTopics } from "./listTopics";
-
-/** Everyone shares one allowance at PubMed, so no single user may spend it. */
-const PUBMED_CALLS: RateLimit = {
-  name: "PubMed calls by a user",
-  allowed: 100,
-  windowMs: 10 * MINUTE_MS,
-  complaint: "That is a lot of PubMed searches in a short time.",
-};
+import { testQuery } from "./testQuery";
 
 export function serveTopics(serve: Serve, services: Services): void {
   async function readTopic(user: User, id: string): Promise<Topic> {
@@ -39,10 +33,8 @@ export function serveTopics(serve: Serve, services: Services): void {
 
   serve(routes.testQuery, async ({ user, body }) => {
     await spendAllowance(services, PUBMED_CALLS, user.id);
-    const { count, translation } = await services.pubmed.search(body.query, {
-      priority: "interactive",
-      limit: 0,
-    });
-    return { count, translation };
+    return testQuery(services, body.query);
   });
+
+  serve(routes.listTopicSuggestions, async () => ({ items: await listSuggestions(services.db) }));
 }

@@ -12,6 +12,7 @@ export const seededRows = pgTable(
 export const ingestedWeeks = pgTable("ingested_weeks", {
   weekStart: date().primaryKey(),
   checkedAt: timestamp(WITH_ZONE).notNull(),
+  screened: integer().notNull().default(0),
 });
 
 /** When the last complete run of a job began. */

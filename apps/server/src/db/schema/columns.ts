@@ -7,4 +7,6 @@ export const pmid = customType<{ data: string; driverData: number }>({
   fromDriver: String,
 });
 
+export const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
+
 export const WITH_ZONE = { withTimezone: true } as const;

@@ -10,7 +10,7 @@ import { sql } from "drizzle-orm";
 import { boolean, date, index, integer, jsonb, pgTable, smallint, text } from "drizzle-orm/pg-core";
 
 import type { MeshHeading, PublicationType, RecordLink, RecordSection } from "../../pubmed/record";
-import { pmid } from "./columns";
+import { pmid, tsvector } from "./columns";
 import { journals } from "./taxonomy";
 
 const assessmentColumns = {
@@ -66,11 +66,16 @@ export const papers = pgTable(
       .references(() => journals.id),
     /** PubMed has deleted the record. The row stays for the libraries that hold it. */
     removed: boolean().notNull().default(false),
-    inFeeds: boolean().generatedAlwaysAs(sql`not (is_notice or retracted or removed)`),
+    /** PubMed also creates records for a journal's back issues, which are no news. */
+    inFeeds: boolean().generatedAlwaysAs(
+      sql`not (is_notice or retracted or removed) and pub_date >= week_start - interval '2 years'`,
+    ),
     ...assessmentColumns,
     ...recordColumns,
   },
   (table) => [
+    index().on(table.weekStart),
+    index("papers_doi_index").on(sql`lower(doi)`),
     // Holds every column that ranking reads, so a week is ranked without touching the wide rows.
     index("papers_ranking_index")
       .on(
@@ -84,4 +89,16 @@ export const papers = pgTable(
       )
       .where(sql`orthopedic and in_feeds`),
   ],
+);
+
+/** The full-text index. The SQL function `paper_words` makes an entry; `embeddingId` names it. */
+export const paperIndex = pgTable(
+  "paper_index",
+  {
+    pmid: pmid()
+      .primaryKey()
+      .references(() => papers.pmid, { onDelete: "cascade" }),
+    words: tsvector().notNull(),
+  },
+  (table) => [index().using("gin", table.words)],
 );

@@ -1,8 +1,10 @@
 import type { TopicFault } from "@lamella/contract";
 import {
   bigint,
+  boolean,
   date,
   index,
+  integer,
   jsonb,
   pgTable,
   primaryKey,
@@ -24,6 +26,8 @@ export const searches = pgTable(
     query: text().notNull().unique(),
     lastRunAt: timestamp(WITH_ZONE),
     dueAt: timestamp(WITH_ZONE).notNull(),
+    /** A user has just saved or resumed it, and waits for its run. */
+    awaited: boolean().notNull().default(false),
     fault: jsonb().$type<TopicFault>(),
   },
   (table) => [index().on(table.dueAt)],
@@ -38,11 +42,13 @@ export const searchMatches = pgTable(
     pmid: pmid()
       .notNull()
       .references(() => papers.pmid, { onDelete: "cascade" }),
+    /** Later than the paper's own week where the paper first matched on being indexed. */
     weekStart: date().notNull(),
+    foundAt: timestamp(WITH_ZONE).notNull().defaultNow(),
   },
   (table) => [
     primaryKey({ columns: [table.searchId, table.pmid] }),
-    index().on(table.searchId, table.weekStart, table.pmid),
+    index().on(table.searchId, table.weekStart, table.pmid, table.foundAt),
   ],
 );
 
@@ -61,7 +67,17 @@ export const topics = pgTable(
       onDelete: "set null",
       onUpdate: "cascade",
     }),
+    pausedAt: timestamp(WITH_ZONE),
     createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
   },
   (table) => [index().on(table.userId), index().on(table.searchId)],
 );
+
+export const topicSuggestions = pgTable("topic_suggestions", {
+  id: text().primaryKey(),
+  /** No foreign key: a release may seed suggestions for a subspecialty that the operator deleted. */
+  subspecialtyId: text().notNull(),
+  name: text().notNull(),
+  query: text().notNull(),
+  order: integer("display_order").notNull(),
+});
