@@ -98,3 +98,29 @@ for (const colorScheme of ["light", "dark"]) {
     expect(await findViolations()).toEqual([]);
   });
 }
+
+test("a paper links to its full text, and copies its citation and link", async ({
+  page,
+  backend,
+}) => {
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.addInitScript(() => (window.open = (url) => void (window.openedUrl = url)));
+  const extras = { doi: "10.5555/a#1", pmcId: "PMC12", meshTerms: ["Patellar Ligament"] };
+  await page.route(isPaperCall, async (route) =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), ...extras } }),
+  );
+  const paper = await openFirstPaper(page, backend);
+  const press = (name) => page.getByRole("button", { name }).click();
+  const openedUrl = () => page.evaluate(() => window.openedUrl);
+  const copied = () => page.evaluate(() => navigator.clipboard.readText());
+
+  await expect(page.getByRole("listitem")).toHaveText(extras.meshTerms);
+  await press("Free full text");
+  expect(await openedUrl()).toBe("https://pmc.ncbi.nlm.nih.gov/articles/PMC12/");
+  await press("Publisher's page");
+  expect(await openedUrl()).toBe("https://doi.org/10.5555/a%231");
+  await press("Copy citation");
+  await expect.poll(copied).toContain(`${paper.title} ${paper.journal.abbreviation}.`);
+  await press("Share this paper");
+  await expect.poll(copied).toBe(`https://pubmed.ncbi.nlm.nih.gov/${paper.pmid}/`);
+});

@@ -12,7 +12,8 @@ export type RootStackParamList = {
   SignIn: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  PaperDetail: { pmid: string };
+  /** `from` is the route key of the list that the paper was opened from. */
+  PaperDetail: { pmid: string; from?: string };
   /** With any of the three ids it lists a matrix cell, a topic or a journal. */
   FilteredFeed: { week: IsoDate; subspecialty?: string; topic?: string; journal?: string };
   Search: undefined;

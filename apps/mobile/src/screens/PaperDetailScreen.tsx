@@ -3,26 +3,36 @@ import { useTranslation } from "react-i18next";
 
 import { isRefusal } from "@/api/errors";
 import { PaperReader } from "@/components/paper/PaperReader";
-import { Button } from "@/components/primitives";
+import { Button, IconButton } from "@/components/primitives";
 import { ActionBar, EmptyState, Header, Screen } from "@/components/shared";
+import { useMarkOpened } from "@/features/feed/openedPapers";
 import { pubmedUrl } from "@/features/papers/citation";
 import { useOpenLink } from "@/features/papers/useOpenLink";
 import { usePaper } from "@/features/papers/usePaper";
+import { usePaperSharing } from "@/features/papers/usePaperSharing";
 import type { RootScreenProps } from "@/navigation/types";
+import { useBack } from "@/navigation/useBack";
 
 export function PaperDetailScreen({
   navigation,
   route,
 }: RootScreenProps<"PaperDetail">): ReactElement {
-  const { t } = useTranslation(["paper", "feed"]);
+  const { t } = useTranslation("paper");
+  const back = useBack();
+  const { share } = usePaperSharing();
   const openLink = useOpenLink();
   const reading = usePaper(route.params.pmid);
   const { paper, error } = reading;
   const isMissing = !paper && (isRefusal(error, "not_found") || isRefusal(error, "invalid_input"));
+  useMarkOpened(paper?.pmid);
 
   return (
     <Screen>
-      <Header backLabel={t("feed:title")} onBack={navigation.goBack} />
+      <Header {...back}>
+        {paper && (
+          <IconButton icon="share-outline" label={t("share")} onPress={() => share(paper)} />
+        )}
+      </Header>
       {isMissing ? (
         <EmptyState picture="papers" title={t("missing.title")} message={t("missing.message")}>
           <Button
@@ -31,7 +41,7 @@ export function PaperDetailScreen({
           />
         </EmptyState>
       ) : (
-        <PaperReader {...reading} />
+        <PaperReader {...reading} from={route.params.from} />
       )}
       {paper && (
         <ActionBar>

@@ -7,6 +7,7 @@ import { Button } from "@/components/primitives";
 import { EmptyState } from "@/components/shared";
 import type { Feed } from "@/features/feed/useFeed";
 import type { FeedFiltering } from "@/features/feed/useFeedFilters";
+import { useSubjectFacts } from "@/features/feed/useSubjectFacts";
 import { weekAge } from "@/features/feed/weekAge";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
@@ -22,10 +23,26 @@ export function FeedEmpty({ feed, filtering }: FeedEmptyProps): ReactElement | n
   const { t } = useTranslation("feed");
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { isMissing, isSearching } = useSubjectFacts(feed);
   const clearFilters = filtering.isActive && (
     <Button label={t("filters.clear")} onPress={filtering.clear} />
   );
 
+  if (isMissing) {
+    const kind = feed.subject?.topic ? "topic" : "list";
+    return (
+      <EmptyState
+        picture="topics"
+        title={t(`missing.${kind}Title`)}
+        message={t(`missing.${kind}Message`)}
+      >
+        <Button
+          label={t("missing.action")}
+          onPress={() => navigation.navigate("Tabs", { screen: "Feed" }, { pop: true })}
+        />
+      </EmptyState>
+    );
+  }
   if (feed.readAt === null) {
     if (isOnline) return feed.error ? null : <PaperRowsSkeleton />;
     return (
@@ -50,18 +67,29 @@ export function FeedEmpty({ feed, filtering }: FeedEmptyProps): ReactElement | n
       </EmptyState>
     );
   }
-  if (feed.backfillProgress !== null) {
+  if (isSearching || feed.backfillProgress !== null) {
     return (
       <EmptyState
         picture="waiting"
         title={t("empty.backfillTitle")}
-        message={t("empty.backfillMessage")}
+        message={t(isSearching ? "empty.searchingMessage" : "empty.backfillMessage")}
       >
         <PreviousWeekButton feed={feed} />
       </EmptyState>
     );
   }
   const isCurrent = weekAge(feed.weekStart) === "current";
+  if (feed.subject) {
+    return (
+      <EmptyState
+        picture="papers"
+        title={t(isCurrent ? "empty.subjectTitle" : "empty.pastTitle")}
+        message={isCurrent ? t("empty.subjectMessage") : undefined}
+      >
+        <PreviousWeekButton feed={feed} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       picture="topics"

@@ -4,9 +4,10 @@ import { View } from "react-native";
 
 import { describeError } from "@/api/describeError";
 import { BuildNotice } from "@/components/paper/BuildNotice";
-import { InlineError, LargeTitle } from "@/components/shared";
+import { Banner, InlineError, LargeTitle } from "@/components/shared";
 import type { Feed } from "@/features/feed/useFeed";
 import type { FeedFiltering } from "@/features/feed/useFeedFilters";
+import { useSubjectFacts } from "@/features/feed/useSubjectFacts";
 import { weekAge } from "@/features/feed/weekAge";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { themedStyles } from "@/theme";
@@ -20,27 +21,44 @@ interface FeedHeadingProps {
   filtering: FeedFiltering;
 }
 
-export function FeedHeading({ feed, filtering }: FeedHeadingProps): ReactElement {
+export function FeedHeading({ feed, filtering }: FeedHeadingProps): ReactElement | null {
   const { t } = useTranslation("feed");
   const { t: common } = useTranslation("common");
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const { weekStart, total, checkedAt, backfillProgress, error } = feed;
+  const { name, isMissing } = useSubjectFacts(feed);
+  const { subject, weekStart, total, screened, checkedAt, backfillProgress, error } = feed;
+  if (isMissing) return null;
+
+  function describeLength(count: number): string {
+    if (filtering.isActive) return t("filtered", { count });
+    return subject ? t("papers", { count }) : t("forYou", { count, screened });
+  }
+
+  const age = weekAge(weekStart);
+  const weekName = t(`week.${age}`, { date: formatDate(weekStart, "day") });
+  const ago = checkedAt && formatAgo(checkedAt, common);
   const facts = [
+    name && age !== "earlier" && weekName,
     formatWeek(weekStart),
-    total !== undefined && t(filtering.isActive ? "filtered" : "forYou", { count: total }),
-    checkedAt && t("checked", { ago: formatAgo(checkedAt, common) }),
+    total !== undefined && describeLength(total),
+    ago && t("checked", { ago }).replaceAll(" ", "\u00a0"),
   ];
+  const isOverdue = isOnline && feed.isCheckOverdue;
 
   return (
     <View style={styles.heading}>
       <View style={styles.title}>
-        <LargeTitle
-          title={t(`week.${weekAge(weekStart)}`, { date: formatDate(weekStart, "day") })}
-          meta={facts.filter(Boolean).join(" · ")}
-        />
+        <LargeTitle title={name || weekName} meta={facts.filter(Boolean).join(" · ")} />
         <BuildNotice />
       </View>
+      {isOverdue && (
+        <Banner
+          inset
+          icon="time-outline"
+          message={ago ? t("overdue.since", { ago }) : t("overdue.never")}
+        />
+      )}
       <FilterBar filtering={filtering} total={total} />
       {isOnline && backfillProgress !== null && <BackfillProgress progress={backfillProgress} />}
       {isOnline && error && !feed.isFetching && (

@@ -1,16 +1,17 @@
 import type { FeedItem, IsoDate } from "@lamella/contract";
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useRef, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, PullToRefresh } from "@/components/shared";
+import type { FeedSubject } from "@/features/feed/feedSubject";
 import { pmidOf } from "@/features/feed/steadyOrder";
 import { useFeed } from "@/features/feed/useFeed";
-import { useFeedFilters } from "@/features/feed/useFeedFilters";
+import type { FeedFiltering } from "@/features/feed/useFeedFilters";
 import { useLoadMore } from "@/features/feed/useLoadMore";
-import { useOpenPaper } from "@/features/papers/usePaper";
+import { usePaperList } from "@/features/papers/paperLists";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { themedStyles } from "@/theme";
 import { formatMoment } from "@/utils/dates";
@@ -20,23 +21,37 @@ import { FeedEnd } from "./FeedEnd";
 import { FeedHeading } from "./FeedHeading";
 import { FeedRow } from "./FeedRow";
 import { NewsButton } from "./NewsButton";
+import { TOP_PAPERS, TopPapersMarker } from "./TopPapersMarker";
+import { WhySheet } from "./WhySheet";
+
+interface FeedListProps {
+  week?: IsoDate;
+  subject?: FeedSubject;
+  filtering: FeedFiltering;
+}
 
 /** A week's ranked papers under their heading and filters. The current week by default. */
-export function FeedList({ week }: { week?: IsoDate }): ReactElement {
+export function FeedList({ week, subject, filtering }: FeedListProps): ReactElement {
   const { t } = useTranslation("feed");
   const styles = useStyles();
   const isOnline = useIsOnline();
   const list = useRef<FlashListRef<FeedItem>>(null);
   const [isAtTop, setAtTop] = useState(true);
-  const filtering = useFeedFilters();
-  const feed = useFeed({ week, ...filtering.filters }, isAtTop);
+  const [explained, setExplained] = useState<FeedItem | null>(null);
+  const feed = useFeed({ week, subject, ...filtering.filters }, isAtTop);
   const onEndReached = useLoadMore(feed);
-  const openPaper = useOpenPaper();
+  const papers = useMemo(() => feed.items.map(({ paper }) => paper), [feed.items]);
+  const openPaper = usePaperList(papers, onEndReached);
   const { hide } = feed;
   useScrollToTop(list);
 
   const renderItem = useCallback(
-    ({ item }: { item: FeedItem }) => <FeedRow item={item} onOpen={openPaper} onHide={hide} />,
+    ({ item, index }: { item: FeedItem; index: number }) => (
+      <>
+        {index === TOP_PAPERS && <TopPapersMarker />}
+        <FeedRow item={item} onOpen={openPaper} onExplain={setExplained} onHide={hide} />
+      </>
+    ),
     [hide, openPaper],
   );
 
@@ -69,6 +84,7 @@ export function FeedList({ week }: { week?: IsoDate }): ReactElement {
         ListFooterComponent={<FeedEnd feed={feed} />}
       />
       <NewsButton news={feed.news} onPress={showNews} />
+      {explained && <WhySheet item={explained} onClosed={() => setExplained(null)} />}
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import { DESIGNS, EVIDENCE_LEVELS, type EvidenceLevel } from "@lamella/contract";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Pill, PillRow } from "@/components/shared";
+import { Pill, PillRow, showToast } from "@/components/shared";
 import type { FeedFiltering } from "@/features/feed/useFeedFilters";
+import { useFavoriteJournalCount } from "@/features/journals/useFavoriteJournalCount";
 import { NUMERALS } from "@/features/papers/evidence";
 
 import { FilterPill } from "./FilterPill";
@@ -15,7 +17,22 @@ interface FilterBarProps {
 
 export function FilterBar({ filtering, total }: FilterBarProps): ReactElement {
   const { t } = useTranslation(["feed", "evidence"]);
-  const { levels, designs } = filtering.filters;
+  const navigation = useNavigation();
+  const favoriteCount = useFavoriteJournalCount();
+  const { levels, designs, favoritesOnly } = filtering.filters;
+
+  function toggleFavorites(): void {
+    if (!favoritesOnly && favoriteCount === 0) {
+      showToast({ message: t("filters.noFavorites") });
+      navigation.navigate(
+        "Tabs",
+        { screen: "Matrix", params: { view: "journals" } },
+        { pop: true },
+      );
+    } else {
+      filtering.change({ favoritesOnly: !favoritesOnly });
+    }
+  }
 
   function nameLevels(chosen: EvidenceLevel[]): string {
     if (chosen.length === 0) return t("filters.level");
@@ -49,6 +66,13 @@ export function FilterBar({ filtering, total }: FilterBarProps): ReactElement {
         selected={designs}
         onChange={(chosen) => filtering.change({ designs: chosen })}
         total={total}
+      />
+      <Pill
+        role="checkbox"
+        icon={favoritesOnly ? "star" : "star-outline"}
+        label={t("filters.favorites")}
+        selected={favoritesOnly}
+        onPress={toggleFavorites}
       />
     </PillRow>
   );

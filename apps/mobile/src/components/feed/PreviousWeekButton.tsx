@@ -1,5 +1,5 @@
 import { shiftDate } from "@lamella/contract";
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { CommonActions, StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,6 +14,10 @@ export function PreviousWeekButton({ feed }: { feed: Feed }): ReactElement | nul
   const count = feed.previousWeekTotal;
   const week = shiftDate(feed.weekStart, -7);
   if (!count) return null;
+  // A subject's filters live in its screen, so it turns the week in place and the count holds.
+  const action = feed.subject
+    ? CommonActions.setParams({ week })
+    : StackActions.push("FilteredFeed", { week });
   return (
     <Button
       kind="secondary"
@@ -23,7 +27,7 @@ export function PreviousWeekButton({ feed }: { feed: Feed }): ReactElement | nul
           ? t("earlierWeek", { count, week: formatWeek(week) })
           : t("lastWeek", { count })
       }
-      onPress={() => navigation.dispatch(StackActions.push("FilteredFeed", { week }))}
+      onPress={() => navigation.dispatch(action)}
     />
   );
 }

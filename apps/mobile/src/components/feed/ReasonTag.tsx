@@ -1,32 +1,47 @@
 import type { Reason } from "@lamella/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Icon, type IconName, Text } from "@/components/primitives";
+import { Icon, Text, Touchable } from "@/components/primitives";
 import { themedStyles } from "@/theme";
 
-const ICONS: Record<Reason["type"], IconName> = {
-  topic: "pricetag-outline",
-  network: "people-outline",
-  subspecialty: "body-outline",
-  journal: "star-outline",
-};
+import { TERM_ICONS } from "./termIcons";
 
-export function ReasonTag({ reason: { type, label } }: { reason: Reason }): ReactElement {
+interface ReasonTagProps {
+  /** A paper outside the user's interests has none, but still has a score. */
+  reason: Reason | undefined;
+  onPress: () => void;
+}
+
+export function ReasonTag({ reason, onPress }: ReasonTagProps): ReactElement {
   const { t } = useTranslation("feed");
   const styles = useStyles();
+  const words = reason ? t(`reason.${reason.type}`, { label: reason.label }) : t("why.title");
   return (
-    <View style={styles.tag}>
-      <Icon name={ICONS[type]} size="sm" tone="accent" />
+    <Touchable
+      aria-label={reason ? t("why.open", { reason: words }) : words}
+      onPress={onPress}
+      style={styles.tag}
+    >
+      <Icon
+        name={reason ? TERM_ICONS[reason.type] : "information-circle-outline"}
+        size="sm"
+        tone="accent"
+      />
       <Text variant="label" tone="accent" style={styles.words}>
-        {t(`reason.${type}`, { label })}
+        {words}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
-  tag: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: space.xs + space.xxs },
+const useStyles = themedStyles(({ size, space }) => ({
+  tag: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs + space.xxs,
+    minHeight: size.target,
+  },
   words: { flexShrink: 1 },
 }));

@@ -13,13 +13,22 @@ import { AuthorLine } from "./AuthorLine";
 import { BuildNotice } from "./BuildNotice";
 import { displayTitle } from "./displayTitle";
 import { EvidenceBox } from "./EvidenceBox";
+import { MeshTerms } from "./MeshTerms";
 import { PaperCredit } from "./PaperCredit";
 import { PaperFacts } from "./PaperFacts";
+import { PaperLinks } from "./PaperLinks";
 import { PaperPending } from "./PaperPending";
 import { SourceLine } from "./SourceLine";
 import { SummaryBox } from "./SummaryBox";
+import { UpNext } from "./UpNext";
 
-export function PaperReader({ paper, detail, error, retry }: PaperReading): ReactElement {
+export function PaperReader({
+  paper,
+  detail,
+  error,
+  retry,
+  from,
+}: PaperReading & { from?: string }): ReactElement {
   const { t } = useTranslation("paper");
   const styles = useStyles();
   return (
@@ -43,7 +52,10 @@ export function PaperReader({ paper, detail, error, retry }: PaperReading): Reac
       {detail ? (
         <>
           <Abstract paper={detail} />
+          <PaperLinks paper={detail} />
+          <MeshTerms terms={detail.meshTerms} />
           <PaperFacts paper={detail} />
+          {from && <UpNext pmid={detail.pmid} from={from} />}
           <BuildNotice />
           <PaperCredit />
         </>

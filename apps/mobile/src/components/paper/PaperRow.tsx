@@ -5,11 +5,11 @@ import { View } from "react-native";
 
 import { Text, Touchable } from "@/components/primitives";
 import { Chip } from "@/components/shared";
-import { flagsOf } from "@/features/papers/flags";
 import { themedStyles } from "@/theme";
 
 import { displayTitle } from "./displayTitle";
 import { EvidenceChips } from "./EvidenceChips";
+import { FlagChips } from "./FlagChips";
 import { SourceLine } from "./SourceLine";
 
 interface PaperRowProps {
@@ -19,6 +19,8 @@ interface PaperRowProps {
   reason?: ReactNode;
   /** Icon buttons at the end of the last line. */
   actions?: ReactNode;
+  isOpened?: boolean;
+  isNewlyIndexed?: boolean;
 }
 
 /** A paper, as every list shows it. */
@@ -27,6 +29,8 @@ export const PaperRow = memo(function PaperRow({
   onOpen,
   reason,
   actions,
+  isOpened,
+  isNewlyIndexed,
 }: PaperRowProps): ReactElement {
   const { t } = useTranslation("paper");
   const styles = useStyles();
@@ -39,17 +43,21 @@ export const PaperRow = memo(function PaperRow({
         style={[styles.body, hasFooter && styles.underFooter]}
       >
         <EvidenceChips paper={paper}>
-          {flagsOf(paper).map(({ name, tone }) => (
-            <Chip key={name} tone={tone} label={t(`flag.${name}.chip`)} />
-          ))}
+          <FlagChips paper={paper} />
+          {isNewlyIndexed && <Chip tone="accent" label={t("newlyIndexed")} />}
         </EvidenceChips>
         <View style={styles.heading}>
-          <Text role="heading" aria-level={2} variant="cardTitle">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="cardTitle"
+            tone={isOpened ? "quiet" : "main"}
+          >
             {displayTitle(paper.title)}
           </Text>
-          <SourceLine paper={paper} />
+          <SourceLine paper={paper} isOpened={isOpened} />
         </View>
-        <Text variant="small" tone="secondary">
+        <Text variant="small" tone={isOpened ? "quiet" : "secondary"}>
           {paper.summary}
         </Text>
       </Touchable>

@@ -6,7 +6,12 @@ import { Text } from "@/components/primitives";
 import { formatDate } from "@/utils/dates";
 import { formatImpactFactor } from "@/utils/numbers";
 
-export function SourceLine({ paper }: { paper: Paper }): ReactElement {
+interface SourceLineProps {
+  paper: Paper;
+  isOpened?: boolean;
+}
+
+export function SourceLine({ paper, isOpened }: SourceLineProps): ReactElement {
   const { t } = useTranslation("paper");
   return (
     <Text variant="meta" tone="quiet">
@@ -15,6 +20,7 @@ export function SourceLine({ paper }: { paper: Paper }): ReactElement {
         date: formatDate(paper.pubDate, paper.pubDatePrecision),
         impactFactor: formatImpactFactor(paper.journal.impactFactor),
       })}
+      {isOpened && t("opened")}
     </Text>
   );
 }

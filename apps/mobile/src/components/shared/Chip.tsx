@@ -6,7 +6,7 @@ import { themedStyles } from "@/theme";
 
 interface ChipProps extends Omit<ViewProps, "children"> {
   label: ReactNode;
-  tone?: "secondary" | "warning" | "error";
+  tone?: "secondary" | "accent" | "warning" | "error";
 }
 
 /** A small fact that can't be pressed. */
@@ -31,6 +31,7 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     borderRadius: radius.sm,
   },
   secondary: { backgroundColor: colors.fill },
+  accent: { backgroundColor: colors.accentSoft },
   warning: { backgroundColor: colors.warningSoft },
   error: { backgroundColor: colors.errorSoft },
 }));

@@ -6,6 +6,8 @@ import { themedStyles } from "@/theme";
 interface ListRowProps {
   label: string;
   icon?: IconName;
+  /** Takes the chevron's place in a row that opens no screen. */
+  trailingIcon?: IconName;
   /** The current setting or count. */
   value?: string;
   /** An action that ends something: red, with no chevron. */
@@ -13,7 +15,14 @@ interface ListRowProps {
   onPress: () => void;
 }
 
-export function ListRow({ label, icon, value, destructive, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  label,
+  icon,
+  trailingIcon = "chevron-forward",
+  value,
+  destructive,
+  onPress,
+}: ListRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable feedback="highlight" onPress={onPress} style={styles.row}>
@@ -24,7 +33,7 @@ export function ListRow({ label, icon, value, destructive, onPress }: ListRowPro
       <Text variant="meta" tone="quiet" numberOfLines={2} style={styles.value}>
         {value}
       </Text>
-      {!destructive && <Icon name="chevron-forward" size="sm" tone="quiet" />}
+      {!destructive && <Icon name={trailingIcon} size="sm" tone="quiet" />}
     </Touchable>
   );
 }

@@ -7,9 +7,12 @@ import { type FeedScope, useFeedPages } from "./useFeedPages";
 import { useHiddenPapers } from "./useHiddenPapers";
 import { type SteadyItems, useSteadyItems } from "./useSteadyItems";
 
-type PageFacts = Pick<FeedPage, "checkedAt" | "backfillProgress" | "previousWeekTotal">;
+type PageFacts = Pick<
+  FeedPage,
+  "checkedAt" | "backfillProgress" | "previousWeekTotal" | "isCheckOverdue" | "screened"
+>;
 
-export interface Feed extends SteadyItems, PageFacts {
+export interface Feed extends SteadyItems, PageFacts, Pick<FeedScope, "subject"> {
   weekStart: IsoDate;
   /** When the server last answered. Null until it has. */
   readAt: number | null;
@@ -30,10 +33,12 @@ export function useFeed(scope: FeedScope, isAtTop: boolean): Feed {
   const [refreshes, setRefreshes] = useState({ asked: 0, finished: 0 });
   const pages = query.data?.pages;
   const firstPage = pages?.[0];
+  // A stored copy of these could contradict the count or the star that the user has just seen.
+  const replacesStored = Boolean(scope.subject ?? scope.favoritesOnly) && query.isFetchedAfterMount;
   const steady = useSteadyItems({
     pages,
     hidden,
-    listName: hashKey([scope, refreshes.finished]),
+    listName: hashKey([scope, refreshes.finished, replacesStored]),
     isInView: useIsFocused(),
     isAtTop,
   });
@@ -48,6 +53,9 @@ export function useFeed(scope: FeedScope, isAtTop: boolean): Feed {
     ...steady,
     weekStart: firstPage?.weekStart ?? weekStartOf(scope.week ?? new Date()),
     checkedAt: firstPage?.checkedAt ?? null,
+    subject: scope.subject,
+    isCheckOverdue: firstPage?.isCheckOverdue ?? false,
+    screened: firstPage?.screened ?? 0,
     backfillProgress: firstPage?.backfillProgress ?? null,
     previousWeekTotal: pages?.at(-1)?.previousWeekTotal ?? null,
     readAt: firstPage ? query.dataUpdatedAt : null,

@@ -1,4 +1,5 @@
 import type { Design, EvidenceLevel } from "@lamella/contract";
+import { useState } from "react";
 
 import { queryKeys } from "@/api/queryKeys";
 
@@ -7,6 +8,7 @@ import { useAccountValue } from "./useAccountValue";
 export interface FeedFilters {
   levels: EvidenceLevel[];
   designs: Design[];
+  favoritesOnly?: boolean;
 }
 
 export interface FeedFiltering {
@@ -18,13 +20,24 @@ export interface FeedFiltering {
 
 const NO_FILTERS: FeedFilters = { levels: [], designs: [] };
 
-/** Every week shares them, so "Last week · 12 papers" opens twelve papers. */
-export function useFeedFilters(): FeedFiltering {
-  const [filters, update] = useAccountValue([...queryKeys.feed, "filters"], NO_FILTERS);
+function filteringOf(
+  filters: FeedFilters,
+  update: (change: (current: FeedFilters) => FeedFilters) => void,
+): FeedFiltering {
   return {
     filters,
-    isActive: filters.levels.length + filters.designs.length > 0,
+    isActive: filters.favoritesOnly || filters.levels.length + filters.designs.length > 0,
     change: (changes) => update((current) => ({ ...current, ...changes })),
     clear: () => update(() => NO_FILTERS),
   };
+}
+
+/** Every week shares them, so "Last week · 12 papers" opens twelve papers. */
+export function useRememberedFilters(): FeedFiltering {
+  return filteringOf(...useAccountValue([...queryKeys.feed, "filters"], NO_FILTERS));
+}
+
+/** They start empty, so a list is as long as the number that opened it. */
+export function useFreshFilters(): FeedFiltering {
+  return filteringOf(...useState(NO_FILTERS));
 }

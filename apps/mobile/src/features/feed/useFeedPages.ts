@@ -8,29 +8,42 @@ import {
 import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/hooks/useApi";
 
+import type { FeedSubject } from "./feedSubject";
 import type { FeedFilters } from "./useFeedFilters";
 
+/** Numbered apart from `queryKeys.feed`, which also holds what the user chose. */
+const PAGES_KEY = [...queryKeys.feed, "pages", 2];
 const BACKFILL_POLL_MS = 3_000;
 const QUIET_POLL_MS = 15 * 60_000;
 
 export interface FeedScope extends FeedFilters {
   /** The current week, by the server's clock, if left out. */
   week?: IsoDate;
+  subject?: FeedSubject;
 }
 
 export function useFeedPages({
   week,
   levels,
   designs,
+  favoritesOnly,
+  subject,
 }: FeedScope): UseInfiniteQueryResult<InfiniteData<FeedPage>> {
   const api = useApi();
-  const query = { week, levels: levels.join() || undefined, designs: designs.join() || undefined };
+  const query = {
+    week,
+    levels: levels.join() || undefined,
+    designs: designs.join() || undefined,
+    favoritesOnly: favoritesOnly ? "true" : undefined,
+    ...subject,
+  };
   return useInfiniteQuery({
-    queryKey: [...queryKeys.feed, "pages", query],
+    queryKey: [...PAGES_KEY, query],
     queryFn: ({ pageParam }) =>
       api.readFeed({ query: { ...query, cursor: pageParam ?? undefined } }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    refetchOnMount: subject ? "always" : true,
     refetchInterval: ({ state }) =>
       typeof state.data?.pages[0]?.backfillProgress === "number" ? BACKFILL_POLL_MS : QUIET_POLL_MS,
   });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { describeError } from "@/api/describeError";
 import { queryKeys } from "@/api/queryKeys";
+import { renewCounts } from "@/api/renewCounts";
 import { showToast } from "@/components/shared";
 import { useApi } from "@/hooks/useApi";
 
@@ -47,7 +48,7 @@ export function useHiddenPapers(): HiddenPapers {
       updateConfirmed((pmids) => applyChange(pmids, change));
       const refetchType = change.isHidden ? "none" : "active";
       void queryClient.invalidateQueries({ queryKey: queryKeys.feed, refetchType });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.topics });
+      renewCounts(queryClient);
     },
     onError: (error, change) =>
       showToast({

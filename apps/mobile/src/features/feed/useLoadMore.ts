@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 
 import { useIsOnline } from "@/hooks/useIsOnline";
 
@@ -20,5 +20,5 @@ export function useLoadMore(feed: Feed): () => void {
     if (isWanted && isPossible) loadMore();
   }, [isWanted, isPossible, length]);
 
-  return () => setEndReachedAt(length);
+  return useCallback(() => setEndReachedAt(length), [length]);
 }

@@ -1,5 +1,5 @@
 import type { Paper, PaperDetail } from "@lamella/contract";
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
 
@@ -7,7 +7,7 @@ import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/hooks/useApi";
 
 /** What each pressed row knew. It would not fit in the route, which is also the paper's link. */
-const openedPapers = new Map<string, Paper>();
+const pressedPapers = new Map<string, Paper>();
 
 export interface PaperReading {
   /** Known at once when the paper was opened from a list. */
@@ -17,14 +17,18 @@ export interface PaperReading {
   retry: () => void;
 }
 
-export function useOpenPaper(): (paper: Paper) => void {
+/** `from` names the list that the paper is in. One paper takes another's place, so Back leads there. */
+export function useOpenPaper(from?: string): (paper: Paper) => void {
   const navigation = useNavigation();
+  const isReading = useRoute().name === "PaperDetail";
   return useCallback(
     (paper) => {
-      openedPapers.set(paper.pmid, paper);
-      navigation.navigate("PaperDetail", { pmid: paper.pmid });
+      pressedPapers.set(paper.pmid, paper);
+      const params = { pmid: paper.pmid, ...(from && { from }) };
+      if (isReading) navigation.dispatch(StackActions.replace("PaperDetail", params));
+      else navigation.navigate("PaperDetail", params);
     },
-    [navigation],
+    [from, isReading, navigation],
   );
 }
 
@@ -35,7 +39,7 @@ export function usePaper(pmid: string): PaperReading {
     queryFn: () => api.readPaper({ params: { pmid } }),
   });
   return {
-    paper: data ?? openedPapers.get(pmid),
+    paper: data ?? pressedPapers.get(pmid),
     detail: data,
     error,
     retry: () => void refetch(),

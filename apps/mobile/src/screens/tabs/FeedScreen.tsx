@@ -5,20 +5,27 @@ import { useTranslation } from "react-i18next";
 import { FeedList } from "@/components/feed/FeedList";
 import { IconButton } from "@/components/primitives";
 import { Header, Screen, Wordmark } from "@/components/shared";
+import { useRememberedFilters } from "@/features/feed/useFeedFilters";
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation("feed");
   const navigation = useNavigation();
+  const filtering = useRememberedFilters();
   return (
     <Screen>
       <Header leading={<Wordmark />}>
+        <IconButton
+          icon="search-outline"
+          label={t("openSearch")}
+          onPress={() => navigation.navigate("Search")}
+        />
         <IconButton
           icon="pricetags-outline"
           label={t("openTopics")}
           onPress={() => navigation.navigate("Topics")}
         />
       </Header>
-      <FeedList />
+      <FeedList filtering={filtering} />
     </Screen>
   );
 }
