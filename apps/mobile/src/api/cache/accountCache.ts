@@ -1,8 +1,9 @@
-import type { QueryClient } from "@tanstack/react-query";
+import { matchQuery, type QueryClient } from "@tanstack/react-query";
 
 import type { KeyValueStorage } from "@/services/appServices";
 
 import { createQueryClient } from "../queryClient";
+import { queryKeys } from "../queryKeys";
 import { createQueryShelf } from "./queryShelf";
 
 export interface AccountCache {
@@ -12,7 +13,7 @@ export interface AccountCache {
   erase(): Promise<void>;
 }
 
-/** A query client that starts with what the account last saw, and stores all that it reads. */
+/** A query client that starts with what the account last saw, and stores all but searches. */
 export async function openAccountCache(
   storage: KeyValueStorage,
   userId: string,
@@ -29,6 +30,8 @@ export async function openAccountCache(
   let writes = Promise.resolve();
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const { queryKey, state } = event.query;
+    // Each pause in typing is a search, and they would crowd the feed off the device.
+    if (matchQuery({ queryKey: queryKeys.search }, event.query)) return;
     if (event.type === "removed") {
       writes = writes.then(() => shelf.remove(queryKey));
     } else if (event.type === "updated" && event.action.type === "success") {

@@ -6,7 +6,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Text } from "@/components/primitives";
-import { EmptyState, PullToRefresh, SearchField, SectionLabel } from "@/components/shared";
+import { EmptyState, PullToRefresh, SectionLabel } from "@/components/shared";
+import { SearchField } from "@/components/shared/SearchField";
 import { type JournalLine, linesOf } from "@/features/journals/journalLines";
 import { createJournalSearch } from "@/features/journals/searchJournals";
 import { useFavorites } from "@/features/journals/useFavorites";

@@ -68,5 +68,5 @@ const useStyles = themedStyles(({ size, space }) => ({
     paddingVertical: space.xs,
     paddingHorizontal: space.xxs,
   },
-  overBars: { alignItems: "flex-start" },
+  overBars: { minHeight: space.xxxl, alignItems: "flex-start" },
 }));

@@ -1,0 +1,80 @@
+import { type ReactElement, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+
+import { Icon, IconButton, Spinner } from "@/components/primitives";
+import { themedStyles, useTheme } from "@/theme";
+
+interface SearchFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also what a screen reader calls the field. */
+  placeholder: string;
+  autoFocus?: boolean;
+  loading?: boolean;
+  onSubmit?: () => void;
+}
+
+export function SearchField({ loading, onSubmit, ...input }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation("search");
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const field = useRef<TextInput>(null);
+  const [isFocused, setFocused] = useState(false);
+
+  function clear(): void {
+    input.onChangeText("");
+    field.current?.focus();
+  }
+
+  return (
+    <View style={[styles.field, isFocused && styles.focused]}>
+      {loading ? <Spinner tone="quiet" /> : <Icon name="search-outline" tone="quiet" />}
+      <TextInput
+        ref={field}
+        role="searchbox"
+        aria-label={input.placeholder}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        keyboardAppearance={scheme}
+        placeholderTextColor={colors.textQuiet}
+        cursorColor={colors.accent}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        onSubmitEditing={onSubmit}
+        style={styles.input}
+        {...input}
+      />
+      {input.value !== "" && (
+        <IconButton icon="close-circle" size="md" tone="quiet" label={t("clear")} onPress={clear} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, size, space, typography }) => ({
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.md,
+    backgroundColor: colors.fill,
+    borderWidth: size.hairline,
+    borderColor: colors.fill,
+    borderRadius: radius.md,
+  },
+  focused: { borderColor: colors.accent },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    paddingLeft: space.sm,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    // The frame shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,50 @@
+import { rowOf } from "./feedPage";
+import { expect, test } from "./support/fixtures";
+import { signInQuickly } from "./support/signIn";
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+async function openSearch(page, backend) {
+  const account = await signInQuickly(page, backend);
+  await button(page, /^Search/).click();
+  const [{ paper }] = (await account.call("GET", "/feed")).items;
+  return { paper, field: page.getByRole("searchbox") };
+}
+
+test("words find a paper, and the search is offered again", async ({ page, backend }) => {
+  const { paper, field } = await openSearch(page, backend);
+  await expect(field).toBeFocused();
+  await field.fill(paper.title);
+  await rowOf(page, paper).click();
+  await button(page, "Back to Search").click();
+  await button(page, "Clear search").click();
+  await expect(page.getByRole("heading", { name: "Recent" })).toBeVisible();
+  await button(page, paper.title).click();
+  await expect(rowOf(page, paper)).toBeVisible();
+});
+
+test("the old list stays until the next one arrives", async ({ page, backend }) => {
+  const { paper, field } = await openSearch(page, backend);
+  await field.fill(`https://doi.org/${paper.doi}.`);
+  await expect(page.getByText("Found by DOI")).toBeVisible();
+  const held = Promise.withResolvers();
+  await page.route(/\/search\?/, held.resolve);
+  await field.fill("zzzzz");
+  const route = await held.promise;
+  await expect(rowOf(page, paper)).toBeVisible();
+  await route.continue();
+  await expect(page.getByText("No papers match")).toBeVisible();
+});
+
+test("an outage, an unknown PMID and no connection each say so", async ({ page, backend }) => {
+  const { field } = await openSearch(page, backend);
+  backend.pubmed.fail("outage");
+  await field.fill("PMID: 77");
+  await expect(page.getByText(/PubMed isn't answering/)).toBeVisible();
+  backend.pubmed.recover();
+  await button(page, "Retry").click();
+  await expect(page.getByText("No paper with that PMID")).toBeVisible();
+  await page.context().setOffline(true);
+  await field.fill("knee");
+  await expect(page.getByText("Search needs a connection")).toBeVisible();
+});
