@@ -25,13 +25,13 @@ export function ColumnHeads({
 }: ColumnHeadsProps): ReactElement {
   const { t } = useTranslation("matrix");
   const styles = useStyles();
-  const headStyle = [styles.head, { width: layout.columnWidth }];
   return (
     <View style={[styles.window, { marginLeft: layout.namesWidth }]}>
       <Animated.View
         style={[styles.heads, { transform: [{ translateX: scrollX.interpolate(OPPOSITE) }] }]}
       >
         {columns.map(({ topicId, name }) => {
+          const headStyle = [styles.head, { width: layout.getColumnWidth(name) }];
           const words = (
             <Text variant="columnHead" tone="secondary" centered numberOfLines={3}>
               {name}

@@ -35,7 +35,7 @@ export function MatrixCells({ section, columns, layout, onOpen }: MatrixCellsPro
               })}
               count={countIn(row)}
               peak={peak}
-              width={layout.columnWidth}
+              width={layout.getColumnWidth(name)}
               asBar={columns.length === 1}
               onPress={() =>
                 onOpen({ subspecialty: row.subspecialtyId, ...(topicId && { topic: topicId }) })
