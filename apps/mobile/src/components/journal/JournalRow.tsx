@@ -39,7 +39,7 @@ export const JournalRow = memo(function JournalRow({
           tone={isFavorite ? "accent" : "quiet"}
         />
         <View style={styles.words}>
-          <Text variant="button" numberOfLines={2}>
+          <Text variant="button" numberOfLines={3}>
             {name}
           </Text>
           <Text variant="meta" tone="quiet">

@@ -3,8 +3,6 @@ import type { ListedJournal } from "@lamella/contract";
 /** A journal, or the name of the section that starts there. */
 export type JournalLine = ListedJournal | "favorites" | "more" | "all";
 
-const ALPHABET = new Intl.Collator("en");
-
 export function favoriteIdsOf(journals: ListedJournal[]): Set<string> {
   return new Set(journals.filter(({ favorite }) => favorite).map(({ id }) => id));
 }
@@ -12,11 +10,8 @@ export function favoriteIdsOf(journals: ListedJournal[]): Set<string> {
 /** `leading` holds the favorites of an earlier moment, so that a toggle moves no row. */
 export function linesOf(journals: ListedJournal[], leading: ReadonlySet<string>): JournalLine[] {
   if (journals.length === 0) return [];
-  const sorted = [...journals].sort(
-    (a, b) => b.weekCount - a.weekCount || ALPHABET.compare(a.abbreviation, b.abbreviation),
-  );
-  const first = sorted.filter(({ id }) => leading.has(id));
-  const rest = sorted.filter(({ id }) => !leading.has(id));
+  const first = journals.filter(({ id }) => leading.has(id));
+  const rest = journals.filter(({ id }) => !leading.has(id));
   if (first.length === 0) return ["all", ...rest];
   return rest.length === 0 ? ["favorites", ...first] : ["favorites", ...first, "more", ...rest];
 }

@@ -1,6 +1,7 @@
 import type { ListedJournal } from "@lamella/contract";
 
 const FILLER_WORDS = new Set(["the", "of", "and", "issn"]);
+const COLLATOR = new Intl.Collator("en");
 
 function wordsOf(text: string): string[] {
   return (
@@ -16,19 +17,48 @@ function wordsOf(text: string): string[] {
   );
 }
 
-function termsOf({ name, abbreviation, issns }: ListedJournal): string[] {
-  const nameWords = wordsOf(name);
-  const initials = nameWords.map((word) => word[0]).join("");
-  return [...nameWords, initials, ...[abbreviation, ...issns].flatMap(wordsOf)];
+interface SearchEntry {
+  journal: ListedJournal;
+  /** The name, the abbreviation and the acronyms, each normalized and without spaces. */
+  exactNames: string[];
+  terms: string[];
 }
 
-/** Each typed word must begin a word of the name or abbreviation, the initials ("JBJS") or an ISSN. */
+/** Some acronyms keep the "of" of "Journal of" (JOA), and others drop it (JBJS). */
+function listAcronyms(name: string): string[] {
+  const initials = wordsOf(name)
+    .map((word) => word[0])
+    .join("");
+  return /^(?:the )?journal of /i.test(name) ? [initials, `jo${initials.slice(1)}`] : [initials];
+}
+
+function createSearchEntry(journal: ListedJournal): SearchEntry {
+  const { name, abbreviation, issns } = journal;
+  const acronyms = listAcronyms(name);
+  return {
+    journal,
+    exactNames: [wordsOf(name).join(""), wordsOf(abbreviation).join(""), ...acronyms],
+    terms: [...[name, abbreviation, ...issns].flatMap(wordsOf), ...acronyms],
+  };
+}
+
+/**
+ * Each typed word must begin a word of the name or abbreviation, an acronym ("JBJS") or an ISSN.
+ * Results are sorted by exact match, then by `weekCount`, then alphabetically.
+ */
 export function createJournalSearch(journals: ListedJournal[]): (text: string) => ListedJournal[] {
-  const entries = journals.map((journal) => ({ journal, terms: termsOf(journal) }));
+  const entries = journals.map(createSearchEntry);
   return (text) => {
     const words = wordsOf(text);
+    const isExactMatch = (entry: SearchEntry): boolean => entry.exactNames.includes(words.join(""));
     return entries
       .filter(({ terms }) => words.every((word) => terms.some((term) => term.startsWith(word))))
+      .sort(
+        (a, b) =>
+          Number(isExactMatch(b)) - Number(isExactMatch(a)) ||
+          b.journal.weekCount - a.journal.weekCount ||
+          COLLATOR.compare(a.journal.abbreviation, b.journal.abbreviation),
+      )
       .map(({ journal }) => journal);
   };
 }
