@@ -21,6 +21,7 @@ test.each([
   ["knee AND OR hip", "in a row (AND OR)"],
   ["knee AND NOT hip", "NOT alone"],
   ["?!", "no words"],
+  ["#1 AND #2", "#1 points to your search history"],
 ])("refuses %s", (query, message) => {
   expect(() => refuseBrokenQuery(query)).toThrow(message);
 });

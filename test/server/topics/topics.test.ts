@@ -33,6 +33,27 @@ test("a saved topic runs at once, and its matches carry its name", async () => {
   ]);
 });
 
+test("a new topic can't reuse a name, in any letter case", async () => {
+  const { user } = await start();
+  await user.post("/topics", ASTHMA);
+  const response = await user.post("/topics", { ...ECZEMA, name: "ASTHMA" });
+  expect(response.body).toMatchObject({ code: "invalid_input", field: "name" });
+});
+
+test("a topic can't be renamed to another topic's name", async () => {
+  const { user } = await start();
+  await user.post("/topics", ASTHMA);
+  const { id } = (await user.post("/topics", ECZEMA)).body;
+  const response = await user.patch(`/topics/${id}`, { name: ASTHMA.name });
+  expect(response.body).toMatchObject({ code: "invalid_input", field: "name" });
+});
+
+test("a topic's own name can change its letter case", async () => {
+  const { user } = await start();
+  const { id } = (await user.post("/topics", ASTHMA)).body;
+  expect((await user.patch(`/topics/${id}`, { name: "ASTHMA" })).body.name).toBe("ASTHMA");
+});
+
 test("it runs again every 6 hours", async () => {
   const { user, runJobs, pubmed, passTime } = await start();
   await user.post("/topics", ASTHMA);
@@ -83,7 +104,7 @@ test("the plan's limit holds under simultaneous requests, and again after Premiu
   let made = 0;
   const addAtOnce = async (length) => {
     const adding = Array.from({ length }, () =>
-      user.post("/topics", { name: "T", query: `asthma OR w${made++}` }),
+      user.post("/topics", { name: `Topic ${made}`, query: `asthma OR w${made++}` }),
     );
     return (await Promise.all(adding)).map((reply) => reply.status).sort();
   };

@@ -39,6 +39,16 @@ async function requireRoom(db: Queryable, user: User): Promise<void> {
   requireRoomInPlan(user, "topics", await db.$count(topics, eq(topics.userId, user.id)));
 }
 
+/** Matrix columns and feed reasons identify a topic by `name` alone. Requires the user's row lock. */
+async function requireUniqueName(tx: Queryable, user: User, name: string): Promise<void> {
+  const duplicateCount = await tx.$count(
+    topics,
+    and(eq(topics.userId, user.id), sql`lower(${topics.name}) = lower(${name})`),
+  );
+  if (duplicateCount === 0) return;
+  throw new Refusal("invalid_input", "You already have a topic with this name.", { field: "name" });
+}
+
 export async function createTopic(
   services: Services,
   user: User,
@@ -50,6 +60,7 @@ export async function createTopic(
   return services.db.transaction(async (tx) => {
     await lockUser(tx, user.id);
     await requireRoom(tx, user);
+    await requireUniqueName(tx, user, draft.name);
     const searchId = await startSearch(tx, draft.query, services.now());
     const rows = await tx
       .insert(topics)
@@ -69,11 +80,14 @@ export async function updateTopic(
   if (!topic) throw topicNotFound();
   const { query = topic.query, name = topic.name, subspecialtyId } = fields;
   const isNewQuery = query !== topic.query;
+  const isNewName = name.toLowerCase() !== topic.name.toLowerCase();
   await checkFields(services, { subspecialtyId, ...(isNewQuery && { query }) });
 
   // Writing a new query is asking for its papers, so it also ends a pause.
   const starts = isNewQuery || status === "active";
   await services.db.transaction(async (tx) => {
+    await lockUser(tx, user.id);
+    if (isNewName) await requireUniqueName(tx, user, name);
     const changes = {
       name,
       subspecialtyId,

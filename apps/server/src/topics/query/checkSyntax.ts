@@ -54,6 +54,15 @@ function sequenceFault(token: Token, previous?: Token, next?: Token): string | n
     : `Two operators stand in a row (${token.typed} ${next.typed})`;
 }
 
+/** A history number such as `#1` resolves only in the pubmed.gov session that created it. */
+function refuseHistoryNumbers(tokens: Token[]): void {
+  const historyNumber = tokens.find(({ typed }) => /^#\d+$/.test(typed));
+  if (!historyNumber) return;
+  throw new PubmedQueryError(
+    `${historyNumber.typed} points to your search history on PubMed, which Lamella can't see. Replace it with that search's terms.`,
+  );
+}
+
 /** PubMed would repair such a query in silence, and the repair could swallow an added clause. */
 export function refuseUnpaired(query: string): void {
   checkPairs(query, tokenize(query));
@@ -63,6 +72,7 @@ export function refuseUnpaired(query: string): void {
 export function refuseBrokenQuery(query: string): void {
   const tokens = tokenize(query).filter(({ kind }) => kind !== "looseTag");
   checkPairs(query, tokens);
+  refuseHistoryNumbers(tokens);
   for (const [at, token] of tokens.entries()) {
     const fault = sequenceFault(token, tokens[at - 1], tokens[at + 1]);
     if (fault) throw faultAt(query, token, fault);
