@@ -2,11 +2,11 @@ import { rowOf } from "./feedPage";
 import { expect, test } from "./support/fixtures";
 import { signInQuickly } from "./support/signIn";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
+const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 async function openSearch(page, backend) {
   const account = await signInQuickly(page, backend);
-  await button(page, /^Search/).click();
+  await getButton(page, /^Search/).click();
   const [{ paper }] = (await account.call("GET", "/feed")).items;
   return { paper, field: page.getByRole("searchbox") };
 }
@@ -16,10 +16,10 @@ test("words find a paper, and the search is offered again", async ({ page, backe
   await expect(field).toBeFocused();
   await field.fill(paper.title);
   await rowOf(page, paper).click();
-  await button(page, "Back to Search").click();
-  await button(page, "Clear search").click();
+  await getButton(page, "Back to Search").click();
+  await getButton(page, "Clear search").click();
   await expect(page.getByRole("heading", { name: "Recent" })).toBeVisible();
-  await button(page, paper.title).click();
+  await getButton(page, paper.title).click();
   await expect(rowOf(page, paper)).toBeVisible();
 });
 
@@ -27,12 +27,12 @@ test("the old list stays until the next one arrives", async ({ page, backend }) 
   const { paper, field } = await openSearch(page, backend);
   await field.fill(`https://doi.org/${paper.doi}.`);
   await expect(page.getByText("Found by DOI")).toBeVisible();
-  const held = Promise.withResolvers();
-  await page.route(/\/search\?/, held.resolve);
+  const pendingRoutes = [];
+  await page.route(/\/search\?/, (route) => void pendingRoutes.push(route));
   await field.fill("zzzzz");
-  const route = await held.promise;
+  await expect.poll(() => pendingRoutes.length).toBe(1);
   await expect(rowOf(page, paper)).toBeVisible();
-  await route.continue();
+  await pendingRoutes[0].continue();
   await expect(page.getByText("No papers match")).toBeVisible();
 });
 
@@ -42,7 +42,7 @@ test("an outage, an unknown PMID and no connection each say so", async ({ page, 
   await field.fill("PMID: 77");
   await expect(page.getByText(/PubMed isn't answering/)).toBeVisible();
   backend.pubmed.recover();
-  await button(page, "Retry").click();
+  await getButton(page, "Retry").click();
   await expect(page.getByText("No paper with that PMID")).toBeVisible();
   await page.context().setOffline(true);
   await field.fill("knee");

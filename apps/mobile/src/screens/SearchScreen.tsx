@@ -18,7 +18,7 @@ export function SearchScreen({ navigation }: RootScreenProps<"Search">): ReactEl
   const [text, setText] = useState("");
   const search = useSearch(text);
   const recent = useRecentSearches();
-  const remember = (): void => recent.add(text);
+  const saveRecentSearch = (): void => recent.add(text);
 
   return (
     <Screen>
@@ -28,7 +28,7 @@ export function SearchScreen({ navigation }: RootScreenProps<"Search">): ReactEl
             autoFocus
             value={text}
             onChangeText={setText}
-            onSubmit={remember}
+            onSubmit={saveRecentSearch}
             placeholder={t("placeholder")}
             loading={search.isPlaceholderData && search.isFetching}
           />
@@ -40,9 +40,9 @@ export function SearchScreen({ navigation }: RootScreenProps<"Search">): ReactEl
         </Touchable>
       </View>
       {text.trim() ? (
-        <SearchResults search={search} onOpen={remember} />
+        <SearchResults search={search} onOpen={saveRecentSearch} />
       ) : (
-        <SearchStart recent={recent} onChoose={setText} />
+        <SearchStart recent={recent} onSelect={setText} />
       )}
     </Screen>
   );

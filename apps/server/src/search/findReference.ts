@@ -9,7 +9,7 @@ import { fetchUnheldPapers } from "../papers/fetchPapers";
 import { paperJson } from "../papers/paperJson";
 import type { PubmedClient } from "../pubmed/pubmedClient";
 import type { Services } from "../services";
-import type { Reference } from "./readReference";
+import type { Reference } from "./parseReference";
 
 const ID_COLUMN = { pmid: sql`p.pmid`, doi: sql`lower(p.doi)`, pmcid: sql`lower(p.pmc_id)` };
 const PUBMED_TAG = { doi: "aid", pmcid: "pmc" };
@@ -17,32 +17,32 @@ const PUBMED_TAG = { doi: "aid", pmcid: "pmc" };
 /** A letter and its reply can share a DOI. */
 const MAX_RECORDS = 5;
 
-async function readHeld(db: Database, { kind, ids }: Reference): Promise<Paper[]> {
+async function selectStoredPapers(db: Database, { kind, ids }: Reference): Promise<Paper[]> {
   const rows = await queryRows<{ paper: Paper }>(
     db,
-    sql`with held as materialized (
+    sql`with matches as materialized (
           select * from papers p where ${ID_COLUMN[kind]} = any(${sql.param(ids)}))
-        select ${paperJson} as paper from held p order by p.is_notice, p.pmid limit ${MAX_RECORDS}`,
+        select ${paperJson} as paper from matches p order by p.is_notice, p.pmid limit ${MAX_RECORDS}`,
   );
   return rows.map(({ paper }) => paper);
 }
 
-async function askForPmids(pubmed: PubmedClient, { kind, ids }: Reference): Promise<string[]> {
+async function resolvePmids(pubmed: PubmedClient, { kind, ids }: Reference): Promise<string[]> {
   if (kind === "pmid") return ids;
   const query = ids.map((id) => `"${id}"[${PUBMED_TAG[kind]}]`).join(" OR ");
   return (await pubmed.search(query, { priority: "interactive", limit: MAX_RECORDS })).pmids;
 }
 
-/** Empty where PubMed has no such paper. Throws where PubMed can't say. */
+/** Returns [] if PubMed has no record for `reference`. Throws if the PubMed request fails. */
 export async function findReference(
   services: Services,
   user: User,
   reference: Reference,
 ): Promise<Paper[]> {
-  const held = await readHeld(services.db, reference);
-  if (held.length > 0) return held;
+  const stored = await selectStoredPapers(services.db, reference);
+  if (stored.length > 0) return stored;
   await spendAllowance(services, PUBMED_CALLS, user.id);
-  await fetchUnheldPapers(services, await askForPmids(services.pubmed, reference), "interactive");
-  // PubMed matches loosely, so only a record that bears the id counts.
-  return readHeld(services.db, reference);
+  await fetchUnheldPapers(services, await resolvePmids(services.pubmed, reference), "interactive");
+  // PubMed can return inexact matches, so select by `reference.ids` again.
+  return selectStoredPapers(services.db, reference);
 }

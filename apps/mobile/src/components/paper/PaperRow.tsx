@@ -21,6 +21,8 @@ interface PaperRowProps {
   actions?: ReactNode;
   isOpened?: boolean;
   isNewlyIndexed?: boolean;
+  /** Truncates the summary. Unlimited by default. */
+  maxSummaryLines?: number;
 }
 
 /** A paper, as every list shows it. */
@@ -31,6 +33,7 @@ export const PaperRow = memo(function PaperRow({
   actions,
   isOpened,
   isNewlyIndexed,
+  maxSummaryLines,
 }: PaperRowProps): ReactElement {
   const { t } = useTranslation("paper");
   const styles = useStyles();
@@ -57,7 +60,11 @@ export const PaperRow = memo(function PaperRow({
           </Text>
           <SourceLine paper={paper} isOpened={isOpened} />
         </View>
-        <Text variant="small" tone={isOpened ? "quiet" : "secondary"}>
+        <Text
+          variant="small"
+          tone={isOpened ? "quiet" : "secondary"}
+          numberOfLines={maxSummaryLines}
+        >
           {paper.summary}
         </Text>
       </Touchable>

@@ -6,6 +6,8 @@ import { Text } from "@/components/primitives";
 import { formatDate } from "@/utils/dates";
 import { formatImpactFactor } from "@/utils/numbers";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface SourceLineProps {
   paper: Paper;
   isOpened?: boolean;
@@ -17,7 +19,7 @@ export function SourceLine({ paper, isOpened }: SourceLineProps): ReactElement {
     <Text variant="meta" tone="quiet">
       {t("source", {
         journal: paper.journal.abbreviation,
-        date: formatDate(paper.pubDate, paper.pubDatePrecision),
+        date: formatDate(paper.pubDate, paper.pubDatePrecision).replaceAll(" ", NO_BREAK_SPACE),
         impactFactor: formatImpactFactor(paper.journal.impactFactor),
       })}
       {isOpened && t("opened")}

@@ -8,7 +8,7 @@ import { Button } from "@/components/primitives";
 import { EmptyState } from "@/components/shared";
 import type { Search } from "@/features/search/useSearch";
 
-/** What stands in place of rows: a failure, a wait, or nothing found. */
+/** The result list's error, loading and no-results states. */
 export function SearchEmpty({ search }: { search: Search }): ReactElement {
   const { t } = useTranslation(["search", "common"]);
   if (search.error) {

@@ -11,7 +11,7 @@ import type { Search } from "@/features/search/useSearch";
 import { themedStyles } from "@/theme";
 
 import { SearchEmpty } from "./SearchEmpty";
-import { SearchEnd } from "./SearchEnd";
+import { SearchFooter } from "./SearchFooter";
 
 interface SearchResultsProps {
   search: Search;
@@ -23,11 +23,11 @@ export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElem
   const styles = useStyles();
   const openPaper = useOpenPaper();
   const pages = search.data?.pages.filter((page) => page !== null) ?? [];
-  const [first] = pages;
-  // A paper that arrives between two pages pushes a row onto both.
+  const [firstPage] = pages;
+  // Deduplicate by PMID: an insert between two page requests shifts the offsets.
   const papers = new Map(pages.flatMap(({ items }) => items).map((paper) => [paper.pmid, paper]));
 
-  function open(paper: Paper): void {
+  function openResult(paper: Paper): void {
     Keyboard.dismiss();
     onOpen();
     openPaper(paper);
@@ -39,24 +39,26 @@ export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElem
 
   return (
     <FlashList
-      // Other results start from the top.
-      key={first?.items.map(({ pmid }) => pmid).join()}
+      // Remounting on a new result set resets the scroll offset.
+      key={firstPage?.items.map(({ pmid }) => pmid).join()}
       data={[...papers.values()]}
       keyExtractor={({ pmid }) => pmid}
-      renderItem={({ item }) => <PaperRow paper={item} onOpen={open} />}
+      renderItem={({ item }) => <PaperRow paper={item} onOpen={openResult} maxSummaryLines={2} />}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       ListHeaderComponent={
-        first?.total ? (
+        firstPage?.total ? (
           <Text role="status" variant="meta" tone="quiet" style={styles.count}>
-            {t(`found.${first.isPartial ? "newest" : first.readAs}`, { count: first.total })}
+            {t(`found.${firstPage.isPartial ? "newest" : firstPage.readAs}`, {
+              count: firstPage.total,
+            })}
           </Text>
         ) : null
       }
       ListEmptyComponent={<SearchEmpty search={search} />}
-      ListFooterComponent={<SearchEnd search={search} />}
+      ListFooterComponent={<SearchFooter search={search} />}
     />
   );
 }

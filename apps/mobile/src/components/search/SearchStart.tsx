@@ -14,28 +14,28 @@ const TIPS = [
 
 interface SearchStartProps {
   recent: RecentSearches;
-  onChoose: (text: string) => void;
+  onSelect: (query: string) => void;
 }
 
-export function SearchStart({ recent, onChoose }: SearchStartProps): ReactElement {
+export function SearchStart({ recent, onSelect }: SearchStartProps): ReactElement {
   const { t } = useTranslation("search");
   const styles = useStyles();
   return (
     <ScrollBody contentContainerStyle={styles.body}>
-      {recent.texts.length > 0 && (
+      {recent.queries.length > 0 && (
         <View>
           <SectionLabel label={t("recent.title")} />
           <View style={styles.rows}>
-            {recent.texts.map((text) => (
+            {recent.queries.map((query) => (
               <Touchable
-                key={text}
+                key={query}
                 feedback="highlight"
-                onPress={() => onChoose(text)}
+                onPress={() => onSelect(query)}
                 style={styles.row}
               >
                 <Icon name="time-outline" tone="quiet" />
-                <Text numberOfLines={1} style={styles.words}>
-                  {text}
+                <Text numberOfLines={1} style={styles.text}>
+                  {query}
                 </Text>
               </Touchable>
             ))}
@@ -47,7 +47,7 @@ export function SearchStart({ recent, onChoose }: SearchStartProps): ReactElemen
       {TIPS.map(({ name, icon }) => (
         <View key={name} style={styles.tip}>
           <Icon name={icon} tone="accent" />
-          <View style={styles.words}>
+          <View style={styles.text}>
             <Text variant="bodyStrong">{t(`tips.${name}.title`)}</Text>
             <Text variant="small" tone="secondary">
               {t(`tips.${name}.message`)}
@@ -70,5 +70,5 @@ const useStyles = themedStyles(({ size, space }) => ({
     paddingHorizontal: space.lg,
   },
   tip: { flexDirection: "row", gap: space.md },
-  words: { flex: 1, gap: space.xxs },
+  text: { flex: 1, gap: space.xxs },
 }));

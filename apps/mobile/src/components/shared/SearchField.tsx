@@ -8,7 +8,7 @@ import { themedStyles, useTheme } from "@/theme";
 interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
-  /** Also what a screen reader calls the field. */
+  /** Also the accessibility label. */
   placeholder: string;
   autoFocus?: boolean;
   loading?: boolean;
@@ -19,19 +19,19 @@ export function SearchField({ loading, onSubmit, ...input }: SearchFieldProps): 
   const { t } = useTranslation("search");
   const { colors, scheme } = useTheme();
   const styles = useStyles();
-  const field = useRef<TextInput>(null);
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
 
-  function clear(): void {
+  function clearText(): void {
     input.onChangeText("");
-    field.current?.focus();
+    inputRef.current?.focus();
   }
 
   return (
     <View style={[styles.field, isFocused && styles.focused]}>
       {loading ? <Spinner tone="quiet" /> : <Icon name="search-outline" tone="quiet" />}
       <TextInput
-        ref={field}
+        ref={inputRef}
         role="searchbox"
         aria-label={input.placeholder}
         autoCapitalize="none"
@@ -48,7 +48,13 @@ export function SearchField({ loading, onSubmit, ...input }: SearchFieldProps): 
         {...input}
       />
       {input.value !== "" && (
-        <IconButton icon="close-circle" size="md" tone="quiet" label={t("clear")} onPress={clear} />
+        <IconButton
+          icon="close-circle"
+          size="md"
+          tone="quiet"
+          label={t("clear")}
+          onPress={clearText}
+        />
       )}
     </View>
   );
@@ -73,7 +79,7 @@ const useStyles = themedStyles(({ colors, radius, size, space, typography }) => 
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    // The frame shows the focus.
+    // The container's border is the focus indicator.
     outlineStyle: "solid",
     outlineWidth: 0,
   },

@@ -1,22 +1,25 @@
 import { queryKeys } from "@/api/queryKeys";
 import { useAccountValue } from "@/features/feed/useAccountValue";
 
-const KEPT = 8;
+const MAX_RECENT_SEARCHES = 8;
 
 export interface RecentSearches {
-  texts: string[];
-  add: (text: string) => void;
+  queries: string[];
+  add: (query: string) => void;
   clear: () => void;
 }
 
 export function useRecentSearches(): RecentSearches {
-  const [texts, change] = useAccountValue<string[]>([...queryKeys.search, "recent"], []);
+  const [queries, updateQueries] = useAccountValue<string[]>([...queryKeys.search, "recent"], []);
 
-  function add(typed: string): void {
-    const text = typed.trim();
-    const isOther = (earlier: string): boolean => earlier.toLowerCase() !== text.toLowerCase();
-    if (text) change((current) => [text, ...current.filter(isOther)].slice(0, KEPT));
+  function addQuery(input: string): void {
+    const query = input.trim();
+    const isDifferent = (stored: string): boolean => stored.toLowerCase() !== query.toLowerCase();
+    if (query)
+      updateQueries((current) =>
+        [query, ...current.filter(isDifferent)].slice(0, MAX_RECENT_SEARCHES),
+      );
   }
 
-  return { texts, add, clear: () => change(() => []) };
+  return { queries, add: addQuery, clear: () => updateQueries(() => []) };
 }

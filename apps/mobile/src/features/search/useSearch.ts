@@ -10,28 +10,29 @@ import { useEffect, useState } from "react";
 import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/hooks/useApi";
 
-const TYPING_PAUSE_MS = 250;
-const KEPT_MS = 5 * 60_000;
+const DEBOUNCE_MS = 250;
+const CACHE_TIME_MS = 5 * 60_000;
 
-/** An empty field's page is null, so that a cleared list doesn't return under the next search. */
+/** An empty query's page is null, so `keepPreviousData` can't restore cleared results. */
 export type Search = UseInfiniteQueryResult<InfiniteData<SearchPage | null>>;
 
 export function useSearch(text: string): Search {
   const api = useApi();
-  const [q, setQ] = useState("");
+  const [query, setQuery] = useState("");
 
   useEffect(() => {
-    const typed = text.trim();
-    const timer = setTimeout(() => setQ(typed), typed ? TYPING_PAUSE_MS : 0);
+    const trimmed = text.trim();
+    const timer = setTimeout(() => setQuery(trimmed), trimmed ? DEBOUNCE_MS : 0);
     return () => clearTimeout(timer);
   }, [text]);
 
   return useInfiniteQuery({
-    queryKey: [...queryKeys.search, "pages", q],
-    queryFn: ({ pageParam }) => (q ? api.searchPapers({ query: { q, offset: pageParam } }) : null),
+    queryKey: [...queryKeys.search, "pages", query],
+    queryFn: ({ pageParam }) =>
+      query ? api.searchPapers({ query: { q: query, offset: pageParam } }) : null,
     initialPageParam: 0,
     getNextPageParam: (page) => page?.nextOffset,
     placeholderData: keepPreviousData,
-    gcTime: KEPT_MS,
+    gcTime: CACHE_TIME_MS,
   });
 }

@@ -1,9 +1,9 @@
-import { readReference } from "@lamella/server/search/readReference";
+import { parseReference } from "@lamella/server/search/parseReference";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
 const SEEDED = { seed: 4, numRuns: 500 };
-const edge = fc.constantFrom(
+const delimiters = fc.constantFrom(
   ["", ""],
   [" ", "\n"],
   ["", "."],
@@ -12,16 +12,16 @@ const edge = fc.constantFrom(
   ["\u200b", ";"],
 );
 
-function expectRead(kind, id, forms) {
+function expectParsed(kind, id, formats) {
   fc.assert(
     fc.property(
       id,
-      fc.constantFrom(...forms),
-      edge,
+      fc.constantFrom(...formats),
+      delimiters,
       fc.boolean(),
-      (value, write, [open, close], loud) => {
-        const text = open + write(value) + close;
-        expect(readReference(loud ? text.toUpperCase() : text)).toEqual({
+      (value, format, [open, close], isUppercase) => {
+        const text = open + format(value) + close;
+        expect(parseReference(isUppercase ? text.toUpperCase() : text)).toEqual({
           kind,
           ids: expect.arrayContaining([value]),
         });
@@ -31,8 +31,8 @@ function expectRead(kind, id, forms) {
   );
 }
 
-test("a PMID is read however it is pasted", () => {
-  expectRead("pmid", fc.integer({ min: 10_000, max: 99_999_999 }).map(String), [
+test("a PMID is parsed from every supported format", () => {
+  expectParsed("pmid", fc.integer({ min: 10_000, max: 99_999_999 }).map(String), [
     (id) => id,
     (id) => `PMID: ${id}`,
     (id) => `pmid${id}`,
@@ -45,8 +45,8 @@ test("a PMID is read however it is pasted", () => {
   ]);
 });
 
-test("a DOI is read however it is pasted", () => {
-  expectRead(
+test("a DOI is parsed from every supported format", () => {
+  expectParsed(
     "doi",
     fc.stringMatching(/^10\.\d{4,5}\/[a-z]{1,5}([./-][a-z\d]{1,6}|\(\d\d\)){1,3}$/),
     [
@@ -61,23 +61,26 @@ test("a DOI is read however it is pasted", () => {
   );
 });
 
-test("a PMC id is read however it is pasted", () => {
-  expectRead(
+test("a PMC id is parsed from every supported format", () => {
+  expectParsed(
     "pmcid",
     fc.integer({ min: 1, max: 99_999_999 }).map((number) => `pmc${number}`),
     [(id) => `PMCID: ${id}`, (id) => `https://pmc.ncbi.nlm.nih.gov/articles/${id}/pdf/main.pdf`],
   );
 });
 
-test("an old DOI keeps its brackets, and a labelled PMID may be short", () => {
+test("an old DOI keeps its brackets", () => {
   const doi = "10.5555/(sici)1097(199601)30:1<11::aid-jbm2>3.0.co;2-#";
-  expect(readReference(`${doi}.`)).toEqual({ kind: "doi", ids: [doi] });
-  expect(readReference("PMID: 123")).toEqual({ kind: "pmid", ids: ["123"] });
+  expect(parseReference(`${doi}.`)).toEqual({ kind: "doi", ids: [doi] });
+});
+
+test("a labelled PMID may have fewer than 5 digits", () => {
+  expect(parseReference("PMID: 123")).toEqual({ kind: "pmid", ids: ["123"] });
 });
 
 test.each(["2019", "45", "12000 knees", "99999999999", "10.5 mm", "10.5555/.", "PMC 2020"])(
-  "%s is words",
+  "%s is not a reference",
   (text) => {
-    expect(readReference(text)).toBeNull();
+    expect(parseReference(text)).toBeNull();
   },
 );

@@ -8,11 +8,11 @@ import { InlineError } from "@/components/shared";
 import type { Search } from "@/features/search/useSearch";
 import { themedStyles } from "@/theme";
 
-export function SearchEnd({ search }: { search: Search }): ReactElement {
+export function SearchFooter({ search }: { search: Search }): ReactElement {
   const styles = useStyles();
   const marginBottom = useSafeAreaInsets().bottom;
   return (
-    <View style={[styles.end, { marginBottom }]}>
+    <View style={[styles.footer, { marginBottom }]}>
       {search.isFetchingNextPage && <Spinner />}
       {search.isFetchNextPageError && !search.isFetching && (
         <InlineError
@@ -24,4 +24,4 @@ export function SearchEnd({ search }: { search: Search }): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({ end: { padding: space.lg } }));
+const useStyles = themedStyles(({ space }) => ({ footer: { padding: space.lg } }));
