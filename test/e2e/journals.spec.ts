@@ -60,12 +60,12 @@ test("search finds a journal however its name, abbreviation or ISSN is typed", a
 }) => {
   await openJournals(page, backend);
   for (const [text, name] of [
-    ["  SPÖRTS médicine ", SPORTS],
-    ["orthopedic trauma", TRAUMA],
-    ["J. Sports Med.", SPORTS],
+    ["  sample SPÖRTS médicine ", SPORTS],
+    ["sample orthopedic trauma", TRAUMA],
+    ["Sample J. Sports Med.", SPORTS],
     ["sjot", TRAUMA],
     ["9990-0025", SPORTS],
-    ["trauma orthopa", TRAUMA],
+    ["trauma sample orthopa", TRAUMA],
     ["ISSN 99900025", SPORTS],
   ]) {
     await page.getByRole("searchbox").fill(text);

@@ -50,7 +50,7 @@ test("broken syntax and a dropped phrase are named", async ({ page, backend }) =
   const { call } = await testQuery(page, backend, "(meniscus AND repair");
   await expect(page.getByRole("alert")).toContainText(/bracket|parenthes/i);
 
-  const query = 'meniscus OR "purple zebra stitch"';
+  const query = 'meniscus OR "xyzzy stitch"';
   await queryField(page).fill(query);
   await button(page, "Test query").click();
   const { faults } = await call("POST", "/topics/test", { query });
