@@ -2,7 +2,8 @@ import { expect } from "./support/fixtures";
 
 export const isFeedCall = (url) => url.pathname === "/feed";
 
-export const headingOf = ({ title }) => title.replace(/\.$/, "");
+/** The app drops a title's final period, except after an abbreviation such as "U.S.". */
+export const headingOf = ({ title }) => title.replace(/(?<!\.[A-Z])\.$/, "");
 
 export function rowOf(page, paper) {
   return page

@@ -104,7 +104,7 @@ test("25 topics scroll under fixed row names, and their heads stay over them", a
 
 test("a failed read can be tried again, and offline the counts stay", async ({ page, backend }) => {
   await page.route(isMatrixCall, (route) =>
-    route.fulfill({ status: 500, json: { error: { code: "server_error", message: "Down." } } }),
+    route.fulfill({ status: 500, json: { code: "server_error", message: "Down." } }),
   );
   await openMatrix(page, backend);
   const retry = page.getByRole("button", { name: "Retry" });

@@ -85,6 +85,8 @@ test("the plan's limit is explained, and deleting a topic makes room", async ({
 });
 
 test("a failing query gets a warning badge, and the others run", async ({ page, backend }) => {
+  // The first call is the check on save, which must succeed.
+  backend.pubmed.fail("slow", { matching: "trochleoplasty", times: 1, delayMs: 0 });
   backend.pubmed.fail("emptyTerm", { matching: "trochleoplasty" });
   await openTopics(page, backend, ["trochleoplasty", "osteotomy"]);
   await expect(row(page, "trochleoplasty")).toContainText("Check the query");

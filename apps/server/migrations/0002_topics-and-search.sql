@@ -42,7 +42,7 @@ CREATE FUNCTION paper_words(p papers) RETURNS tsvector LANGUAGE sql STABLE PARAL
       p.keywords || array(SELECT jsonb_array_elements(p.mesh_headings) ->> 'name'), '; '), 'B')
     || weighted_words(array_to_string(array(SELECT jsonb_array_elements(p.sections) ->> 'text'), ' '), 'C')
     || weighted_words(concat_ws(' ',
-      array_to_string(array(SELECT jsonb_array_elements(p.authors) ->> 'lastName'), ' '),
+      array_to_string(array(SELECT jsonb_array_elements(p.authors) ->> 'name'), ' '),
       (SELECT abbreviation FROM journals WHERE id = p.journal_id),
       extract(year FROM p.pub_date)), 'D')
 $$;--> statement-breakpoint
