@@ -3,6 +3,7 @@ import { useFonts } from "expo-font";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactElement, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { createQueryClient } from "@/api/queryClient";
@@ -32,8 +33,10 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
-              <AppNavigation />
-              <ToastHost />
+              <GestureHandlerRootView>
+                <AppNavigation />
+                <ToastHost />
+              </GestureHandlerRootView>
             </ThemeProvider>
           </SafeAreaProvider>
         </I18nextProvider>

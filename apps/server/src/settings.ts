@@ -4,6 +4,13 @@ import { z } from "zod";
 
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const webAddressSchema = z.url({ protocol: /^https?$/, error: "must be an http(s) address" });
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(
+    /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+    "must be SHA-256 fingerprints, as 32 hex pairs with colons",
+  );
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must begin with postgres://"),
@@ -19,6 +26,13 @@ const settingsSchema = z.object({
   WEB_ROOT: z.string().optional(),
   CORS_ORIGINS: listSchema.default([]),
   TRUSTED_PROXIES: listSchema.default([]),
+  APP_ID: z.string().default("app.lamella"),
+  APPLE_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{10}$/, "must be 10 letters or digits")
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)).default([]),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 

@@ -5,14 +5,18 @@ export const ERROR_STATUS = {
   invalid_input: 400,
   invalid_code: 400,
   invalid_query: 400,
+  invalid_purchase: 400,
   unauthorized: 401,
   plan_limit: 402,
+  forbidden: 403,
   not_found: 404,
+  purchase_in_use: 409,
   too_large: 413,
   rate_limited: 429,
   server_error: 500,
   mail_unavailable: 503,
   pubmed_unavailable: 503,
+  store_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -11,6 +11,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Overrides the default limit on the size of the request body. */
+  bodyLimitBytes?: number;
   /** Left out where the reply is 204. */
   response?: z.ZodType;
   /** The status of a success, where it is not 200 or 204. */

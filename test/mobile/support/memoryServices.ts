@@ -1,7 +1,7 @@
 export function createMemoryStorage(capacity = Infinity) {
   const values = new Map<string, string>();
   const size = () => [...values.values()].reduce((total, value) => total + value.length, 0);
-  return {
+  const storage = {
     values,
     size,
     getItem: async (key: string) => values.get(key) ?? null,
@@ -13,7 +13,13 @@ export function createMemoryStorage(capacity = Infinity) {
     },
     removeItem: async (key: string) => void values.delete(key),
     getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys: string[]) => keys.map((key) => [key, values.get(key) ?? null]),
+    async multiSet(entries: [string, string][]) {
+      for (const [key, value] of entries) await storage.setItem(key, value);
+    },
+    multiRemove: async (keys: string[]) => keys.forEach((key) => values.delete(key)),
   };
+  return storage;
 }
 
 /** A device that lives in memory. `connectivity.set(false)` is its airplane mode. */

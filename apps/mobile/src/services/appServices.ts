@@ -8,6 +8,9 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(entries: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
 }
 
 /** All that the app needs from the world around it. An entry point hands it in. */

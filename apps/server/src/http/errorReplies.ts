@@ -4,7 +4,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { PubmedQueryError, PubmedUnavailableError } from "../pubmed/errors";
 import { Refusal } from "./refusal";
 
-function refusalFor(error: unknown): Refusal {
+function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof PubmedQueryError) {
     return new Refusal("invalid_query", error.message, { field: "query" });
@@ -23,8 +23,9 @@ function refusalFor(error: unknown): Refusal {
 }
 
 export function replyWithError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message, details } = refusalFor(error);
+  const refusal = toRefusal(error);
+  const { code, details } = refusal;
   if (code === "server_error") request.log.error({ err: error }, "Request failed");
   if (details.retryAfterSeconds) reply.header("retry-after", details.retryAfterSeconds);
-  reply.status(ERROR_STATUS[code]).send({ code, message, ...details });
+  reply.status(ERROR_STATUS[code]).send(refusal.toReply());
 }

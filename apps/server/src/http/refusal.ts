@@ -9,4 +9,8 @@ export class Refusal extends Error {
   ) {
     super(message);
   }
+
+  toReply(): ErrorReply {
+    return { code: this.code, message: this.message, ...this.details };
+  }
 }

@@ -30,6 +30,7 @@ export function createServe(app: FastifyInstance, services: Services): Serve {
     app.route({
       method: route.method,
       url: route.path,
+      bodyLimit: route.bodyLimitBytes,
       // Before the body is read, so a stranger can't make the server parse one.
       onRequest: async (request) => {
         if (route.isPublic) return;

@@ -1,15 +1,27 @@
-import { PLAN_LIMITS, type PlanLimits, type User } from "@lamella/contract";
+import {
+  hasPlanCapacity,
+  PLAN_LIMITS,
+  type Plan,
+  type PlanLimitName,
+  type User,
+} from "@lamella/contract";
 
 import { Refusal } from "../http/refusal";
 
-const LIMITED_THINGS: Record<keyof PlanLimits, string> = { topics: "tracked topics" };
+const LIMIT_LABELS: Record<PlanLimitName, string> = {
+  topics: "tracked topics",
+  collections: "collections",
+  questions: "questions a day",
+  exports: "exports",
+};
 
-/** Refuses one more where the plan is full. Count `held` under `lockUser`. */
-export function requireRoomInPlan(user: User, limit: keyof PlanLimits, held: number): void {
-  const allowed = PLAN_LIMITS[user.plan][limit];
-  if (held < allowed) return;
-  const plan = user.plan === "free" ? "The free plan" : "Premium";
-  throw new Refusal("plan_limit", `${plan} includes ${allowed} ${LIMITED_THINGS[limit]}.`, {
-    limit,
-  });
+export function describePlanLimit(plan: Plan, limit: PlanLimitName): string {
+  const planLabel = plan === "free" ? "The free plan" : "Premium";
+  return `${planLabel} includes ${PLAN_LIMITS[plan][limit] || "no"} ${LIMIT_LABELS[limit]}.`;
+}
+
+/** Throws `plan_limit` if `usedCount` has reached the limit. Read `usedCount` under `lockUser`. */
+export function requirePlanCapacity(user: User, limit: PlanLimitName, usedCount: number): void {
+  if (hasPlanCapacity(user.plan, limit, usedCount)) return;
+  throw new Refusal("plan_limit", describePlanLimit(user.plan, limit), { limit });
 }

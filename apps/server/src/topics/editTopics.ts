@@ -6,7 +6,7 @@ import type { Queryable } from "../db/database";
 import { onlyRow } from "../db/queryRows";
 import { topics } from "../db/schema/topics";
 import { Refusal } from "../http/refusal";
-import { requireRoomInPlan } from "../limits/planLimit";
+import { requirePlanCapacity } from "../limits/planLimit";
 import { PubmedUnavailableError } from "../pubmed/errors";
 import type { Services } from "../services";
 import { requireSubspecialties } from "../taxonomy/taxonomyStore";
@@ -36,7 +36,7 @@ async function checkFields(
 }
 
 async function requireRoom(db: Queryable, user: User): Promise<void> {
-  requireRoomInPlan(user, "topics", await db.$count(topics, eq(topics.userId, user.id)));
+  requirePlanCapacity(user, "topics", await db.$count(topics, eq(topics.userId, user.id)));
 }
 
 /** Matrix columns and feed reasons identify a topic by `name` alone. Requires the user's row lock. */

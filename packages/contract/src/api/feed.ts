@@ -11,7 +11,7 @@ import {
 } from "../fields";
 import { SCORE_TERMS } from "../ranking";
 import { defineRoute } from "../route";
-import { paperParamsSchema, paperSchema } from "./papers";
+import { paperSchema } from "./papers";
 
 export const REASON_TYPES = ["topic", "network", "subspecialty", "journal"] as const;
 
@@ -79,17 +79,5 @@ export const feedRoutes = {
     summary: "Read a page of a week's ranked feed",
     query: feedQuerySchema,
     response: feedPageSchema,
-  }),
-  hidePaper: defineRoute({
-    method: "PUT",
-    path: "/hidden/:pmid",
-    summary: "Hide a paper from every feed of this user",
-    params: paperParamsSchema,
-  }),
-  unhidePaper: defineRoute({
-    method: "DELETE",
-    path: "/hidden/:pmid",
-    summary: "Undo a hide",
-    params: paperParamsSchema,
   }),
 };

@@ -1,11 +1,15 @@
 import { accountRoutes } from "./account";
 import { authRoutes } from "./auth";
+import { billingRoutes } from "./billing";
+import { exportRoutes } from "./exports";
 import { feedRoutes } from "./feed";
 import { healthRoutes } from "./health";
 import { journalRoutes } from "./journals";
 import { matrixRoutes } from "./matrix";
 import { paperRoutes } from "./papers";
 import { searchRoutes } from "./search";
+import { shareRoutes } from "./shares";
+import { syncRoutes } from "./sync";
 import { topicRoutes } from "./topics";
 
 /** The whole API. */
@@ -19,4 +23,8 @@ export const routes = {
   ...matrixRoutes,
   ...journalRoutes,
   ...searchRoutes,
+  ...syncRoutes,
+  ...shareRoutes,
+  ...exportRoutes,
+  ...billingRoutes,
 };
