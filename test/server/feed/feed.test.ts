@@ -2,6 +2,7 @@ import { feedPageSchema, paperDetailSchema } from "@lamella/contract";
 import { expect, test } from "vitest";
 
 import { articleXml, pmidsOf } from "../../support/articles";
+import { buildHideBody } from "../../support/edits";
 import { startTestServer } from "../../support/testServer";
 
 async function startWith(papers, profile = { subspecialties: ["knee"] }) {
@@ -49,7 +50,7 @@ test("a cursor holds its place through new papers, hides and the week's end", as
   const first = await user.get("/feed?limit=2");
   await pubmed.addArticles([articleXml({ pmid: 6 })]);
   await tasks.ingest();
-  await user.put("/hidden/3");
+  await user.post("/sync", buildHideBody(3));
   clock.advance({ days: 7 });
   const second = await user.get(`/feed?limit=2&cursor=${first.body.nextCursor}`);
   expect([...pmidsOf(first), ...pmidsOf(second)]).toEqual([5, 3, 2, 1]);
@@ -57,12 +58,12 @@ test("a cursor holds its place through new papers, hides and the week's end", as
 
 test("a hide outlasts a new topic, binds only its user, and can be undone", async () => {
   const { user, signIn, runJobs } = await startWith([{ pmid: 1 }]);
-  await user.put("/hidden/1");
+  await user.post("/sync", buildHideBody(1));
   await user.post("/topics", { name: "Stiffness", query: "stiffness" });
   await runJobs();
   expect(pmidsOf(await user.get("/feed"))).toEqual([]);
   expect(pmidsOf(await (await signIn({ subspecialties: ["knee"] })).get("/feed"))).toEqual([1]);
-  await user.delete("/hidden/1");
+  await user.post("/sync", buildHideBody(1, false));
   expect(pmidsOf(await user.get("/feed"))).toEqual([1]);
 });
 

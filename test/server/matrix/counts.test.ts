@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { articleXml, pmidsOf } from "../../support/articles";
+import { buildFavoriteBody } from "../../support/edits";
 import { startTestServer } from "../../support/testServer";
 import {
   JOURNALS,
@@ -77,7 +78,7 @@ test("a topic's subspecialty files its untagged matches, and narrows nothing", a
 test("a favorite journal comes first and brings only its orthopedic papers", async () => {
   const { user, topic } = await startWithAsthmaTopic();
   await user.delete(`/topics/${topic.id}`);
-  await user.put("/journals/900001/favorite");
+  await user.post("/sync", buildFavoriteBody("900001"));
   expect(pmidsOf(await user.get("/feed?favoritesOnly=true"))).toEqual([3, 2]);
   expect((await user.get("/journals")).body.items[0]).toMatchObject({
     favorite: true,

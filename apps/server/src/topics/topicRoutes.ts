@@ -6,6 +6,7 @@ import { spendAllowance } from "../limits/rateLimit";
 import type { Services } from "../services";
 import { createTopic, deleteTopic, topicNotFound, updateTopic } from "./editTopics";
 import { listSuggestions } from "./listSuggestions";
+import { listTopicMatches } from "./listTopicMatches";
 import { listTopics } from "./listTopics";
 import { testQuery } from "./testQuery";
 
@@ -30,6 +31,10 @@ export function serveTopics(serve: Serve, services: Services): void {
   });
 
   serve(routes.deleteTopic, ({ user, params }) => deleteTopic(services, user, params.id));
+
+  serve(routes.listTopicMatches, ({ user, params, query }) =>
+    listTopicMatches(services.db, user, params.id, query.offset ?? 0),
+  );
 
   serve(routes.testQuery, async ({ user, body }) => {
     await spendAllowance(services, PUBMED_CALLS, user.id);

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { idSchema, lineSchema, momentSchema, subspecialtyIdSchema } from "../fields";
 import { isPubmedLink, queryOfPubmedLink } from "../pubmedLink";
 import { defineRoute } from "../route";
+import { paperSchema } from "./papers";
 
 export const TOPIC_NAME_MAX_LENGTH = 60;
 export const TOPIC_QUERY_MAX_LENGTH = 500;
@@ -84,6 +85,13 @@ export const topicChangesSchema = topicDraftSchema
   .partial();
 export type TopicChanges = z.infer<typeof topicChangesSchema>;
 
+export const topicMatchPageSchema = z.object({
+  items: z.array(paperSchema),
+  total: z.number(),
+  nextOffset: z.number().nullable(),
+});
+export type TopicMatchPage = z.infer<typeof topicMatchPageSchema>;
+
 const topicParamsSchema = z.object({ id: idSchema });
 
 export const topicRoutes = {
@@ -114,6 +122,14 @@ export const topicRoutes = {
     path: "/topics/:id",
     summary: "Stop tracking a topic",
     params: topicParamsSchema,
+  }),
+  listTopicMatches: defineRoute({
+    method: "GET",
+    path: "/topics/:id/matches",
+    summary: "List a topic's matches from all weeks, newest first",
+    params: topicParamsSchema,
+    query: z.object({ offset: z.coerce.number<number>().int().min(0).optional() }),
+    response: topicMatchPageSchema,
   }),
   listTopicSuggestions: defineRoute({
     method: "GET",
