@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isRefusal } from "@/api/errors";
+import { SaveButton } from "@/components/library/SaveButton";
 import { PaperReader } from "@/components/paper/PaperReader";
 import { Button, IconButton } from "@/components/primitives";
 import { ActionBar, EmptyState, Header, Screen } from "@/components/shared";
@@ -30,7 +31,10 @@ export function PaperDetailScreen({
     <Screen>
       <Header {...back}>
         {paper && (
-          <IconButton icon="share-outline" label={t("share")} onPress={() => share(paper)} />
+          <>
+            <IconButton icon="share-outline" label={t("share")} onPress={() => share(paper)} />
+            <SaveButton paper={paper} variant="header" />
+          </>
         )}
       </Header>
       {isMissing ? (

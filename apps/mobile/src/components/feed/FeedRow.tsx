@@ -2,6 +2,7 @@ import type { FeedItem, Paper } from "@lamella/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SaveButton } from "@/components/library/SaveButton";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { IconButton } from "@/components/primitives";
 import { useIsOpened } from "@/features/feed/openedPapers";
@@ -32,13 +33,16 @@ export const FeedRow = memo(function FeedRow({
       isNewlyIndexed={newlyIndexed}
       reason={<ReasonTag reason={reasons[0]} onPress={() => onExplain(item)} />}
       actions={
-        <IconButton
-          icon="eye-off-outline"
-          size="md"
-          tone="quiet"
-          label={t("hide.action")}
-          onPress={() => onHide(paper.pmid)}
-        />
+        <>
+          <IconButton
+            icon="eye-off-outline"
+            size="md"
+            tone="quiet"
+            label={t("hide.action")}
+            onPress={() => onHide(paper.pmid)}
+          />
+          <SaveButton paper={paper} />
+        </>
       }
     />
   );

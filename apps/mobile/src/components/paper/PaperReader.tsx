@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PaperLibraryCard } from "@/components/library/PaperLibraryCard";
 import { Text } from "@/components/primitives";
 import { Banner, ScrollBody } from "@/components/shared";
 import { flagsOf } from "@/features/papers/flags";
@@ -47,6 +48,7 @@ export function PaperReader({
           </View>
           <EvidenceBox paper={paper} />
           {detail?.abstractSections.length !== 0 && <SummaryBox summary={paper.summary} />}
+          <PaperLibraryCard paper={paper} />
         </>
       )}
       {detail ? (

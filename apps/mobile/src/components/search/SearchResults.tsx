@@ -4,14 +4,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
+import { SaveButton } from "@/components/library/SaveButton";
+import { listUniquePapers } from "@/components/paper/listUniquePapers";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { Text } from "@/components/primitives";
+import { PaginationFooter } from "@/components/shared/PaginationFooter";
 import { useOpenPaper } from "@/features/papers/usePaper";
 import type { Search } from "@/features/search/useSearch";
 import { themedStyles } from "@/theme";
 
 import { SearchEmpty } from "./SearchEmpty";
-import { SearchFooter } from "./SearchFooter";
 
 interface SearchResultsProps {
   search: Search;
@@ -24,8 +26,6 @@ export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElem
   const openPaper = useOpenPaper();
   const pages = search.data?.pages.filter((page) => page !== null) ?? [];
   const [firstPage] = pages;
-  // Deduplicate by PMID: an insert between two page requests shifts the offsets.
-  const papers = new Map(pages.flatMap(({ items }) => items).map((paper) => [paper.pmid, paper]));
 
   function openResult(paper: Paper): void {
     Keyboard.dismiss();
@@ -41,9 +41,16 @@ export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElem
     <FlashList
       // Remounting on a new result set resets the scroll offset.
       key={firstPage?.items.map(({ pmid }) => pmid).join()}
-      data={[...papers.values()]}
+      data={listUniquePapers(pages)}
       keyExtractor={({ pmid }) => pmid}
-      renderItem={({ item }) => <PaperRow paper={item} onOpen={openResult} maxSummaryLines={2} />}
+      renderItem={({ item }) => (
+        <PaperRow
+          paper={item}
+          onOpen={openResult}
+          maxSummaryLines={2}
+          actions={<SaveButton paper={item} />}
+        />
+      )}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onEndReached={loadMore}
@@ -58,7 +65,7 @@ export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElem
         ) : null
       }
       ListEmptyComponent={<SearchEmpty search={search} />}
-      ListFooterComponent={<SearchFooter search={search} />}
+      ListFooterComponent={<PaginationFooter query={search} />}
     />
   );
 }

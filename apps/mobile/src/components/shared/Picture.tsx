@@ -7,6 +7,7 @@ import { useTheme } from "@/theme";
 const EMBLEMS = {
   papers: "M10.5 4.5a6 6 0 1 0 0 12a6 6 0 0 0 0-12ZM15 15l4.5 4.5",
   topics: "M12.5 4.5h7v7l-8 8-7-7ZM16 8v.01",
+  saved: "M7 4.5h10v15l-5-4-5 4Z",
   filters: "M4.5 7.5h15M7.5 12.5h9M10.5 17.5h3",
   offline: "M7.5 17.5a4 4 0 0 1-.5-8a5.2 5.2 0 0 1 10 1a3.5 3.5 0 0 1 0 7ZM5 4l14 16",
   waiting: "M12 4a8 8 0 1 0 0 16a8 8 0 0 0 0-16ZM12 8v4.5h3.5",

@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, ScrollView, useWindowDimensions, View } from "react-native";
+import {
+  Animated,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton, Text } from "@/components/primitives";
@@ -22,28 +28,33 @@ export function Sheet({ children, footer, ...overlay }: SheetProps): ReactElemen
   return (
     <Overlay {...overlay}>
       {(presence) => (
-        <Animated.View
-          onAccessibilityEscape={overlay.onClose}
-          style={[
-            styles.sheet,
-            { paddingBottom: bottom, transform: [{ translateY: presence.interpolate(slide) }] },
-          ]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {overlay.title}
-            </Text>
-            <IconButton icon="close" tone="quiet" label={t("close")} onPress={overlay.onClose} />
-          </View>
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Animated.View
+            onAccessibilityEscape={overlay.onClose}
+            style={[
+              styles.sheet,
+              { paddingBottom: bottom, transform: [{ translateY: presence.interpolate(slide) }] },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                {overlay.title}
+              </Text>
+              <IconButton icon="close" tone="quiet" label={t("close")} onPress={overlay.onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
       )}
     </Overlay>
   );
 }
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  container: { flex: 1, pointerEvents: "box-none" },
   sheet: {
     width: "100%",
     maxWidth: size.column,
@@ -64,5 +75,5 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   },
   title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.lg },
-  footer: { gap: space.xs, paddingHorizontal: space.xl, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingBottom: space.lg },
 }));

@@ -1,23 +1,24 @@
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { describeError } from "@/api/describeError";
 import { Spinner } from "@/components/primitives";
-import { InlineError } from "@/components/shared";
-import type { Search } from "@/features/search/useSearch";
 import { themedStyles } from "@/theme";
 
-export function SearchFooter({ search }: { search: Search }): ReactElement {
+import { InlineError } from "./InlineError";
+
+export function PaginationFooter({ query }: { query: UseInfiniteQueryResult }): ReactElement {
   const styles = useStyles();
   const marginBottom = useSafeAreaInsets().bottom;
   return (
     <View style={[styles.footer, { marginBottom }]}>
-      {search.isFetchingNextPage && <Spinner />}
-      {search.isFetchNextPageError && !search.isFetching && (
+      {query.isFetchingNextPage && <Spinner />}
+      {query.isFetchNextPageError && !query.isFetching && (
         <InlineError
-          message={describeError(search.error)}
-          onRetry={() => void search.fetchNextPage()}
+          message={describeError(query.error)}
+          onRetry={() => void query.fetchNextPage()}
         />
       )}
     </View>
