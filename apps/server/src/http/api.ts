@@ -5,14 +5,19 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 
 import { serveAccount } from "../account/accountRoutes";
 import { serveAuth } from "../auth/authRoutes";
+import { serveBilling } from "../billing/billingRoutes";
+import { serveExports } from "../exports/exportRoutes";
 import { serveFeed } from "../feed/feedRoutes";
 import { serveJournals } from "../journals/journalRoutes";
 import { serveMatrix } from "../matrix/matrixRoutes";
 import { servePapers } from "../papers/paperRoutes";
 import { serveSearch } from "../search/searchRoutes";
 import type { Services } from "../services";
+import { serveShares } from "../shares/shareRoutes";
+import { serveSync } from "../sync/syncRoutes";
 import { serveTaxonomy } from "../taxonomy/taxonomyRoutes";
 import { serveTopics } from "../topics/topicRoutes";
+import { serveAssociationFiles } from "./associationFiles";
 import { replyWithError } from "./errorReplies";
 import { createServe } from "./serve";
 import { serveWebApp } from "./webApp";
@@ -29,6 +34,10 @@ const SUBJECTS = [
   serveMatrix,
   serveJournals,
   serveSearch,
+  serveSync,
+  serveShares,
+  serveExports,
+  serveBilling,
 ];
 
 /** Browsers keep the token in web storage, so no script but our own may run. */
@@ -74,6 +83,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     return { status: "ok" as const };
   });
   for (const serveSubject of SUBJECTS) serveSubject(serve, services);
+  serveAssociationFiles(app, settings);
   await serveWebApp(app, settings.WEB_ROOT);
   return app;
 }

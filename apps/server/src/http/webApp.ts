@@ -21,7 +21,8 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
   }
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === "GET" && request.headers.accept?.includes("text/html");
-    if (root && wantsPage) return reply.sendFile("index.html");
+    // `noindex` keeps a publicly posted share link out of search engines.
+    if (root && wantsPage) return reply.header("x-robots-tag", "noindex").sendFile("index.html");
     throw new Refusal("not_found", "There is nothing at this address.");
   });
 }
