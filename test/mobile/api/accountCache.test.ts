@@ -1,4 +1,5 @@
 import { openAccountCache } from "@/api/cache/accountCache";
+import { queryKeys } from "@/api/queryKeys";
 
 import { createMemoryStorage } from "../support/memoryServices";
 
@@ -41,16 +42,18 @@ test.each(['{"queryKey":["fe', "null", '{"queryKey":7}', ""])(
 test.each([
   ["the budget", Infinity, 2_000_000],
   ["a full device", 450_000, 450_000],
-])("%s evicts the oldest large queries and nothing else", async (_, capacity, limit) => {
+])("%s evicts the oldest inessential queries and nothing else", async (_, capacity, limit) => {
   const storage = createMemoryStorage(capacity);
   await storage.setItem("lamella.appearance", "dark");
-  await store(storage, [["filters", { levels: [1] }]]);
+  const cache = await openAccountCache(storage, "ada");
+  cache.queryClient.setQueryData(queryKeys.me, { role: "surgeon" });
+  await cache.close();
   await store(
     storage,
     Array.from({ length: 30 }, (_, index) => [`paper${index}`, "x".repeat(100_000)]),
   );
   const kept = Object.keys(await afterRestart(storage));
-  expect(kept).toEqual(expect.arrayContaining(["filters", "paper28", "paper29"]));
+  expect(kept).toEqual(expect.arrayContaining(["me", "paper28", "paper29"]));
   expect(kept).not.toContain("paper0");
   expect(storage.size()).toBeLessThanOrEqual(limit);
   expect(storage.values.get("lamella.appearance")).toBe("dark");

@@ -16,4 +16,13 @@ export function servePapers(serve: Serve, { db }: Services): void {
     if (!row) throw new Refusal("not_found", "Lamella doesn't hold that paper.");
     return row.paper;
   });
+
+  serve(routes.readPaperBatch, async ({ body }) => {
+    const rows = await queryRows<{ paper: PaperDetail }>(
+      db,
+      sql`select ${paperDetailJson} as paper from papers p
+          where pmid = any(${sql.param(body.pmids)}) order by pmid`,
+    );
+    return rows.map((row) => row.paper);
+  });
 }

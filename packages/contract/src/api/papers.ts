@@ -78,6 +78,8 @@ export type PaperDetail = z.infer<typeof paperDetailSchema>;
 
 export const paperParamsSchema = z.object({ pmid: pmidSchema });
 
+export const MAX_PAPERS_PER_BATCH = 50;
+
 export const paperRoutes = {
   readPaper: defineRoute({
     method: "GET",
@@ -85,5 +87,17 @@ export const paperRoutes = {
     summary: "Read a paper with its abstract",
     params: paperParamsSchema,
     response: paperDetailSchema,
+  }),
+  // POST keeps a user's reading list out of URLs, which proxies log.
+  readPaperBatch: defineRoute({
+    method: "POST",
+    path: "/papers/batch",
+    summary: "Read several papers with their abstracts, omitting unknown PMIDs",
+    body: z.object({
+      pmids: z
+        .array(pmidSchema)
+        .max(MAX_PAPERS_PER_BATCH, `Ask for ${MAX_PAPERS_PER_BATCH} papers or fewer at a time.`),
+    }),
+    response: z.array(paperDetailSchema),
   }),
 };

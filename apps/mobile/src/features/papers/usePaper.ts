@@ -3,8 +3,11 @@ import { StackActions, useNavigation, useRoute } from "@react-navigation/native"
 import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
 
+import { isPaperDetail } from "@/api/cache/storedPaper";
 import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/hooks/useApi";
+
+import { useAccountCache } from "./useAccountCache";
 
 /** What each pressed row knew. It would not fit in the route, which is also the paper's link. */
 const pressedPapers = new Map<string, Paper>();
@@ -32,16 +35,29 @@ export function useOpenPaper(from?: string): (paper: Paper) => void {
   );
 }
 
+/** Shows the device's copy first, then the server's, which replaces it on the device. */
 export function usePaper(pmid: string): PaperReading {
   const api = useApi();
-  const { data, error, refetch } = useQuery({
-    queryKey: [...queryKeys.paper, pmid],
-    queryFn: () => api.readPaper({ params: { pmid } }),
+  const { papers } = useAccountCache();
+  const stored = useQuery({
+    queryKey: [...queryKeys.paper, "stored", pmid],
+    queryFn: () => papers.readPaper(pmid),
+    gcTime: 0,
   });
+  const fetched = useQuery({
+    queryKey: [...queryKeys.paper, "fetched", pmid],
+    queryFn: async () => {
+      const detail = await api.readPaper({ params: { pmid } });
+      void papers.saveDetails([detail]);
+      return detail;
+    },
+    gcTime: 0,
+  });
+  const paper = fetched.data ?? stored.data ?? pressedPapers.get(pmid);
   return {
-    paper: data ?? pressedPapers.get(pmid),
-    detail: data,
-    error,
-    retry: () => void refetch(),
+    paper,
+    detail: paper && isPaperDetail(paper) ? paper : undefined,
+    error: stored.isPending ? null : fetched.error,
+    retry: () => void fetched.refetch(),
   };
 }
