@@ -4,6 +4,7 @@ import { type RunningLamella, startLamella } from "@lamella/server/start";
 
 import { type CaughtMessage, type MailCatcher, startMailCatcher } from "../mail/mailCatcher";
 import type { PubmedStandIn } from "../pubmed/server";
+import { startStoreStandIns, type StoreStandIns } from "../stores/storeStandIns";
 import { type PaperSource, SAMPLE_SOURCE } from "./paperSource";
 import { startPaperSupply } from "./paperSupply";
 
@@ -27,6 +28,7 @@ export interface Backend {
   services: Services;
   mail: MailCatcher;
   pubmed: PubmedStandIn | undefined;
+  stores: StoreStandIns;
   stop(): Promise<void>;
 }
 
@@ -37,18 +39,20 @@ const STAND_IN_TIMING = { spacingMs: 0, retryDelayMs: 50 };
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { databaseUrl, source = SAMPLE_SOURCE, settings = {}, now = () => new Date() } = options;
   const mail = await startMailCatcher({ inboxPort: options.inboxPort, onMessage: options.onMail });
+  const stores = await startStoreStandIns(now, settings.APP_ID);
   let pubmed: PubmedStandIn | undefined;
   let lamella: RunningLamella | undefined;
 
   async function stop(): Promise<void> {
     await lamella?.stop();
-    await Promise.all([pubmed?.close(), mail.close()]);
+    await Promise.all([pubmed?.close(), mail.close(), stores.close()]);
   }
 
   try {
     if (source !== "live") pubmed = await startPaperSupply(source, databaseUrl, now);
     const serverSettings = readSettings({
       ...settings,
+      ...stores.settings,
       DATABASE_URL: databaseUrl,
       PROCESS_ROLE: "all",
       PORT: String(options.port ?? 0),
@@ -59,7 +63,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       ...(pubmed && { PUBMED_URL: pubmed.baseUrl, PUBMED_EMAIL: OPERATOR_ADDRESS }),
     });
     lamella = await startLamella(serverSettings, { now, callTiming: pubmed && STAND_IN_TIMING });
-    return { url: lamella.url, services: lamella.services, mail, pubmed, stop };
+    return { url: lamella.url, services: lamella.services, mail, pubmed, stores, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -12,6 +12,7 @@ import { onTestFinished } from "vitest";
 import { startMailCatcher } from "../../dev/mail/mailCatcher";
 import { signInCodeOf } from "../../dev/mail/signInCode";
 import { startPubmedStandIn } from "../../dev/pubmed/server";
+import { startStoreStandIns } from "../../dev/stores/storeStandIns";
 import { createTestDatabase } from "./database";
 
 /** A Wednesday, in the week of 2031-03-10. */
@@ -28,15 +29,21 @@ function createClock(start) {
 }
 
 /**
- * The real API on its own database, with real SMTP, a loopback PubMed and a clock that the test
- * moves. Jobs wait until `runJobs`. Everything stops when the test ends.
+ * The real API on its own database, with real SMTP, loopback PubMed and stores, and a clock that
+ * the test moves. Jobs wait until `runJobs`. Everything stops when the test ends.
  */
-export async function startTestServer({ articles = [], at = TEST_NOW, env = {} } = {}) {
+export async function startTestServer({
+  articles = [],
+  at = TEST_NOW,
+  env = {},
+  callTiming = {},
+} = {}) {
   const clock = createClock(at);
-  const [database, mail, pubmed] = await Promise.all([
+  const [database, mail, pubmed, stores] = await Promise.all([
     createTestDatabase(),
     startMailCatcher(),
     startPubmedStandIn({ articles, now: clock.now }),
+    startStoreStandIns(clock.now),
   ]);
   const settings = readSettings({
     DATABASE_URL: database.url,
@@ -44,18 +51,19 @@ export async function startTestServer({ articles = [], at = TEST_NOW, env = {} }
     MAIL_FROM: "Lamella <hello@lamella.test>",
     PUBMED_URL: pubmed.baseUrl,
     PUBMED_EMAIL: "operator@lamella.test",
+    ...stores.settings,
     ...env,
   });
   const logLines = [];
   const services = createServices(settings, {
     now: clock.now,
     log: createLog("debug", { write: (line) => logLines.push(line) }),
-    callTiming: { spacingMs: 0, retryDelayMs: 1 },
+    callTiming: { spacingMs: 0, retryDelayMs: 1, ...callTiming },
   });
   await seedDatabase(services.db);
   const api = await createApi(services);
   onTestFinished(async () => {
-    await Promise.all([api.close(), mail.close(), pubmed.close()]);
+    await Promise.all([api.close(), mail.close(), pubmed.close(), stores.close()]);
     await services.pool.end();
     await database.drop();
   });
@@ -86,6 +94,7 @@ export async function startTestServer({ articles = [], at = TEST_NOW, env = {} }
     clock,
     mail,
     pubmed,
+    stores,
     logLines,
     tasks,
     stranger,

@@ -1,6 +1,7 @@
 import type pg from "pg";
 import type { Logger } from "pino";
 
+import { createStoreClients, type StoreClients } from "./billing/createStoreClients";
 import { openDatabase, type Database } from "./db/database";
 import { createLog } from "./log";
 import { createSmtpMailer, type Mailer } from "./mail/mailer";
@@ -15,6 +16,7 @@ export interface Services {
   pool: pg.Pool;
   pubmed: PubmedClient;
   mailer: Mailer;
+  stores: StoreClients;
   log: Logger;
   now: () => Date;
 }
@@ -41,5 +43,6 @@ export function createServices(settings: Settings, options: ServiceOptions = {})
     ...callTiming,
   });
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
-  return { settings, db, pool, pubmed, mailer, log, now };
+  const stores = createStoreClients(settings, now, callTiming?.timeoutMs);
+  return { settings, db, pool, pubmed, mailer, stores, log, now };
 }

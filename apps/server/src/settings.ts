@@ -2,6 +2,10 @@ import { existsSync } from "node:fs";
 
 import { z } from "zod";
 
+import { buildPrivateKeySchema, checkStoreCredentials } from "./billing/billingSettings";
+
+export const DEFAULT_APP_ID = "app.lamella";
+
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const webAddressSchema = z.url({ protocol: /^https?$/, error: "must be an http(s) address" });
 const fingerprintSchema = z
@@ -26,13 +30,24 @@ const settingsSchema = z.object({
   WEB_ROOT: z.string().optional(),
   CORS_ORIGINS: listSchema.default([]),
   TRUSTED_PROXIES: listSchema.default([]),
-  APP_ID: z.string().default("app.lamella"),
+  APP_ID: z.string().default(DEFAULT_APP_ID),
   APPLE_TEAM_ID: z
     .string()
     .toUpperCase()
     .regex(/^[A-Z0-9]{10}$/, "must be 10 letters or digits")
     .optional(),
   ANDROID_CERT_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)).default([]),
+  PREMIUM_PRODUCT_IDS: listSchema.default(["lamella.premium.monthly"]),
+  ALLOW_SANDBOX_PURCHASES: z.stringbool("must be true or false").default(false),
+  APP_STORE_ISSUER_ID: z.string().optional(),
+  APP_STORE_KEY_ID: z.string().optional(),
+  APP_STORE_PRIVATE_KEY: buildPrivateKeySchema("ec").optional(),
+  APP_STORE_URL: webAddressSchema.default("https://api.storekit.apple.com"),
+  APP_STORE_SANDBOX_URL: webAddressSchema.default("https://api.storekit-sandbox.apple.com"),
+  GOOGLE_PLAY_CLIENT_EMAIL: z.email("must be an email address").optional(),
+  GOOGLE_PLAY_PRIVATE_KEY: buildPrivateKeySchema("rsa").optional(),
+  GOOGLE_PLAY_URL: webAddressSchema.default("https://androidpublisher.googleapis.com"),
+  GOOGLE_PLAY_TOKEN_URL: webAddressSchema.default("https://oauth2.googleapis.com/token"),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 
@@ -54,7 +69,7 @@ function readEnvironment<Shape>(schema: z.ZodType<Shape>, env: Environment): Sha
 }
 
 export function readSettings(env: Environment): Settings {
-  return readEnvironment(settingsSchema, env);
+  return readEnvironment(settingsSchema.superRefine(checkStoreCredentials), env);
 }
 
 /** For commands that need nothing but the database. */

@@ -49,3 +49,8 @@ export async function createAccount(backend, profile) {
   const call = apiCaller(backend, token);
   return { email, token, call, user: profile ? await call("PATCH", "/me", profile) : user };
 }
+
+/** Buys Premium for an account from `createAccount`, and returns the updated user. */
+export function grantPremium({ call, user }) {
+  return call("POST", "/billing/verify", { store: "google", receipt: `dev-purchase.${user.id}` });
+}

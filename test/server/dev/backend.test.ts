@@ -3,6 +3,7 @@ import { afterEach, beforeEach, expect, test } from "vitest";
 import { signInCodeOf } from "../../../dev/mail/signInCode";
 import { startBackend } from "../../../dev/run/startBackend";
 import { createTestDatabase } from "../../support/database";
+import { buildHideBody } from "../../support/edits";
 
 const PATIENCE = { timeout: 50_000, interval: 200 };
 
@@ -59,7 +60,7 @@ test("samples follow the clock past midnight and a restart, and users lose nothi
 
   const { items } = await call("GET", "/feed");
   expect(items.some(({ paper }) => paper.journal.impactFactor > 0)).toBe(true);
-  await call("PUT", `/hidden/${items[0].paper.pmid}`);
+  await call("POST", "/sync", buildHideBody(items[0].paper.pmid));
   const { cards } = await readFeed();
   expect(cards).toContainEqual(expect.stringContaining("topic"));
 

@@ -6,6 +6,7 @@ import type { Queryable } from "../db/database";
 export interface Jobs {
   ingest: object;
   queueDueSearches: object;
+  recheckPurchases: object;
   refreshPapers: object;
   runSearch: { searchId: number };
   sweep: object;

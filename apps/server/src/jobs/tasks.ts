@@ -1,3 +1,4 @@
+import { recheckPurchases } from "../billing/recheckPurchases";
 import { ingest } from "../ingest/ingest";
 import { refreshPapers } from "../ingest/refreshPapers";
 import type { Services } from "../services";
@@ -12,6 +13,7 @@ type Tasks = { [Name in keyof Jobs]: (job: Jobs[Name]) => Promise<void> };
 export const SCHEDULE: Partial<Record<keyof Jobs, string>> = {
   ingest: "5 */6 * * *",
   queueDueSearches: "* * * * *",
+  recheckPurchases: "* * * * *",
   refreshPapers: "20 * * * *",
   sweep: "35 * * * *",
 };
@@ -20,6 +22,7 @@ export function tasksFor(services: Services): Tasks {
   return {
     ingest: () => ingest(services),
     queueDueSearches: () => queueDueSearches(services),
+    recheckPurchases: () => recheckPurchases(services),
     refreshPapers: () => refreshPapers(services),
     runSearch: ({ searchId }) => runSearch(services, searchId),
     sweep: () => sweep(services),
