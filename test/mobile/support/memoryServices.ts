@@ -47,6 +47,7 @@ export function createMemoryServices() {
       },
     },
     haptics: { tick: jest.fn() },
+    fileSharing: { shareFile: jest.fn(async () => {}) },
     links: { open: jest.fn(async () => {}) },
   };
 }

@@ -1,6 +1,8 @@
 import type { Connectivity } from "./connectivity";
+import type { FileSharing } from "./fileSharing";
 import type { Haptics } from "./haptics";
 import type { Links } from "./links";
+import type { PurchaseService } from "./purchases";
 import type { TokenStore } from "./tokenStore";
 
 export interface KeyValueStorage {
@@ -22,6 +24,9 @@ export interface AppServices {
   connectivity: Connectivity;
   links: Links;
   haptics: Haptics;
+  fileSharing: FileSharing;
+  /** Undefined in a build without store billing. */
+  purchases?: PurchaseService;
   /** A quiet line about this build, shown with the papers. */
   notice?: string;
 }

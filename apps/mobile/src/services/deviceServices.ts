@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import type { AppServices } from "./appServices";
 import { browserConnectivity, phoneConnectivity } from "./connectivity";
+import { browserFileSharing, phoneFileSharing } from "./fileSharing";
 import { deviceHaptics } from "./haptics";
 import { browserLinks, phoneLinks } from "./links";
 import { browserTokenStore, phoneTokenStore } from "./tokenStore";
@@ -19,7 +20,17 @@ function readApiUrl(): string {
 export function createDeviceServices(): AppServices {
   const adapters =
     Platform.OS === "web"
-      ? { tokenStore: browserTokenStore, connectivity: browserConnectivity, links: browserLinks }
-      : { tokenStore: phoneTokenStore, connectivity: phoneConnectivity, links: phoneLinks };
+      ? {
+          tokenStore: browserTokenStore,
+          connectivity: browserConnectivity,
+          links: browserLinks,
+          fileSharing: browserFileSharing,
+        }
+      : {
+          tokenStore: phoneTokenStore,
+          connectivity: phoneConnectivity,
+          links: phoneLinks,
+          fileSharing: phoneFileSharing,
+        };
   return { apiUrl: readApiUrl(), storage: AsyncStorage, haptics: deviceHaptics, ...adapters };
 }

@@ -1,11 +1,10 @@
-import { type Plan, PLAN_LIMITS } from "@lamella/contract";
+import { PLAN_LIMITS } from "@lamella/contract";
 
 import { useMe } from "@/features/account/useMe";
 
 import { useTopics } from "./useTopics";
 
 export interface TopicAllowance {
-  plan: Plan;
   used: number;
   limit: number;
 }
@@ -14,7 +13,5 @@ export interface TopicAllowance {
 export function useTopicAllowance(): TopicAllowance | undefined {
   const plan = useMe().data?.plan;
   const topics = useTopics().data;
-  return plan && topics
-    ? { plan, used: topics.length, limit: PLAN_LIMITS[plan].topics }
-    : undefined;
+  return plan && topics ? { used: topics.length, limit: PLAN_LIMITS[plan].topics } : undefined;
 }

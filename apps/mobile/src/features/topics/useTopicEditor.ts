@@ -3,6 +3,7 @@ import { type Topic, type TopicDraft, topicDraftSchema } from "@lamella/contract
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { showFormError } from "@/api/showFormError";
+import { usePlanRefusalHandler } from "@/features/premium/usePlanGate";
 
 import { useSaveTopic } from "./topicActions";
 
@@ -15,6 +16,7 @@ interface TopicEditor {
 
 export function useTopicEditor(topic: Topic | undefined): TopicEditor {
   const saveTopic = useSaveTopic(topic?.id);
+  const handlePlanRefusal = usePlanRefusalHandler();
   const form = useForm({
     resolver: zodResolver(topicDraftSchema),
     defaultValues: {
@@ -23,7 +25,10 @@ export function useTopicEditor(topic: Topic | undefined): TopicEditor {
       subspecialtyId: topic?.subspecialtyId ?? null,
     },
   });
-  const onError = (error: Error): void => showFormError(form.setError, error, ["name", "query"]);
+
+  function onError(error: Error): void {
+    if (!handlePlanRefusal(error)) showFormError(form.setError, error, ["name", "query"]);
+  }
 
   return {
     form,

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AccountCard } from "@/components/account/AccountCard";
 import { AppearanceRow } from "@/components/account/AppearanceRow";
 import { SignOutRow } from "@/components/account/SignOutRow";
+import { PremiumRow } from "@/components/premium/PremiumRow";
 import { Header, LargeTitle, ListGroup, ListRow, Screen, ScrollBody } from "@/components/shared";
 import { useTopicAllowance } from "@/features/topics/useTopicAllowance";
 
@@ -17,6 +18,9 @@ export function YouScreen(): ReactElement {
       <Header leading={<LargeTitle title={t("navigation:You")} />} />
       <ScrollBody>
         <AccountCard />
+        <ListGroup>
+          <PremiumRow />
+        </ListGroup>
         <ListGroup>
           <ListRow
             icon="person-outline"
