@@ -13,6 +13,7 @@ import { AppNavigation } from "@/navigation/AppNavigation";
 import type { AppServices } from "@/services/appServices";
 import { createRuntime, RuntimeContext } from "@/services/runtime";
 import { useSessionStore } from "@/stores/sessionStore";
+import { useBackgroundSync } from "@/sync/useBackgroundSync";
 import { ThemeProvider } from "@/theme";
 import { fonts } from "@/theme/fonts";
 
@@ -25,6 +26,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
   const { isRestored, session } = useSessionStore();
 
   useEffect(() => runtime.start(), [runtime]);
+  useBackgroundSync(session?.sync);
 
   if (!isRestored || !(hasFonts || fontError)) return null;
   return (

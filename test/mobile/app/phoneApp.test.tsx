@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { queryKeys } from "@/api/queryKeys";
 import { App } from "@/App";
-import { createSessionKeeper } from "@/features/auth/sessionKeeper";
+import { createRuntime } from "@/services/runtime";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { createMemoryServices } from "../support/memoryServices";
@@ -40,7 +40,7 @@ test("signing in stores the token and opens onboarding", async () => {
 
 test("after a restart with no network, stored data shows and no call is made", async () => {
   const services = createMemoryServices();
-  await createSessionKeeper(services).begin("token", someUser);
+  await createRuntime(services).sessionKeeper.begin("token", someUser);
   const { cache } = useSessionStore.getState().session;
   cache.queryClient.setQueryData(queryKeys.topics, [
     {

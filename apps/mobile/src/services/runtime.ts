@@ -1,10 +1,17 @@
+import type { PlanLimitName } from "@lamella/contract";
+import {
+  createNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
+} from "@react-navigation/native";
 import { createContext, use } from "react";
 
 import { type Api, createApiClient } from "@/api/apiClient";
 import { createConnection } from "@/api/connection";
 import { refetchOnForeground } from "@/api/queryClient";
 import { createSessionKeeper, type SessionKeeper } from "@/features/auth/sessionKeeper";
+import type { RootStackParamList } from "@/navigation/types";
 import { useSessionStore } from "@/stores/sessionStore";
+import { openAccountSync } from "@/sync/accountSync";
 
 import type { AppServices } from "./appServices";
 
@@ -13,12 +20,17 @@ export interface Runtime {
   services: AppServices;
   api: Api;
   sessionKeeper: SessionKeeper;
+  /** For navigation from outside a screen, such as from a toast. */
+  navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>;
   /** Returns a way to stop. */
   start(): () => void;
 }
 
 export function createRuntime(services: AppServices): Runtime {
-  const sessionKeeper = createSessionKeeper(services);
+  const navigationRef = createNavigationContainerRef<RootStackParamList>();
+  const sessionKeeper = createSessionKeeper(services, (userId, cache) =>
+    openAccountSync({ userId, cache, storage: services.storage, api, openPaywall }),
+  );
   const connection = createConnection(services.apiUrl, services.connectivity);
   const api = createApiClient({
     baseUrl: services.apiUrl,
@@ -27,13 +39,17 @@ export function createRuntime(services: AppServices): Runtime {
     onUnauthorized: () => void sessionKeeper.lapse(),
   });
 
+  function openPaywall(limit: PlanLimitName): void {
+    navigationRef.navigate("Paywall", { limit });
+  }
+
   function start(): () => void {
     const stops = [connection.start(), refetchOnForeground()];
     void sessionKeeper.restore();
     return () => stops.forEach((stop) => stop());
   }
 
-  return { services, api, sessionKeeper, start };
+  return { services, api, sessionKeeper, navigationRef, start };
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

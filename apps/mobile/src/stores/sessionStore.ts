@@ -1,12 +1,14 @@
 import { create } from "zustand";
 
 import type { AccountCache } from "@/api/cache/accountCache";
+import type { AccountSync } from "@/sync/engine/syncEngine";
 
 export interface Session {
   token: string;
   userId: string;
   onboarded: boolean;
   cache: AccountCache;
+  sync: AccountSync;
 }
 
 interface SessionState {

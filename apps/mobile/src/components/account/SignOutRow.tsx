@@ -3,28 +3,39 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog, ListRow } from "@/components/shared";
 import { useSignOut } from "@/features/auth/authActions";
+import { useSyncEngine, useSyncStatus } from "@/sync";
 
 export function SignOutRow(): ReactElement {
-  const { t } = useTranslation("you");
+  const { t } = useTranslation(["you", "sync"]);
   const signOut = useSignOut();
-  const [isAsking, setAsking] = useState(false);
+  const engine = useSyncEngine();
+  const { pendingCount: count } = useSyncStatus();
+  const [isDialogVisible, setDialogVisible] = useState(false);
+  const hasUnsentEdits = count > 0;
+
+  function openDialog(): void {
+    // If the queue drains while the dialog is open, the warning disappears.
+    engine.requestSync();
+    setDialogVisible(true);
+  }
+
   return (
     <>
       <ListRow
         destructive
         icon="log-out-outline"
         label={t("signOut.action")}
-        onPress={() => setAsking(true)}
+        onPress={openDialog}
       />
       <ConfirmDialog
         destructive
-        visible={isAsking}
-        title={t("signOut.title")}
-        message={t("signOut.message")}
-        confirmLabel={t("signOut.action")}
+        visible={isDialogVisible}
+        title={hasUnsentEdits ? t("sync:signOut.title", { count }) : t("signOut.title")}
+        message={hasUnsentEdits ? t("sync:signOut.message", { count }) : t("signOut.message")}
+        confirmLabel={hasUnsentEdits ? t("sync:signOut.action") : t("signOut.action")}
         loading={signOut.isPending}
         onConfirm={() => signOut.mutate()}
-        onClose={() => setAsking(false)}
+        onClose={() => setDialogVisible(false)}
       />
     </>
   );

@@ -8,10 +8,11 @@ import { View } from "react-native";
 import { Button, Text } from "@/components/primitives";
 import { EmptyState, PullToRefresh, SectionLabel } from "@/components/shared";
 import { SearchField } from "@/components/shared/SearchField";
-import { type JournalLine, linesOf } from "@/features/journals/journalLines";
+import { favoriteIdsOf, type JournalLine, linesOf } from "@/features/journals/journalLines";
 import { createJournalSearch } from "@/features/journals/searchJournals";
 import { useFavorites } from "@/features/journals/useFavorites";
 import { usePull } from "@/features/matrix/usePull";
+import { useSyncStatus } from "@/sync";
 import { themedStyles } from "@/theme";
 
 import { JournalRow } from "./JournalRow";
@@ -29,8 +30,9 @@ export function JournalList({ journals, week, onRefresh }: JournalListProps): Re
   const styles = useStyles();
   const navigation = useNavigation();
   const list = useRef<FlashListRef<JournalLine>>(null);
-  const { favoriteIds, setFavorite } = useFavorites(journals);
-  const [leading, setLeading] = useState(favoriteIds);
+  const { favoriteIds, setFavorite } = useFavorites();
+  const { hasSynced } = useSyncStatus();
+  const [leading, setLeading] = useState(() => (hasSynced ? favoriteIds : favoriteIdsOf(journals)));
   const [text, setText] = useState("");
   const find = useMemo(() => createJournalSearch(journals), [journals]);
   const lines = useMemo(() => linesOf(find(text), leading), [find, text, leading]);

@@ -1,10 +1,11 @@
 import { type User, userSchema } from "@lamella/contract";
 
-import { openAccountCache } from "@/api/cache/accountCache";
+import { type AccountCache, openAccountCache } from "@/api/cache/accountCache";
 import { queryKeys } from "@/api/queryKeys";
 import type { AppServices } from "@/services/appServices";
 import { readStored } from "@/services/readStored";
 import { type Session, useSessionStore } from "@/stores/sessionStore";
+import type { AccountSync } from "@/sync/engine/syncEngine";
 
 const ACCOUNT_KEY = "lamella.account.v1";
 
@@ -24,12 +25,17 @@ export interface SessionKeeper {
 }
 
 /** Writes are allowed to fail: on a full device the session still lasts until the app closes. */
-export function createSessionKeeper({
-  storage,
-  tokenStore,
-}: Pick<AppServices, "storage" | "tokenStore">): SessionKeeper {
+export function createSessionKeeper(
+  { storage, tokenStore }: Pick<AppServices, "storage" | "tokenStore">,
+  openSync: (userId: string, cache: AccountCache) => Promise<AccountSync>,
+): SessionKeeper {
+  /** Outlives a lapse, so that `end` still erases the account if the sign-out request got a 401. */
+  let accountStores: Pick<Session, "cache" | "sync"> | undefined;
+
   async function open(token: string, { id, onboarded }: Account): Promise<Session> {
-    return { token, userId: id, onboarded, cache: await openAccountCache(storage, id) };
+    const cache = await openAccountCache(storage, id);
+    accountStores = { cache, sync: await openSync(id, cache) };
+    return { token, userId: id, onboarded, ...accountStores };
   }
 
   function remember({ id, onboarded }: Account): Promise<void> {
@@ -37,12 +43,14 @@ export function createSessionKeeper({
   }
 
   async function leave(hasLapsed: boolean): Promise<void> {
-    const cache = useSessionStore.getState().session?.cache;
+    const stores = accountStores ? [accountStores.sync, accountStores.cache] : [];
     await Promise.allSettled([
       tokenStore.clear(),
       storage.removeItem(ACCOUNT_KEY),
-      hasLapsed ? cache?.close() : cache?.erase(),
+      ...stores.map((store) => (hasLapsed ? store.close() : store.erase())),
     ]);
+    // A 401 for a request that was in flight during sign-out is not a lapse.
+    if (hasLapsed && !useSessionStore.getState().session) return;
     useSessionStore.setState({ session: null, hasLapsed });
   }
 

@@ -7,6 +7,7 @@ import {
 
 import { queryKeys } from "@/api/queryKeys";
 import { useApi } from "@/hooks/useApi";
+import { useSyncEngine } from "@/sync";
 
 import type { FeedSubject } from "./feedSubject";
 import type { FeedFilters } from "./useFeedFilters";
@@ -30,6 +31,7 @@ export function useFeedPages({
   subject,
 }: FeedScope): UseInfiniteQueryResult<InfiniteData<FeedPage>> {
   const api = useApi();
+  const engine = useSyncEngine();
   const query = {
     week,
     levels: levels.join() || undefined,
@@ -39,8 +41,11 @@ export function useFeedPages({
   };
   return useInfiniteQuery({
     queryKey: [...PAGES_KEY, query],
-    queryFn: ({ pageParam }) =>
-      api.readFeed({ query: { ...query, cursor: pageParam ?? undefined } }),
+    queryFn: ({ pageParam }) => {
+      // The device's hides filter these pages, so they must be as fresh as the pages.
+      if (!pageParam) engine.requestSync();
+      return api.readFeed({ query: { ...query, cursor: pageParam ?? undefined } });
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     refetchOnMount: subject ? "always" : true,

@@ -1,6 +1,7 @@
-import { useJournals } from "./useJournals";
+import { useRecords, useSyncStatus } from "@/sync";
 
-/** Undefined until the journals are known. */
+/** Undefined until the device has pulled the account's favorites. */
 export function useFavoriteJournalCount(): number | undefined {
-  return useJournals().data?.filter((journal) => journal.favorite).length;
+  const favorites = useRecords("favoriteJournal");
+  return useSyncStatus().hasSynced ? favorites.size : undefined;
 }

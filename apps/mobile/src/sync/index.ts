@@ -1,0 +1,2 @@
+export type { SyncEngine, SyncStatus } from "./engine/types";
+export { useRecord, useRecords, useSyncEngine, useSyncStatus } from "./hooks";
