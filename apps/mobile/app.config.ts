@@ -17,9 +17,34 @@ function withLargerStorage(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Declares universal links and App Links for the host of `apiUrl`. Both require HTTPS. */
+function withAppLinks(config: ExpoConfig, apiUrl: string | undefined): ExpoConfig {
+  if (!apiUrl?.startsWith("https://")) return config;
+  const { hostname } = new URL(apiUrl);
+  return {
+    ...config,
+    ios: {
+      ...config.ios,
+      associatedDomains: [`applinks:${hostname}`, `webcredentials:${hostname}`],
+    },
+    android: {
+      ...config.android,
+      intentFilters: [
+        {
+          action: "VIEW",
+          autoVerify: true,
+          category: ["BROWSABLE", "DEFAULT"],
+          data: [{ scheme: "https", host: hostname, pathPrefix: "/app/" }],
+        },
+      ],
+    },
+  };
+}
+
 /** `assets` is the path of the assets folder from the project that Expo runs in. */
 export function describeApp(assets: string): ExpoConfig {
-  return withLargerStorage({
+  const apiUrl = process.env.LAMELLA_API_URL?.trim();
+  const config = withLargerStorage({
     name: "Lamella",
     slug: "lamella",
     scheme: "lamella",
@@ -52,8 +77,9 @@ export function describeApp(assets: string): ExpoConfig {
         },
       ],
     ],
-    extra: { apiUrl: process.env.LAMELLA_API_URL },
+    extra: { apiUrl },
   });
+  return withAppLinks(config, apiUrl);
 }
 
 export default (): ExpoConfig => describeApp("./assets");

@@ -1,15 +1,24 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { useReopenSharedList } from "@/features/sharing/pendingShare";
+import { useAuthStage } from "@/features/sharing/useAuthStage";
 import { OnboardingScreen } from "@/screens/auth/OnboardingScreen";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
+import { CollectionScreen } from "@/screens/CollectionScreen";
+import { ExportScreen } from "@/screens/ExportScreen";
 import { FilteredFeedScreen } from "@/screens/FilteredFeedScreen";
 import { InterestsScreen } from "@/screens/InterestsScreen";
+import { LibrarySearchScreen } from "@/screens/LibrarySearchScreen";
+import { NoteEditorScreen } from "@/screens/NoteEditorScreen";
 import { PaperDetailScreen } from "@/screens/PaperDetailScreen";
+import { PaywallScreen } from "@/screens/PaywallScreen";
 import { SearchScreen } from "@/screens/SearchScreen";
+import { ShareCollectionScreen } from "@/screens/ShareCollectionScreen";
+import { SharedListScreen } from "@/screens/SharedListScreen";
 import { TopicEditorScreen } from "@/screens/TopicEditorScreen";
+import { TopicMatchesScreen } from "@/screens/TopicMatchesScreen";
 import { TopicsScreen } from "@/screens/TopicsScreen";
-import { useSessionStore } from "@/stores/sessionStore";
 
 import { Tabs } from "./Tabs";
 import type { RootStackParamList } from "./types";
@@ -17,18 +26,21 @@ import type { RootStackParamList } from "./types";
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
-  const session = useSessionStore((state) => state.session);
+  const authStage = useAuthStage();
+  useReopenSharedList();
+
+  // No screen is a native modal, because on iOS it would cover the `ToastHost`.
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       // A link that was opened while signed out is followed after sign-in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >
-      {!session && <Stack.Screen name="SignIn" component={SignInScreen} />}
-      {session?.onboarded === false && (
+      {authStage === "signedOut" && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {authStage === "onboarding" && (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
-      {session?.onboarded && (
+      {authStage === "signedIn" && (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="PaperDetail" component={PaperDetailScreen} />
@@ -37,8 +49,21 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Topics" component={TopicsScreen} />
           <Stack.Screen name="TopicEditor" component={TopicEditorScreen} />
           <Stack.Screen name="Interests" component={InterestsScreen} />
+          <Stack.Screen name="Collection" component={CollectionScreen} />
+          <Stack.Screen name="LibrarySearch" component={LibrarySearchScreen} />
+          <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+          <Stack.Screen name="TopicMatches" component={TopicMatchesScreen} />
+          <Stack.Screen name="ShareCollection" component={ShareCollectionScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
         </>
       )}
+      <Stack.Screen
+        name="SharedList"
+        component={SharedListScreen}
+        // Removes the route when the stage changes, so that the next stage's first screen opens.
+        navigationKey={authStage}
+      />
     </Stack.Navigator>
   );
 }

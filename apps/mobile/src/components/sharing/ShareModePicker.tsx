@@ -1,0 +1,26 @@
+import { SHARE_MODES, type ShareMode } from "@lamella/contract";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { OptionList, SectionLabel } from "@/components/shared";
+
+interface ShareModePickerProps {
+  mode: ShareMode;
+  onChange: (mode: ShareMode) => void;
+}
+
+export function ShareModePicker({ mode, onChange }: ShareModePickerProps): ReactElement {
+  const { t } = useTranslation("sharing");
+  const options = SHARE_MODES.map((value) => ({
+    value,
+    label: t(`mode.${value}.label`),
+    description: t(`mode.${value}.description`),
+  }));
+  return (
+    <View>
+      <SectionLabel label={t("permission")} />
+      <OptionList options={options} selected={[mode]} onSelect={onChange} />
+    </View>
+  );
+}

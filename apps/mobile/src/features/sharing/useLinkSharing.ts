@@ -1,0 +1,28 @@
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { Share } from "react-native";
+
+import { showToast } from "@/components/shared";
+
+interface LinkSharing {
+  copyLink: (url: string) => Promise<void>;
+  shareLink: (title: string, url: string) => Promise<void>;
+}
+
+export function useLinkSharing(): LinkSharing {
+  const { t } = useTranslation("paper");
+
+  async function copyLink(url: string): Promise<void> {
+    const isCopied = await setStringAsync(url).catch(() => false);
+    showToast({ message: t(isCopied ? "copy.linkDone" : "copy.failed") });
+  }
+
+  async function shareLink(title: string, url: string): Promise<void> {
+    await Share.share({ title, message: `${title}\n${url}` }).catch(async (error: Error) => {
+      // A browser rejects both when the user cancels and when it has no share sheet.
+      if (error.name !== "AbortError") await copyLink(url);
+    });
+  }
+
+  return { copyLink, shareLink };
+}
