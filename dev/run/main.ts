@@ -6,11 +6,13 @@ import { unwrapError } from "@lamella/server/log";
 
 import type { CaughtMessage } from "../mail/mailCatcher";
 import { signInCodeOf } from "../mail/signInCode";
+import { SAMPLE_EMAIL } from "../samples/sampleAccount";
 import { ensureDatabase } from "./devDatabase";
 import { planDevRun } from "./devPlan";
 import { type AppSettings, runExpo } from "./expo";
 import { SAMPLE_SOURCE } from "./paperSource";
 import { readFreePort } from "./ports";
+import { seedSampleAccount } from "./seedSampleAccount";
 import { startBackend } from "./startBackend";
 
 const stopRequested = new Promise((resolve) => {
@@ -63,10 +65,14 @@ async function main(): Promise<void> {
     settings: { ...env, CORS_ORIGINS: [...appOrigins, env.CORS_ORIGINS].join(",") },
   });
   try {
+    // Sample topics would keep querying the real PubMed.
+    const hasSampleAccount = source !== "live";
+    if (hasSampleAccount) await seedSampleAccount(backend.services);
     printAddresses({
       "App": appOrigins[0],
       "API": backend.url,
       "Mail inbox": backend.mail.inboxUrl,
+      "Sample account": hasSampleAccount ? SAMPLE_EMAIL : undefined,
       "PubMed stand-in": backend.pubmed?.baseUrl,
       "Papers": description,
       "Database": new URL(databaseUrl).pathname.slice(1),
