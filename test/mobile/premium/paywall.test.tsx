@@ -29,14 +29,14 @@ function createWrapper(runtime, queryClient = createQueryClient()) {
 }
 
 test("a build without a PurchaseService says that purchases are unavailable", async () => {
-  await render(<PaywallContent user={someUser} />, { wrapper: createWrapper({ services: {} }) });
+  render(<PaywallContent user={someUser} />, { wrapper: createWrapper({ services: {} }) });
   expect(await screen.findByText("Purchases aren't available in this build.")).toBeTruthy();
   expect(screen.queryByRole("button")).toBeNull();
 });
 
 test("a Premium user at a limit sees the limit and no purchase button", async () => {
   const wrapper = createWrapper({ services: { purchases: {} } });
-  await render(<PaywallContent user={PREMIUM_USER} limit="topics" />, { wrapper });
+  render(<PaywallContent user={PREMIUM_USER} limit="topics" />, { wrapper });
   expect(await screen.findByText(/Premium tracks up to 25 topics/)).toBeTruthy();
   expect(screen.getByRole("button")).toHaveAccessibleName("Done");
 });
@@ -61,7 +61,7 @@ test.each([
   verifyPurchase.mockRejectedValueOnce(new UnreachableError("offline"));
   const queryClient = createQueryClient();
   const wrapper = createWrapper({ api: { verifyPurchase }, services: { storage } }, queryClient);
-  await renderHook(usePendingPurchaseRetry, { wrapper });
+  renderHook(usePendingPurchaseRetry, { wrapper });
   await waitFor(() => expect(verifyPurchase).toHaveBeenCalledTimes(1));
 
   setActive(false);

@@ -21,13 +21,13 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<"Paywall">)
   return (
     <Screen>
       <Header {...back} />
-      <ScrollBody>
-        {me.data ? (
-          <PaywallContent user={me.data} limit={limit} onClose={closePaywall} />
-        ) : (
+      {me.data ? (
+        <PaywallContent user={me.data} limit={limit} onClose={closePaywall} />
+      ) : (
+        <ScrollBody>
           <PendingList query={me} />
-        )}
-      </ScrollBody>
+        </ScrollBody>
+      )}
     </Screen>
   );
 }

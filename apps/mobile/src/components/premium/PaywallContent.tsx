@@ -1,15 +1,14 @@
 import type { PlanLimitName, User } from "@lamella/contract";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button, Text } from "@/components/primitives";
-import { Banner, showToast } from "@/components/shared";
+import { Banner, ScrollBody, showToast } from "@/components/shared";
 import { buildPaywallHeading } from "@/features/premium/paywallHeading";
 import { useServices } from "@/hooks/useServices";
-import { themedStyles } from "@/theme";
 
 import { CheckoutPanel } from "./CheckoutPanel";
+import { PaywallFooter } from "./PaywallFooter";
 import { PaywallHero } from "./PaywallHero";
 import { PlanComparison } from "./PlanComparison";
 
@@ -20,9 +19,7 @@ interface PaywallContentProps {
 }
 
 export function PaywallContent({ user, limit, onClose }: PaywallContentProps): ReactElement {
-  const { t } = useTranslation("premium");
-  const { t: tCommon } = useTranslation("common");
-  const styles = useStyles();
+  const { t } = useTranslation(["premium", "common"]);
   const { purchases } = useServices();
   const [initialPlan] = useState(user.plan);
   const isPremium = user.plan === "premium";
@@ -36,15 +33,17 @@ export function PaywallContent({ user, limit, onClose }: PaywallContentProps): R
 
   return (
     <>
-      <PaywallHero {...buildPaywallHeading(t, user, reachedLimit)} />
-      <PlanComparison reachedLimit={reachedLimit} />
-      <Text variant="meta" tone="quiet" centered>
-        {t("lapse")}
-      </Text>
-      <View style={styles.footer}>
+      <ScrollBody>
+        <PaywallHero {...buildPaywallHeading(t, user, reachedLimit)} />
+        <PlanComparison reachedLimit={reachedLimit} />
+        <Text variant="meta" tone="quiet" centered>
+          {t("lapse")}
+        </Text>
+      </ScrollBody>
+      <PaywallFooter>
         {isPremium && (
           <>
-            <Button kind="secondary" label={tCommon("done")} onPress={onClose} />
+            <Button kind="secondary" label={t("common:done")} onPress={onClose} />
             <Text variant="meta" tone="quiet" centered>
               {t("manage")}
             </Text>
@@ -56,9 +55,7 @@ export function PaywallContent({ user, limit, onClose }: PaywallContentProps): R
         {!isPremium && !purchases && (
           <Banner inset icon="information-circle-outline" message={t("unavailable")} />
         )}
-      </View>
+      </PaywallFooter>
     </>
   );
 }
-
-const useStyles = themedStyles(({ space }) => ({ footer: { gap: space.sm, marginTop: "auto" } }));
