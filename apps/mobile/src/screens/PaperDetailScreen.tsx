@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isRefusal } from "@/api/errors";
+import { CollectionsButton } from "@/components/library/CollectionsButton";
 import { SaveButton } from "@/components/library/SaveButton";
 import { PaperReader } from "@/components/paper/PaperReader";
 import { Button, IconButton } from "@/components/primitives";
@@ -33,6 +34,7 @@ export function PaperDetailScreen({
         {paper && (
           <>
             <IconButton icon="share-outline" label={t("share")} onPress={() => share(paper)} />
+            <CollectionsButton paper={paper} />
             <SaveButton paper={paper} variant="header" />
           </>
         )}

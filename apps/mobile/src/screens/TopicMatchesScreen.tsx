@@ -8,6 +8,7 @@ import { SaveButton } from "@/components/library/SaveButton";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { Button, IconButton } from "@/components/primitives";
 import { Banner, EmptyState, Header, PendingList, Screen } from "@/components/shared";
+import { ListActivity } from "@/components/shared/ListActivity";
 import { PaginationFooter } from "@/components/shared/PaginationFooter";
 import { useTopicMatches } from "@/features/library/useTopicMatches";
 import { usePaperList } from "@/features/papers/paperLists";
@@ -46,38 +47,44 @@ export function TopicMatchesScreen({
       {!isOnline && matches.data && (
         <Banner icon="cloud-offline-outline" message={t("topics.offline")} />
       )}
-      <FlashList
-        data={papers}
-        keyExtractor={({ pmid }) => pmid}
-        renderItem={({ item }) => (
-          <PaperRow
-            paper={item}
-            onOpen={openPaper}
-            maxSummaryLines={2}
-            actions={<SaveButton paper={item} />}
-          />
-        )}
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={2}
-        ListHeaderComponent={
-          <ListTitle
-            title={topic?.name ?? t("topics.untitled")}
-            meta={total ? t("topics.matchCount", { count: total }) : undefined}
-          />
-        }
-        ListEmptyComponent={
-          matches.data && !topic?.searching ? (
-            <EmptyState picture="topics" title={t("topics.empty")} message={t("topics.emptyHint")}>
-              <Button label={t("topics.edit")} onPress={editTopic} />
-            </EmptyState>
-          ) : (
-            <View style={styles.pending}>
-              <PendingList query={matches} />
-            </View>
-          )
-        }
-        ListFooterComponent={<PaginationFooter query={matches} />}
-      />
+      <ListActivity>
+        <FlashList
+          data={papers}
+          keyExtractor={({ pmid }) => pmid}
+          renderItem={({ item }) => (
+            <PaperRow
+              paper={item}
+              onOpen={openPaper}
+              maxSummaryLines={2}
+              actions={<SaveButton paper={item} />}
+            />
+          )}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={2}
+          ListHeaderComponent={
+            <ListTitle
+              title={topic?.name ?? t("topics.untitled")}
+              meta={total ? t("topics.matchCount", { count: total }) : undefined}
+            />
+          }
+          ListEmptyComponent={
+            matches.data && !topic?.searching ? (
+              <EmptyState
+                picture="topics"
+                title={t("topics.empty")}
+                message={t("topics.emptyHint")}
+              >
+                <Button label={t("topics.edit")} onPress={editTopic} />
+              </EmptyState>
+            ) : (
+              <View style={styles.pending}>
+                <PendingList query={matches} />
+              </View>
+            )
+          }
+          ListFooterComponent={<PaginationFooter query={matches} />}
+        />
+      </ListActivity>
     </Screen>
   );
 }

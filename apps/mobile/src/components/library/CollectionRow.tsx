@@ -74,7 +74,7 @@ export function CollectionRow({
             onPress={() => setMenuOpen(true)}
             style={styles.handle}
           >
-            <Icon name="reorder-two-outline" tone="quiet" />
+            <Icon name="reorder-two-outline" size="lg" tone="quiet" />
           </Touchable>
         }
       />

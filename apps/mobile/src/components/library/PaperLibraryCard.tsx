@@ -38,7 +38,11 @@ export function PaperLibraryCard({ paper }: { paper: Paper }): ReactElement {
         <ListRow
           icon="folder-outline"
           label={t(collectionNames.length > 0 ? "paper.savedIn" : "paper.saveToCollection")}
-          value={collectionNames.join(", ")}
+          value={
+            collectionNames.length > 1
+              ? t("paper.savedInCount", { count: collectionNames.length })
+              : collectionNames[0]
+          }
           onPress={() => setPickerOpen(true)}
         />
         <View>

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } 
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ListActivity } from "@/components/shared/ListActivity";
 import type { Collection } from "@/features/library/libraryRecords";
 import { usePaperList } from "@/features/papers/paperLists";
 import { usePapers } from "@/features/papers/usePapers";
@@ -63,19 +64,21 @@ export function SavedPaperList({
 
   return (
     <>
-      <FlashList
-        ref={listRef}
-        data={pmids}
-        keyExtractor={(pmid) => pmid}
-        renderItem={renderItem}
-        // A first row that Undo restores must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={{ paddingBottom }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-      />
+      <ListActivity>
+        <FlashList
+          ref={listRef}
+          data={pmids}
+          keyExtractor={(pmid) => pmid}
+          renderItem={renderItem}
+          // A first row that Undo restores must come into view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          contentContainerStyle={{ paddingBottom }}
+          ListHeaderComponent={header}
+          ListEmptyComponent={emptyState}
+        />
+      </ListActivity>
       {menuPaper && (
         <SavedPaperMenu
           key={menuPaper.pmid}

@@ -77,7 +77,10 @@ export function usePaperActions(pmid: string, paper?: Paper): PaperActions {
     saveNote: (text) => writeChanges(buildNoteChanges(createContext(), text)),
     resolveNoteConflict(conflictId, text) {
       const noteChanges = text === undefined ? [] : buildNoteChanges(createContext(), text);
-      void writeChanges([...noteChanges, { kind: "noteConflict", key: conflictId, value: null }]);
+      void writeWithUndo(
+        [...noteChanges, { kind: "noteConflict", key: conflictId, value: null }],
+        t(text === undefined ? "toast.noteDiscarded" : "toast.noteRecovered"),
+      );
     },
   };
 }
