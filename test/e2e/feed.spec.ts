@@ -1,5 +1,6 @@
 import { shiftDate, weekStartOf } from "@lamella/contract";
 
+import { buildHideBody } from "../support/edits";
 import { headingOf, isFeedCall, pullToRefresh, rowOf, scrollThroughFeed } from "./feedPage";
 import { createAccount } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
@@ -12,10 +13,10 @@ const button = (page, name) => page.getByRole("button", { name, exact: true });
 async function openFeedThatGrows(page, backend) {
   const account = await createAccount(backend, { subspecialties: ["knee"] });
   const [best, second] = (await account.call("GET", "/feed")).items.map(({ paper }) => paper);
-  await account.call("PUT", `/hidden/${best.pmid}`);
+  await account.call("POST", "/sync", buildHideBody(best.pmid));
   await openAppAs(page, account);
   await expect(rowOf(page, second)).toBeVisible();
-  await account.call("DELETE", `/hidden/${best.pmid}`);
+  await account.call("POST", "/sync", buildHideBody(best.pmid, false));
   return { best, second };
 }
 
@@ -76,7 +77,7 @@ test("filters combine, and a feed that they empty offers to clear them", async (
 test("an empty week leads to topics and to last week", async ({ page, backend }) => {
   const account = await createAccount(backend, { subspecialties: ["knee"] });
   const { items } = await account.call("GET", "/feed?limit=100");
-  for (const { paper } of items) await account.call("PUT", `/hidden/${paper.pmid}`);
+  for (const { paper } of items) await account.call("POST", "/sync", buildHideBody(paper.pmid));
   await openAppAs(page, account);
 
   await expect(page.getByText("No matches this week — add a topic")).toBeVisible();

@@ -1,5 +1,6 @@
 import { shiftDate, weekStartOf } from "@lamella/contract";
 
+import { buildFavoriteBody } from "../support/edits";
 import { headingOf, isFeedCall, rowOf, scrollThroughFeed } from "./feedPage";
 import { expect, test } from "./support/fixtures";
 import { signInQuickly } from "./support/signIn";
@@ -51,9 +52,11 @@ test("the favorites filter leads to the journals, then filters and is remembered
   await expect(page).toHaveURL(/matrix\?view=journals/);
 
   const { journalId } = (await call("GET", "/feed")).items[0].paper;
-  await call("PUT", `/journals/${journalId}/favorite`);
+  await call("POST", "/sync", buildFavoriteBody(journalId));
   const { total } = await call("GET", "/feed?favoritesOnly=true");
-  await Promise.all([page.waitForResponse("**/journals"), page.goto("/app/feed")]);
+  await page.reload();
+  await expect(page.getByRole("switch", { checked: true })).toBeVisible();
+  await page.getByRole("tab", { name: "Feed" }).click();
   await pill.click();
   await expect(page.getByText(`· ${total} matching`)).toBeVisible();
   await page.reload();

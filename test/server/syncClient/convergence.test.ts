@@ -55,7 +55,8 @@ const step = fc.oneof(
   buildStepArbitrary(6, "write", { changes }),
   buildStepArbitrary(4, "sync", { fault }),
   buildStepArbitrary(1, "writeDuringSync", { changes, fault }),
-  buildStepArbitrary(2, "kill", { writeCount: fc.nat(8) }),
+  buildStepArbitrary(1, "kill", { writeCount: fc.nat(12) }),
+  buildStepArbitrary(3, "killDuringSync", { writeCount: fc.nat(4) }),
   buildStepArbitrary(1, "restart", {}),
   buildStepArbitrary(1, "shiftClock", { shiftMs: clockOffsetMs }),
   buildStepArbitrary(1, "redeliver", { requestIndex: fc.nat() }),
@@ -88,6 +89,10 @@ async function runSteps(server, phones, steps) {
     writeDuringSync: (phone, { changes, fault }) =>
       Promise.all([phone.sync(fault), setImmediate().then(() => writeChanges(phone, changes))]),
     kill: (phone, { writeCount }) => phone.scheduleKill(writeCount),
+    killDuringSync(phone, { writeCount }) {
+      phone.scheduleKill(writeCount);
+      return phone.sync();
+    },
     restart: (phone) => phone.restart(),
     shiftClock: (phone, { shiftMs }) => phone.shiftClock(shiftMs),
     redeliver: (phone, { requestIndex }) => phone.redeliverRequest(requestIndex),
@@ -147,6 +152,6 @@ test("two devices converge with the server and lose no edit or note text", async
       fc.array(step, { maxLength: 60, size: "max" }),
       checkScenario,
     ),
-    { seed: 5, numRuns: 50 },
+    { seed: 5, numRuns: 60 },
   );
 }, 180_000);

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { buildNote, startSyncAccount } from "../sync/syncAccount";
 import { buildHide, createMemoryStorage, openDevice, postSync, reopenOffline } from "./device";
+import { createSimulatedPhone } from "./simulatedPhone";
 
 const OFFLINE_USER = { id: "user-1" };
 const findKey = (storage, part) => [...storage.values.keys()].find((key) => key.includes(part));
@@ -101,6 +102,20 @@ test("a record that doesn't fit is pulled again after a restart", async () => {
   await restarted.flush();
 
   expect(restarted.listTexts("note")).toEqual([longText]);
+});
+
+test("a kill at any write of a pull does not skip an updated record", async () => {
+  const { server, user, pushChanges } = await startSyncAccount();
+  const phone = await createSimulatedPhone(server, user, 0);
+  for (const writeCount of [0, 1, 2]) {
+    await pushChanges([buildNote(`version ${writeCount}`)]);
+    phone.scheduleKill(writeCount);
+    await phone.sync();
+    await phone.restart();
+    await phone.sync();
+
+    expect(phone.device.listTexts("note")).toEqual([`version ${writeCount}`]);
+  }
 });
 
 test("a record kind from a newer server is stored and blocks nothing", async () => {

@@ -2,6 +2,7 @@ import { type User, userSchema } from "@lamella/contract";
 
 import { type AccountCache, openAccountCache } from "@/api/cache/accountCache";
 import { queryKeys } from "@/api/queryKeys";
+import { dismissToast } from "@/components/shared/toast";
 import type { AppServices } from "@/services/appServices";
 import { readStored } from "@/services/readStored";
 import { type Session, useSessionStore } from "@/stores/sessionStore";
@@ -51,6 +52,8 @@ export function createSessionKeeper(
     ]);
     // A 401 for a request that was in flight during sign-out is not a lapse.
     if (hasLapsed && !useSessionStore.getState().session) return;
+    // A toast may name the account's data, or offer an Undo on its closed engine.
+    dismissToast();
     useSessionStore.setState({ session: null, hasLapsed });
   }
 
