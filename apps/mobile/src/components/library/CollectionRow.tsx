@@ -89,5 +89,6 @@ export function CollectionRow({
 }
 
 const useStyles = themedStyles(() => ({
-  handle: { flex: 1, alignItems: "center", justifyContent: "center" },
+  // Without `touchAction`, a touch browser claims the drag as a scroll.
+  handle: { flex: 1, touchAction: "none", alignItems: "center", justifyContent: "center" },
 }));

@@ -19,12 +19,18 @@ export function LibraryRow({
   title,
   subtitle,
   accessory,
-  ...handlers
+  onPress,
+  onLongPress,
 }: LibraryRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Touchable feedback="highlight" style={styles.body} {...handlers}>
+      <Touchable
+        feedback="highlight"
+        style={styles.body}
+        onPress={onPress}
+        onLongPress={onLongPress}
+      >
         <View style={styles.tile}>
           <Icon name={icon} tone="accent" />
         </View>

@@ -27,12 +27,17 @@ export function ListRow({
   return (
     <Touchable feedback="highlight" onPress={onPress} style={styles.row}>
       {icon && <Icon name={icon} tone={destructive ? "error" : "accent"} />}
-      <Text tone={destructive ? "error" : "main"} style={styles.label}>
+      <Text
+        tone={destructive ? "error" : "main"}
+        style={value === undefined ? styles.fullWidthLabel : styles.label}
+      >
         {label}
       </Text>
-      <Text variant="meta" tone="quiet" numberOfLines={2} style={styles.value}>
-        {value}
-      </Text>
+      {value !== undefined && (
+        <Text variant="meta" tone="quiet" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
       {!destructive && <Icon name={trailingIcon} size="sm" tone="quiet" />}
     </Touchable>
   );
@@ -48,5 +53,6 @@ const useStyles = themedStyles(({ size, space }) => ({
     paddingVertical: space.sm,
   },
   label: { flexShrink: 1 },
+  fullWidthLabel: { flex: 1 },
   value: { flex: 1, minWidth: size.target, textAlign: "right" },
 }));
