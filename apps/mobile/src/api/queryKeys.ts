@@ -11,5 +11,8 @@ export const queryKeys = {
   journals: ["journals", 1],
   search: ["search", 1],
   topicSuggestions: ["topicSuggestions", 1],
+  topicMatches: ["topicMatches", 1],
+  shares: ["shares", 1],
+  products: ["products", 1],
   paper: ["paper", 1],
 } as const;

@@ -6,13 +6,18 @@ import auth from "./en/auth.json";
 import common from "./en/common.json";
 import errors from "./en/errors.json";
 import evidence from "./en/evidence.json";
+import exporting from "./en/exporting.json";
 import feed from "./en/feed.json";
 import journals from "./en/journals.json";
+import library from "./en/library.json";
 import matrix from "./en/matrix.json";
 import navigation from "./en/navigation.json";
 import onboarding from "./en/onboarding.json";
 import paper from "./en/paper.json";
+import premium from "./en/premium.json";
 import search from "./en/search.json";
+import sharing from "./en/sharing.json";
+import sync from "./en/sync.json";
 import topics from "./en/topics.json";
 import you from "./en/you.json";
 
@@ -21,13 +26,18 @@ const en = {
   common,
   errors,
   evidence,
+  exporting,
   feed,
   journals,
+  library,
   matrix,
   navigation,
   onboarding,
   paper,
+  premium,
   search,
+  sharing,
+  sync,
   topics,
   you,
 };

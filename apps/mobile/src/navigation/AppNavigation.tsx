@@ -9,7 +9,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "@/hooks/useServices";
+import { useRuntime } from "@/services/runtime";
 import { type Theme, useTheme } from "@/theme";
 
 import { createLinking } from "./linking";
@@ -33,7 +33,8 @@ function navigationThemeOf({ scheme, colors }: Theme): NavigationTheme {
 
 export function AppNavigation(): ReactElement {
   const { t } = useTranslation("navigation");
-  const { apiUrl } = useServices();
+  const { services, navigationRef } = useRuntime();
+  const { apiUrl } = services;
   const theme = useTheme();
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
 
@@ -43,6 +44,7 @@ export function AppNavigation(): ReactElement {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationThemeOf(theme)}
       linking={linking}
       documentTitle={{

@@ -7,8 +7,11 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/primitives";
+import { useOfflinePapers } from "@/features/papers/useOfflinePapers";
+import { usePendingPurchaseRetry } from "@/features/premium/usePendingPurchaseRetry";
 import { useTopics } from "@/features/topics/useTopics";
 import { FeedScreen } from "@/screens/tabs/FeedScreen";
+import { LibraryScreen } from "@/screens/tabs/LibraryScreen";
 import { MatrixScreen } from "@/screens/tabs/MatrixScreen";
 import { YouScreen } from "@/screens/tabs/YouScreen";
 import { useTheme } from "@/theme";
@@ -20,6 +23,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const ICONS: Record<keyof TabParamList, { open: IconName; closed: IconName }> = {
   Feed: { open: "newspaper", closed: "newspaper-outline" },
   Matrix: { open: "grid", closed: "grid-outline" },
+  Library: { open: "bookmarks", closed: "bookmarks-outline" },
   You: { open: "person-circle", closed: "person-circle-outline" },
 };
 
@@ -29,6 +33,8 @@ export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   // A topic's search must renew the feed whichever screen is open when it ends.
   useTopics();
+  useOfflinePapers();
+  usePendingPurchaseRetry();
 
   function optionsOf(name: keyof TabParamList): BottomTabNavigationOptions {
     return {
@@ -51,6 +57,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Matrix" component={MatrixScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="You" component={YouScreen} />
     </Tab.Navigator>
   );

@@ -1,10 +1,11 @@
-import type { IsoDate } from "@lamella/contract";
+import type { IsoDate, PlanLimitName } from "@lamella/contract";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
   Feed: undefined;
   Matrix: { view?: "topics" | "journals" } | undefined;
+  Library: undefined;
   You: undefined;
 };
 
@@ -21,6 +22,18 @@ export type RootStackParamList = {
   /** With no `topicId` it makes a new topic. */
   TopicEditor: { topicId?: string } | undefined;
   Interests: undefined;
+  /** With no `collectionId` it lists all saved papers. */
+  Collection: { collectionId?: string } | undefined;
+  LibrarySearch: undefined;
+  NoteEditor: { pmid: string };
+  TopicMatches: { topicId: string };
+  ShareCollection: { collectionId: string };
+  /** Needs no session. */
+  SharedList: { token: string };
+  /** With no `collectionId` it exports all saved papers. */
+  Export: { collectionId?: string } | undefined;
+  /** `limit` is the plan limit that the user reached. */
+  Paywall: { limit?: PlanLimitName } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

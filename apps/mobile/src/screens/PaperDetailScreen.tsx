@@ -21,7 +21,7 @@ export function PaperDetailScreen({
 }: RootScreenProps<"PaperDetail">): ReactElement {
   const { t } = useTranslation("paper");
   const back = useBack();
-  const { share } = usePaperSharing();
+  const { sharePaper } = usePaperSharing();
   const openLink = useOpenLink();
   const reading = usePaper(route.params.pmid);
   const { paper, error } = reading;
@@ -33,7 +33,7 @@ export function PaperDetailScreen({
       <Header {...back}>
         {paper && (
           <>
-            <IconButton icon="share-outline" label={t("share")} onPress={() => share(paper)} />
+            <IconButton icon="share-outline" label={t("share")} onPress={() => sharePaper(paper)} />
             <CollectionsButton paper={paper} />
             <SaveButton paper={paper} variant="header" />
           </>

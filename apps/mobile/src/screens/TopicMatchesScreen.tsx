@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,7 +6,7 @@ import { ListTitle } from "@/components/library/ListTitle";
 import { SaveButton } from "@/components/library/SaveButton";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { Button, IconButton } from "@/components/primitives";
-import { Banner, EmptyState, Header, PendingList, Screen } from "@/components/shared";
+import { Banner, EmptyState, Header, PendingList, Screen, VirtualList } from "@/components/shared";
 import { ListActivity } from "@/components/shared/ListActivity";
 import { PaginationFooter } from "@/components/shared/PaginationFooter";
 import { useTopicMatches } from "@/features/library/useTopicMatches";
@@ -47,44 +46,38 @@ export function TopicMatchesScreen({
       {!isOnline && matches.data && (
         <Banner icon="cloud-offline-outline" message={t("topics.offline")} />
       )}
-      <ListActivity>
-        <FlashList
-          data={papers}
-          keyExtractor={({ pmid }) => pmid}
-          renderItem={({ item }) => (
-            <PaperRow
-              paper={item}
-              onOpen={openPaper}
-              maxSummaryLines={2}
-              actions={<SaveButton paper={item} />}
-            />
-          )}
-          onEndReached={loadNextPage}
-          onEndReachedThreshold={2}
-          ListHeaderComponent={
-            <ListTitle
-              title={topic?.name ?? t("topics.untitled")}
-              meta={total ? t("topics.matchCount", { count: total }) : undefined}
-            />
-          }
-          ListEmptyComponent={
-            matches.data && !topic?.searching ? (
-              <EmptyState
-                picture="topics"
-                title={t("topics.empty")}
-                message={t("topics.emptyHint")}
-              >
-                <Button label={t("topics.edit")} onPress={editTopic} />
-              </EmptyState>
-            ) : (
-              <View style={styles.pending}>
-                <PendingList query={matches} />
-              </View>
-            )
-          }
-          ListFooterComponent={<PaginationFooter query={matches} />}
-        />
-      </ListActivity>
+      <VirtualList
+        data={papers}
+        keyExtractor={({ pmid }) => pmid}
+        renderItem={({ item }) => (
+          <PaperRow
+            paper={item}
+            onOpen={openPaper}
+            maxSummaryLines={2}
+            actions={<SaveButton paper={item} />}
+          />
+        )}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <ListTitle
+            title={topic?.name ?? t("topics.untitled")}
+            meta={total ? t("topics.matchCount", { count: total }) : undefined}
+          />
+        }
+        ListEmptyComponent={
+          matches.data && !topic?.searching ? (
+            <EmptyState picture="topics" title={t("topics.empty")} message={t("topics.emptyHint")}>
+              <Button label={t("topics.edit")} onPress={editTopic} />
+            </EmptyState>
+          ) : (
+            <View style={styles.pending}>
+              <PendingList query={matches} />
+            </View>
+          )
+        }
+        ListFooterComponent={<PaginationFooter query={matches} />}
+      />
     </Screen>
   );
 }

@@ -5,11 +5,15 @@ import { renewCounts } from "@/api/renewCounts";
 
 import type { ConfirmedChange } from "./engine/types";
 
-/** Invalidates the feeds and counts that the server derives from hides and favorites. */
+/** Invalidates the queries whose data the server derives from synced records. */
 export function invalidateDerivedQueries(
   queryClient: QueryClient,
   changes: ConfirmedChange[],
 ): void {
+  if (changes.some(({ kind, value }) => kind === "collection" && value === null)) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.shares });
+  }
+
   const feedChanges = changes.filter(({ kind }) => kind === "hidden" || kind === "favoriteJournal");
   if (feedChanges.length === 0) return;
 

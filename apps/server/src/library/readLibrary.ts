@@ -38,11 +38,12 @@ export function selectLibraryPapers(userId: string, collectionId?: string): SQL 
       select key::integer as pmid, value ->> 'savedAt' as added_at
       from sync_records where ${matchLiveRecords(userId, "saved")})`;
   }
+  // A paper needs both its `saved` and its `membership` record. Grouping stays linear, whereas a
+  // join turns quadratic when the planner underestimates the account's row count.
   return sql`(
-    select saved.key::integer as pmid, membership.value ->> 'addedAt' as added_at
-    from sync_records membership
-    join sync_records saved on saved.user_id = membership.user_id and saved.kind = 'saved'
-      and saved.key = split_part(membership.key, ':', 2) and saved.value is not null
-    where membership.user_id = ${userId} and membership.kind = 'membership'
-      and starts_with(membership.key, ${collectionId}) and membership.value is not null)`;
+    select split_part(key, ':', -1)::integer as pmid, max(value ->> 'addedAt') as added_at
+    from sync_records
+    where user_id = ${userId} and value is not null
+      and (kind = 'saved' or (kind = 'membership' and starts_with(key, ${collectionId})))
+    group by pmid having count(*) = 2)`;
 }

@@ -15,10 +15,12 @@ export async function listCollectionPmids(
   userId: string,
   collectionId: string,
 ): Promise<string[]> {
-  // Not prepared: the planner needs the value of `collectionId` to scan only its key range.
-  const { rows } = await db.execute<{ pmid: string }>(sql`
+  const rows = await queryRows<{ pmid: string }>(
+    db,
+    sql`
     select member.pmid::text from ${selectLibraryPapers(userId, collectionId)} member
-    order by member.added_at desc, member.pmid desc`);
+    order by member.added_at desc, member.pmid desc`,
+  );
   return rows.map((row) => row.pmid);
 }
 

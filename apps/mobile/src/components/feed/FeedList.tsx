@@ -1,11 +1,11 @@
 import type { FeedItem, IsoDate } from "@lamella/contract";
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner, PullToRefresh } from "@/components/shared";
+import { Banner, PullToRefresh, VirtualList } from "@/components/shared";
 import type { FeedSubject } from "@/features/feed/feedSubject";
 import { pmidOf } from "@/features/feed/steadyOrder";
 import { useFeed } from "@/features/feed/useFeed";
@@ -68,7 +68,7 @@ export function FeedList({ week, subject, filtering }: FeedListProps): ReactElem
           message={t("offline", { moment: formatMoment(feed.readAt) })}
         />
       )}
-      <FlashList
+      <VirtualList
         ref={list}
         data={feed.items}
         keyExtractor={pmidOf}

@@ -1,12 +1,12 @@
 import type { IsoDate, ListedJournal } from "@lamella/contract";
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Text } from "@/components/primitives";
-import { EmptyState, PullToRefresh, SectionLabel } from "@/components/shared";
+import { EmptyState, PullToRefresh, SectionLabel, VirtualList } from "@/components/shared";
 import { SearchField } from "@/components/shared/SearchField";
 import { favoriteIdsOf, type JournalLine, linesOf } from "@/features/journals/journalLines";
 import { createJournalSearch } from "@/features/journals/searchJournals";
@@ -76,7 +76,7 @@ export function JournalList({ journals, week, onRefresh }: JournalListProps): Re
       <View style={styles.search}>
         <SearchField placeholder={t("search")} value={text} onChangeText={search} />
       </View>
-      <FlashList
+      <VirtualList
         ref={list}
         data={lines}
         keyExtractor={(line) => (typeof line === "string" ? line : line.id)}

@@ -1,5 +1,5 @@
 import type { Paper } from "@lamella/contract";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -64,21 +64,19 @@ export function SavedPaperList({
 
   return (
     <>
-      <ListActivity>
-        <FlashList
-          ref={listRef}
-          data={pmids}
-          keyExtractor={(pmid) => pmid}
-          renderItem={renderItem}
-          // A first row that Undo restores must come into view.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={Keyboard.dismiss}
-          contentContainerStyle={{ paddingBottom }}
-          ListHeaderComponent={header}
-          ListEmptyComponent={emptyState}
-        />
-      </ListActivity>
+      <VirtualList
+        ref={listRef}
+        data={pmids}
+        keyExtractor={(pmid) => pmid}
+        renderItem={renderItem}
+        // A first row that Undo restores must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
       {menuPaper && (
         <SavedPaperMenu
           key={menuPaper.pmid}

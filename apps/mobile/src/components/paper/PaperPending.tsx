@@ -13,7 +13,8 @@ export function PaperPending({
 }: Pick<PaperReading, "error" | "retry">): ReactElement {
   const { t } = useTranslation("paper");
   const isOnline = useIsOnline();
-  if (!isOnline) return <Banner inset icon="cloud-offline-outline" message={t("offline")} />;
+  if (error && !isOnline)
+    return <Banner inset icon="cloud-offline-outline" message={t("offline")} />;
   if (error) return <InlineError message={describeError(error)} onRetry={retry} />;
   return (
     <Skeleton>

@@ -1,5 +1,4 @@
 import type { Paper } from "@lamella/contract";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -38,7 +37,7 @@ export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElem
   }
 
   return (
-    <FlashList
+    <VirtualList
       // Remounting on a new result set resets the scroll offset.
       key={firstPage?.items.map(({ pmid }) => pmid).join()}
       data={listUniquePapers(pages)}

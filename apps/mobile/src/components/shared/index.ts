@@ -26,4 +26,5 @@ export { Skeleton, SkeletonLine } from "./Skeleton";
 export { SkeletonRows } from "./SkeletonRows";
 export { dismissToast, showToast } from "./toast";
 export { ToastHost } from "./ToastHost";
+export { VirtualList } from "./VirtualList";
 export { Wordmark } from "./Wordmark";

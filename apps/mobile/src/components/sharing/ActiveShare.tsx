@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Text } from "@/components/primitives";
 import { ActionBar, ScrollBody } from "@/components/shared";
 import { useUpdateShareMode } from "@/features/sharing/shareMutations";
-import { useLinkSharing } from "@/features/sharing/useLinkSharing";
+import { useLinkSharing } from "@/hooks/useLinkSharing";
 import { useShareUrl } from "@/features/sharing/useShareUrl";
 
 import { RevokeShareButton } from "./RevokeShareButton";

@@ -1,5 +1,4 @@
 import type { Paper } from "@lamella/contract";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +7,7 @@ import { SaveButton } from "@/components/library/SaveButton";
 import { BuildNotice } from "@/components/paper/BuildNotice";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { Text } from "@/components/primitives";
-import { EmptyState, LargeTitle } from "@/components/shared";
+import { EmptyState, LargeTitle, VirtualList } from "@/components/shared";
 import { pubmedUrl } from "@/features/papers/citation";
 import { usePaperList } from "@/features/papers/paperLists";
 import { useOpenLink } from "@/features/papers/useOpenLink";
@@ -40,7 +39,7 @@ export function SharedPaperList({ list, query }: SharedPaperListProps): ReactEle
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={list.papers}
       keyExtractor={({ pmid }) => pmid}
       renderItem={renderPaper}

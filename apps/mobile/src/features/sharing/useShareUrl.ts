@@ -1,7 +1,10 @@
+import { Platform } from "react-native";
+
 import { useServices } from "@/hooks/useServices";
 
+/** Links to the web build, which the server hosts at `apiUrl` unless the app is itself that build. */
 export function useShareUrl(token: string): string {
-  // `apiUrl` is empty only in a web build that the server itself serves.
-  const origin = useServices().apiUrl || location.origin;
+  const { apiUrl } = useServices();
+  const origin = Platform.OS === "web" ? location.origin : apiUrl;
   return `${origin}/app/shared/${token}`;
 }

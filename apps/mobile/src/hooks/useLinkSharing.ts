@@ -5,6 +5,7 @@ import { Share } from "react-native";
 import { showToast } from "@/components/shared";
 
 interface LinkSharing {
+  copyText: (text: string, confirmation: string) => Promise<void>;
   copyLink: (url: string) => Promise<void>;
   shareLink: (title: string, url: string) => Promise<void>;
 }
@@ -12,9 +13,13 @@ interface LinkSharing {
 export function useLinkSharing(): LinkSharing {
   const { t } = useTranslation("paper");
 
-  async function copyLink(url: string): Promise<void> {
-    const isCopied = await setStringAsync(url).catch(() => false);
-    showToast({ message: t(isCopied ? "copy.linkDone" : "copy.failed") });
+  async function copyText(text: string, confirmation: string): Promise<void> {
+    const isCopied = await setStringAsync(text).catch(() => false);
+    showToast({ message: isCopied ? confirmation : t("copy.failed") });
+  }
+
+  function copyLink(url: string): Promise<void> {
+    return copyText(url, t("copy.linkDone"));
   }
 
   async function shareLink(title: string, url: string): Promise<void> {
@@ -24,5 +29,5 @@ export function useLinkSharing(): LinkSharing {
     });
   }
 
-  return { copyLink, shareLink };
+  return { copyText, copyLink, shareLink };
 }
