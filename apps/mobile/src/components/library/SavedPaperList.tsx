@@ -4,6 +4,7 @@ import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } 
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { VirtualList } from "@/components/shared";
 import { ListActivity } from "@/components/shared/ListActivity";
 import type { Collection } from "@/features/library/libraryRecords";
 import { usePaperList } from "@/features/papers/paperLists";

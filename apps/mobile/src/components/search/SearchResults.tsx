@@ -7,6 +7,7 @@ import { SaveButton } from "@/components/library/SaveButton";
 import { listUniquePapers } from "@/components/paper/listUniquePapers";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { Text } from "@/components/primitives";
+import { VirtualList } from "@/components/shared";
 import { PaginationFooter } from "@/components/shared/PaginationFooter";
 import { useOpenPaper } from "@/features/papers/usePaper";
 import type { Search } from "@/features/search/useSearch";
