@@ -26,6 +26,16 @@ test("a note written on Paper Detail is searchable offline", async ({ page, back
   await expect(rowOf(page, paper)).toContainText("Ask Dr. Muñoz");
 });
 
+test("the bookmark asks before removing a paper that has a note", async ({ page, backend }) => {
+  await typeNote(page, backend, "Cite in chapter 2");
+  await getButton(page, "Save note").click();
+  await getButton(page, "Remove from library").click();
+  await expect(page.getByRole("dialog")).toContainText("deletes any note");
+
+  await getButton(page, "Remove paper").click();
+  await expect(getButton(page, "Save to library")).toBeVisible();
+});
+
 test("leaving the editor asks before discarding typed text", async ({ page, backend }) => {
   await typeNote(page, backend, "Unsaved draft");
   await getButton(page, "Back to Paper").click();

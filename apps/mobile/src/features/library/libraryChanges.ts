@@ -28,6 +28,13 @@ export function buildSaveChanges({ source, pmid, now }: PaperEditContext): Recor
   return [{ kind: "saved", key: pmid, value }];
 }
 
+export function hasNoteOrCollection(source: RecordSource, pmid: string): boolean {
+  const memberships = source.getRecords("membership");
+  const collectionIds = [...source.getRecords("collection").keys()];
+  const isInCollection = collectionIds.some((id) => memberships.has(buildMembershipKey(id, pmid)));
+  return isInCollection || source.getRecords("note").has(pmid);
+}
+
 /** Always deletes the note: the server may hold one that this device has not pulled. */
 export function buildUnsaveChanges({ source, pmid }: PaperEditContext): RecordChange[] {
   const membershipKeys = [...source.getRecords("membership").keys()].filter(
