@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { SearchResults } from "@/components/search/SearchResults";
 import { SearchStart } from "@/components/search/SearchStart";
-import { Screen, SearchBar } from "@/components/shared";
+import { Screen } from "@/components/shared";
+import { SearchBar } from "@/components/shared/SearchBar";
 import { useRecentSearches } from "@/features/search/useRecentSearches";
 import { useSearch } from "@/features/search/useSearch";
 import type { RootScreenProps } from "@/navigation/types";

@@ -4,10 +4,10 @@ import { View } from "react-native";
 
 import { ListTitle } from "@/components/library/ListTitle";
 import { SaveButton } from "@/components/library/SaveButton";
+import { listUniquePapers } from "@/components/paper/listUniquePapers";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { Button, IconButton } from "@/components/primitives";
 import { Banner, EmptyState, Header, PendingList, Screen, VirtualList } from "@/components/shared";
-import { ListActivity } from "@/components/shared/ListActivity";
 import { PaginationFooter } from "@/components/shared/PaginationFooter";
 import { useTopicMatches } from "@/features/library/useTopicMatches";
 import { usePaperList } from "@/features/papers/paperLists";
@@ -16,7 +16,6 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import type { RootScreenProps } from "@/navigation/types";
 import { useBack } from "@/navigation/useBack";
 import { themedStyles } from "@/theme";
-import { listUniquePapers } from "@/components/paper/listUniquePapers";
 
 export function TopicMatchesScreen({
   navigation,

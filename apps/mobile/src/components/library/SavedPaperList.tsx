@@ -5,7 +5,6 @@ import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { VirtualList } from "@/components/shared";
-import { ListActivity } from "@/components/shared/ListActivity";
 import type { Collection } from "@/features/library/libraryRecords";
 import { usePaperList } from "@/features/papers/paperLists";
 import { usePapers } from "@/features/papers/usePapers";
