@@ -7,7 +7,7 @@ import { createLog } from "@lamella/server/log";
 import { createServices } from "@lamella/server/services";
 import { readSettings } from "@lamella/server/settings";
 import { Logger, runOnce } from "graphile-worker";
-import { onTestFinished } from "vitest";
+import { onTestFinished, vi } from "vitest";
 
 import { startMailCatcher } from "../../dev/mail/mailCatcher";
 import { signInCodeOf } from "../../dev/mail/signInCode";
@@ -101,13 +101,20 @@ export async function startTestServer({
     clientFor,
     codeFor,
     sql: async (text, values) => (await services.pool.query(text, values)).rows,
-    runJobs: () =>
-      runOnce({
+    async runJobs() {
+      await runOnce({
         pgPool: services.pool,
         taskList: tasks,
         noHandleSignals: true,
         logger: new Logger(() => (level, message) => level === "error" && console.error(message)),
-      }),
+      });
+      // `runOnce` resolves before it has marked its last job as complete.
+      const { pool } = services;
+      await vi.waitUntil(() => pool.waitingCount === 0 && pool.idleCount === pool.totalCount, {
+        interval: 5,
+        timeout: 30_000,
+      });
+    },
     async signIn({ email = `${randomUUID()}@hospital.test`, ...profile } = {}) {
       await stranger.post("/auth/start", { email });
       const { body } = await stranger.post("/auth/verify", { email, code: codeFor(email) });
