@@ -48,6 +48,14 @@ const settingsSchema = z.object({
   GOOGLE_PLAY_PRIVATE_KEY: buildPrivateKeySchema("rsa").optional(),
   GOOGLE_PLAY_URL: webAddressSchema.default("https://androidpublisher.googleapis.com"),
   GOOGLE_PLAY_TOKEN_URL: webAddressSchema.default("https://oauth2.googleapis.com/token"),
+  MODEL_URL: webAddressSchema.optional(),
+  MODEL_NAME: z.string().default("default"),
+  MODEL_API_KEY: z.string().optional(),
+  SPEECH_URL: webAddressSchema.optional(),
+  SPEECH_MODEL: z.string().default("tts-1"),
+  SPEECH_VOICE: z.string().default("alloy"),
+  SPEECH_API_KEY: z.string().optional(),
+  AUDIO_CACHE_MB: z.coerce.number().positive().default(1024),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 

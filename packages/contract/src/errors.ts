@@ -12,10 +12,12 @@ export const ERROR_STATUS = {
   not_found: 404,
   purchase_in_use: 409,
   too_large: 413,
+  quota_exceeded: 429,
   rate_limited: 429,
   server_error: 500,
   mail_unavailable: 503,
   pubmed_unavailable: 503,
+  speech_unavailable: 503,
   store_unavailable: 503,
 } as const;
 
@@ -27,7 +29,7 @@ export const errorReplySchema = z.object({
   message: z.string(),
   /** The input at fault, where there is one. */
   field: z.string().optional(),
-  /** With `plan_limit`: which limit was reached. */
+  /** With `plan_limit` and `quota_exceeded`: which limit was reached. */
   limit: z.string().optional(),
   retryAfterSeconds: z.number().optional(),
 });

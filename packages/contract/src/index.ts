@@ -1,4 +1,5 @@
 export * from "./api/account";
+export * from "./api/assistant";
 export * from "./api/auth";
 export * from "./api/billing";
 export * from "./api/exports";
@@ -18,5 +19,6 @@ export * from "./orcid";
 export * from "./plans";
 export * from "./ranking";
 export * from "./route";
+export * from "./speech/buildSpeechScript";
 export * from "./syncRecords";
 export * from "./weeks";

@@ -13,8 +13,10 @@ export interface Route {
   body?: z.ZodType;
   /** Overrides the default limit on the size of the request body. */
   bodyLimitBytes?: number;
-  /** Left out where the reply is 204. */
+  /** Left out where the reply is 204 or has a `contentType`. */
   response?: z.ZodType;
+  /** The media type of a successful reply that is not JSON. */
+  contentType?: string;
   /** The status of a success, where it is not 200 or 204. */
   status?: number;
 }

@@ -4,9 +4,12 @@ import type { Connection } from "./connection";
 import { isRefusal, RefusalError, UnreachableError } from "./errors";
 import { type RequestParts, sendRequest } from "./sendRequest";
 
+/** The caller reads the body of a reply that is not JSON, and sets its own timeout for that. */
+type CallResult<R extends Route> = R extends { contentType: string } ? Response : RouteReply<R>;
+
 type Call<R extends Route> = keyof RouteInput<R> extends never
-  ? () => Promise<RouteReply<R>>
-  : (input: RouteInput<R>) => Promise<RouteReply<R>>;
+  ? () => Promise<CallResult<R>>
+  : (input: RouteInput<R>) => Promise<CallResult<R>>;
 
 /** A method a route of the contract, as in `api.readPaper({ params: { pmid } })`. */
 export type Api = { [Name in keyof typeof routes]: Call<(typeof routes)[Name]> };

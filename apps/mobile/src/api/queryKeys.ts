@@ -14,5 +14,8 @@ export const queryKeys = {
   topicMatches: ["topicMatches", 1],
   shares: ["shares", 1],
   products: ["products", 1],
+  threads: ["threads", 1],
+  thread: ["thread", 1],
+  assistantQuota: ["assistantQuota", 1],
   paper: ["paper", 1],
 } as const;

@@ -34,7 +34,7 @@ export async function sendRequest(
     const response = await fetch(server.baseUrl + pathOf(route, parts), {
       method: route.method,
       headers: {
-        Accept: "application/json",
+        Accept: route.contentType ?? "application/json",
         ...(server.token && { Authorization: `Bearer ${server.token}` }),
         ...(route.body && { "Content-Type": "application/json" }),
       },
@@ -42,6 +42,9 @@ export async function sendRequest(
       signal: deadline.signal,
     });
     if (response.status === 204) return undefined;
+    if (route.contentType && response.headers.get("content-type")?.startsWith(route.contentType)) {
+      return response;
+    }
     const reply: unknown = await response.json();
     if (response.ok) return reply;
     throw new RefusalError(response.status, errorReplySchema.parse(reply));

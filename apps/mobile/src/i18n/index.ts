@@ -2,7 +2,9 @@ import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import assistant from "./en/assistant.json";
 import auth from "./en/auth.json";
+import briefing from "./en/briefing.json";
 import common from "./en/common.json";
 import errors from "./en/errors.json";
 import evidence from "./en/evidence.json";
@@ -22,7 +24,9 @@ import topics from "./en/topics.json";
 import you from "./en/you.json";
 
 const en = {
+  assistant,
   auth,
+  briefing,
   common,
   errors,
   evidence,

@@ -3,8 +3,10 @@ import type { ReactElement } from "react";
 
 import { useReopenSharedList } from "@/features/sharing/pendingShare";
 import { useAuthStage } from "@/features/sharing/useAuthStage";
+import { AssistantHistoryScreen } from "@/screens/AssistantHistoryScreen";
 import { OnboardingScreen } from "@/screens/auth/OnboardingScreen";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
+import { BriefingScreen } from "@/screens/BriefingScreen";
 import { CollectionScreen } from "@/screens/CollectionScreen";
 import { ExportScreen } from "@/screens/ExportScreen";
 import { FilteredFeedScreen } from "@/screens/FilteredFeedScreen";
@@ -55,6 +57,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="TopicMatches" component={TopicMatchesScreen} />
           <Stack.Screen name="ShareCollection" component={ShareCollectionScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="AssistantHistory" component={AssistantHistoryScreen} />
+          <Stack.Screen name="Briefing" component={BriefingScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </>
       )}

@@ -10,6 +10,7 @@ import { Icon, type IconName } from "@/components/primitives";
 import { useOfflinePapers } from "@/features/papers/useOfflinePapers";
 import { usePendingPurchaseRetry } from "@/features/premium/usePendingPurchaseRetry";
 import { useTopics } from "@/features/topics/useTopics";
+import { AssistantScreen } from "@/screens/tabs/AssistantScreen";
 import { FeedScreen } from "@/screens/tabs/FeedScreen";
 import { LibraryScreen } from "@/screens/tabs/LibraryScreen";
 import { MatrixScreen } from "@/screens/tabs/MatrixScreen";
@@ -24,6 +25,7 @@ const ICONS: Record<keyof TabParamList, { open: IconName; closed: IconName }> = 
   Feed: { open: "newspaper", closed: "newspaper-outline" },
   Matrix: { open: "grid", closed: "grid-outline" },
   Library: { open: "bookmarks", closed: "bookmarks-outline" },
+  Assistant: { open: "chatbubble-ellipses", closed: "chatbubble-ellipses-outline" },
   You: { open: "person-circle", closed: "person-circle-outline" },
 };
 
@@ -58,6 +60,7 @@ export function Tabs(): ReactElement {
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Matrix" component={MatrixScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Assistant" component={AssistantScreen} />
       <Tab.Screen name="You" component={YouScreen} />
     </Tab.Navigator>
   );

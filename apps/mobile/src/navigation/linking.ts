@@ -12,7 +12,15 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
       screens: {
         SignIn: "sign-in",
         Onboarding: "welcome",
-        Tabs: { screens: { Feed: "feed", Matrix: "matrix", Library: "library", You: "you" } },
+        Tabs: {
+          screens: {
+            Feed: "feed",
+            Matrix: "matrix",
+            Library: "library",
+            Assistant: "assistant",
+            You: "you",
+          },
+        },
         PaperDetail: "papers/:pmid",
         FilteredFeed: "weeks/:week",
         Search: "search",
@@ -26,6 +34,8 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
         ShareCollection: "library/share/:collectionId",
         SharedList: "shared/:token",
         Export: "library/export/:collectionId?",
+        AssistantHistory: "assistant/history",
+        Briefing: "briefing",
         Paywall: "premium",
       },
     },

@@ -6,6 +6,8 @@ export type TabParamList = {
   Feed: undefined;
   Matrix: { view?: "topics" | "journals" } | undefined;
   Library: undefined;
+  /** `pmid` starts a thread about that paper. */
+  Assistant: { threadId?: string; pmid?: string } | undefined;
   You: undefined;
 };
 
@@ -32,6 +34,8 @@ export type RootStackParamList = {
   SharedList: { token: string };
   /** With no `collectionId` it exports all saved papers. */
   Export: { collectionId?: string } | undefined;
+  AssistantHistory: undefined;
+  Briefing: undefined;
   /** `limit` is the plan limit that the user reached. */
   Paywall: { limit?: PlanLimitName } | undefined;
 };

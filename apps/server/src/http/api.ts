@@ -4,6 +4,8 @@ import { routes } from "@lamella/contract";
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 
 import { serveAccount } from "../account/accountRoutes";
+import { serveAssistant } from "../assistant/assistantRoutes";
+import { serveAudio } from "../audio/audioRoutes";
 import { serveAuth } from "../auth/authRoutes";
 import { serveBilling } from "../billing/billingRoutes";
 import { serveExports } from "../exports/exportRoutes";
@@ -38,6 +40,8 @@ const SUBJECTS = [
   serveShares,
   serveExports,
   serveBilling,
+  serveAssistant,
+  serveAudio,
 ];
 
 /** Browsers keep the token in web storage, so no script but our own may run. */
@@ -46,6 +50,8 @@ const CONTENT_SECURITY_POLICY = {
   // react-native-web writes its styles at run time.
   styleSrc: ["'self'", "'unsafe-inline'"],
   imgSrc: ["'self'", "data:"],
+  // Audio clips are fetched with the token, then played from a blob.
+  mediaSrc: ["blob:"],
   objectSrc: ["'none'"],
   baseUri: ["'none'"],
   formAction: ["'self'"],

@@ -1,3 +1,5 @@
+import type { Readable } from "node:stream";
+
 import type { ParsedRouteInput, Route, RouteReply, User } from "@lamella/contract";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
@@ -11,10 +13,14 @@ type Call<R extends Route> = ParsedRouteInput<R> & {
   reply: FastifyReply;
 } & (R extends { isPublic: true } ? unknown : { user: User });
 
+type HandlerResult<R extends Route> = R extends { contentType: string }
+  ? Buffer | Readable
+  : RouteReply<R>;
+
 /** Answers one route of the contract, which decides who may call it and with what. */
 export type Serve = <R extends Route>(
   route: R,
-  handler: (call: Call<R>) => Promise<RouteReply<R>>,
+  handler: (call: Call<R>) => Promise<HandlerResult<R>>,
 ) => void;
 
 function parsePart(schema: z.ZodType | undefined, value: unknown): unknown {
@@ -45,9 +51,11 @@ export function createServe(app: FastifyInstance, services: Services): Serve {
           query: parsePart(route.query, request.query),
           body: parsePart(route.body, request.body),
         };
-        reply.status(route.status ?? (route.response ? 200 : 204));
+        reply.status(route.status ?? (route.response || route.contentType ? 200 : 204));
         reply.header("cache-control", "no-store");
-        return reply.send(await handler(call as Call<typeof route>));
+        const result = await handler(call as Call<typeof route>);
+        if (route.contentType) reply.type(route.contentType);
+        return reply.send(result);
       },
     });
   };

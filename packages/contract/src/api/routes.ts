@@ -1,4 +1,6 @@
 import { accountRoutes } from "./account";
+import { assistantRoutes } from "./assistant";
+import { audioRoutes } from "./audio";
 import { authRoutes } from "./auth";
 import { billingRoutes } from "./billing";
 import { exportRoutes } from "./exports";
@@ -27,4 +29,6 @@ export const routes = {
   ...shareRoutes,
   ...exportRoutes,
   ...billingRoutes,
+  ...assistantRoutes,
+  ...audioRoutes,
 };

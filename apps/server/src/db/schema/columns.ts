@@ -9,4 +9,6 @@ export const pmid = customType<{ data: string; driverData: number }>({
 
 export const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 
+export const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
 export const WITH_ZONE = { withTimezone: true } as const;
