@@ -3,7 +3,7 @@ import { build } from "esbuild";
 import manifest from "./package.json" with { type: "json" };
 
 await build({
-  entryPoints: ["src/main.ts"],
+  entryPoints: { main: "src/main.ts", mp3Worker: "src/audio/mp3Worker.js" },
   outdir: "dist",
   bundle: true,
   platform: "node",

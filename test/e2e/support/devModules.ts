@@ -10,5 +10,7 @@ export const { runExpo } = load("run/expo");
 export const { corpusSource, SAMPLE_SOURCE } = load("run/paperSource");
 export const { startBackend } = load("run/startBackend");
 export const { createThrowawayDatabase } = load("run/throwawayDatabase");
+export const { isFliteInstalled } = load("speech/isFliteInstalled");
+export const { startSpeechStandIn } = load("speech/speechStandIn");
 
 loader.unregister();

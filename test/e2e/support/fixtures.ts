@@ -1,7 +1,14 @@
 import { test as base, expect } from "@playwright/test";
 
 import { createAccount } from "./accounts";
-import { corpusSource, createThrowawayDatabase, SAMPLE_SOURCE, startBackend } from "./devModules";
+import {
+  corpusSource,
+  createThrowawayDatabase,
+  isFliteInstalled,
+  SAMPLE_SOURCE,
+  startBackend,
+  startSpeechStandIn,
+} from "./devModules";
 
 const START_TIMEOUT_MS = 180_000;
 
@@ -20,18 +27,20 @@ export const test = base.extend({
   backend: [
     async ({ corpus }, use) => {
       const database = await createThrowawayDatabase();
+      const speech = isFliteInstalled() ? undefined : await startSpeechStandIn();
       let backend;
       try {
         backend = await startBackend({
           databaseUrl: database.url,
           source: corpus ? corpusSource(corpus) : SAMPLE_SOURCE,
           webRoot: process.env.E2E_WEB_ROOT,
-          settings: { LOG_LEVEL: "error" },
+          settings: { LOG_LEVEL: "error", ...speech?.settings },
         });
         await waitForFirstIngest(backend);
         await use(backend);
       } finally {
         await backend?.stop();
+        await speech?.close();
         await database.drop();
       }
     },
