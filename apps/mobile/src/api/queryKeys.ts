@@ -17,5 +17,6 @@ export const queryKeys = {
   threads: ["threads", 1],
   thread: ["thread", 1],
   assistantQuota: ["assistantQuota", 1],
+  assistantState: ["assistantState", 1],
   paper: ["paper", 1],
 } as const;

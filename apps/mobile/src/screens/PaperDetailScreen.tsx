@@ -52,7 +52,15 @@ export function PaperDetailScreen({
       {paper && (
         <ActionBar>
           <Button
-            label={t("pubmed")}
+            kind="secondary"
+            label={t("ask")}
+            onPress={() =>
+              navigation.popTo("Tabs", { screen: "Assistant", params: { pmid: paper.pmid } })
+            }
+          />
+          <Button
+            label={t("pubmedShort")}
+            aria-label={t("pubmed")}
             trailingIcon="open-outline"
             onPress={() => openLink(pubmedUrl(paper.pmid))}
           />

@@ -12,8 +12,14 @@ import { serializeQuery, type StoredQuery, storedQuerySchema } from "./storedQue
 /** Every stored query is parsed at launch, so queries get only this part of the cache's budget. */
 const QUERY_BUDGET = 2_000_000;
 
-/** What the Feed and the Library need besides papers. */
-const ESSENTIAL_KEYS = [queryKeys.me, queryKeys.subspecialties, queryKeys.topics, queryKeys.feed];
+/** What the Feed and the Library need besides papers, and questions that exist only on the device. */
+const ESSENTIAL_KEYS = [
+  queryKeys.me,
+  queryKeys.subspecialties,
+  queryKeys.topics,
+  queryKeys.feed,
+  queryKeys.assistantState,
+];
 
 /** One account's queries on the device, a key each. No method rejects. */
 export interface QueryStore {
