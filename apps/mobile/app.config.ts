@@ -68,6 +68,10 @@ export function describeApp(assets: string): ExpoConfig {
       ["expo-secure-store", { faceIDPermission: false }],
       "expo-localization",
       [
+        "expo-audio",
+        { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+      ],
+      [
         "expo-splash-screen",
         {
           image: `${assets}/splash-light.png`,

@@ -1,3 +1,9 @@
+import {
+  createAudioOutputDouble,
+  createMemoryClipStorage,
+  createVoiceDouble,
+} from "./audioDoubles";
+
 export function createMemoryStorage(capacity = Infinity) {
   const values = new Map<string, string>();
   const size = () => [...values.values()].reduce((total, value) => total + value.length, 0);
@@ -46,6 +52,9 @@ export function createMemoryServices() {
         listeners.forEach((listener) => listener(next));
       },
     },
+    audioOutput: createAudioOutputDouble(),
+    clipStorage: createMemoryClipStorage(),
+    deviceVoice: createVoiceDouble(),
     haptics: { tick: jest.fn() },
     fileSharing: { shareFile: jest.fn(async () => {}) },
     links: { open: jest.fn(async () => {}) },

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { MiniPlayerLayout } from "@/components/briefing/MiniPlayerLayout";
 import { useReopenSharedList } from "@/features/sharing/pendingShare";
 import { useAuthStage } from "@/features/sharing/useAuthStage";
 import { AssistantHistoryScreen } from "@/screens/AssistantHistoryScreen";
@@ -27,6 +28,10 @@ import type { RootStackParamList } from "./types";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+function renderWithMiniPlayer({ children }: { children: ReactElement }): ReactElement {
+  return <MiniPlayerLayout>{children}</MiniPlayerLayout>;
+}
+
 export function RootStack(): ReactElement {
   const authStage = useAuthStage();
   useReopenSharedList();
@@ -45,26 +50,29 @@ export function RootStack(): ReactElement {
       {authStage === "signedIn" && (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="PaperDetail" component={PaperDetailScreen} />
-          <Stack.Screen name="FilteredFeed" component={FilteredFeedScreen} />
-          <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Topics" component={TopicsScreen} />
-          <Stack.Screen name="TopicEditor" component={TopicEditorScreen} />
-          <Stack.Screen name="Interests" component={InterestsScreen} />
-          <Stack.Screen name="Collection" component={CollectionScreen} />
-          <Stack.Screen name="LibrarySearch" component={LibrarySearchScreen} />
-          <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-          <Stack.Screen name="TopicMatches" component={TopicMatchesScreen} />
-          <Stack.Screen name="ShareCollection" component={ShareCollectionScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="AssistantHistory" component={AssistantHistoryScreen} />
           <Stack.Screen name="Briefing" component={BriefingScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Group screenLayout={renderWithMiniPlayer}>
+            <Stack.Screen name="PaperDetail" component={PaperDetailScreen} />
+            <Stack.Screen name="FilteredFeed" component={FilteredFeedScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Topics" component={TopicsScreen} />
+            <Stack.Screen name="TopicEditor" component={TopicEditorScreen} />
+            <Stack.Screen name="Interests" component={InterestsScreen} />
+            <Stack.Screen name="Collection" component={CollectionScreen} />
+            <Stack.Screen name="LibrarySearch" component={LibrarySearchScreen} />
+            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+            <Stack.Screen name="TopicMatches" component={TopicMatchesScreen} />
+            <Stack.Screen name="ShareCollection" component={ShareCollectionScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="AssistantHistory" component={AssistantHistoryScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+          </Stack.Group>
         </>
       )}
       <Stack.Screen
         name="SharedList"
         component={SharedListScreen}
+        layout={renderWithMiniPlayer}
         // Removes the route when the stage changes, so that the next stage's first screen opens.
         navigationKey={authStage}
       />

@@ -1,4 +1,6 @@
 import {
+  BottomTabBar,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
@@ -6,6 +8,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MiniPlayer } from "@/components/briefing/MiniPlayer";
 import { Icon, type IconName } from "@/components/primitives";
 import { useOfflinePapers } from "@/features/papers/useOfflinePapers";
 import { usePendingPurchaseRetry } from "@/features/premium/usePendingPurchaseRetry";
@@ -28,6 +31,15 @@ const ICONS: Record<keyof TabParamList, { open: IconName; closed: IconName }> = 
   Assistant: { open: "chatbubble-ellipses", closed: "chatbubble-ellipses-outline" },
   You: { open: "person-circle", closed: "person-circle-outline" },
 };
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <MiniPlayer />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation("navigation");
@@ -56,7 +68,7 @@ export function Tabs(): ReactElement {
   }
 
   return (
-    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={({ route }) => optionsOf(route.name)}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Matrix" component={MatrixScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />

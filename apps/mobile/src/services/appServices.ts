@@ -1,4 +1,7 @@
+import type { AudioOutput } from "./audioOutput";
+import type { ClipStorage } from "./clipStorage";
 import type { Connectivity } from "./connectivity";
+import type { DeviceVoice } from "./deviceVoice";
 import type { FileSharing } from "./fileSharing";
 import type { Haptics } from "./haptics";
 import type { Links } from "./links";
@@ -25,6 +28,9 @@ export interface AppServices {
   links: Links;
   haptics: Haptics;
   fileSharing: FileSharing;
+  audioOutput: AudioOutput;
+  clipStorage: ClipStorage;
+  deviceVoice: DeviceVoice;
   /** Undefined in a build without store billing. */
   purchases?: PurchaseService;
   /** A quiet line about this build, shown with the papers. */

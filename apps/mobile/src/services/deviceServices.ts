@@ -3,7 +3,10 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import type { AppServices } from "./appServices";
+import { createAudioOutput } from "./audioOutput";
+import { createBrowserClipStorage, phoneClipStorage } from "./clipStorage";
 import { browserConnectivity, phoneConnectivity } from "./connectivity";
+import { deviceVoice } from "./deviceVoice";
 import { browserFileSharing, phoneFileSharing } from "./fileSharing";
 import { deviceHaptics } from "./haptics";
 import { browserLinks, phoneLinks } from "./links";
@@ -25,12 +28,21 @@ export function createDeviceServices(): AppServices {
           connectivity: browserConnectivity,
           links: browserLinks,
           fileSharing: browserFileSharing,
+          clipStorage: createBrowserClipStorage(),
         }
       : {
           tokenStore: phoneTokenStore,
           connectivity: phoneConnectivity,
           links: phoneLinks,
           fileSharing: phoneFileSharing,
+          clipStorage: phoneClipStorage,
         };
-  return { apiUrl: readApiUrl(), storage: AsyncStorage, haptics: deviceHaptics, ...adapters };
+  return {
+    apiUrl: readApiUrl(),
+    storage: AsyncStorage,
+    haptics: deviceHaptics,
+    audioOutput: createAudioOutput(),
+    deviceVoice,
+    ...adapters,
+  };
 }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, PullToRefresh, VirtualList } from "@/components/shared";
+import { TOP_PAPER_COUNT } from "@/features/briefing/topPapers";
 import type { FeedSubject } from "@/features/feed/feedSubject";
 import { pmidOf } from "@/features/feed/steadyOrder";
 import { useFeed } from "@/features/feed/useFeed";
@@ -21,7 +22,7 @@ import { FeedEnd } from "./FeedEnd";
 import { FeedHeading } from "./FeedHeading";
 import { FeedRow } from "./FeedRow";
 import { NewsButton } from "./NewsButton";
-import { TOP_PAPERS, TopPapersMarker } from "./TopPapersMarker";
+import { TopPapersMarker } from "./TopPapersMarker";
 import { WhySheet } from "./WhySheet";
 
 interface FeedListProps {
@@ -48,7 +49,7 @@ export function FeedList({ week, subject, filtering }: FeedListProps): ReactElem
   const renderItem = useCallback(
     ({ item, index }: { item: FeedItem; index: number }) => (
       <>
-        {index === TOP_PAPERS && <TopPapersMarker />}
+        {index === TOP_PAPER_COUNT && <TopPapersMarker />}
         <FeedRow item={item} onOpen={openPaper} onExplain={setExplained} onHide={hide} />
       </>
     ),

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, Text } from "@/components/primitives";
+import { TOP_PAPER_COUNT } from "@/features/briefing/topPapers";
 import { themedStyles } from "@/theme";
-
-export const TOP_PAPERS = 10;
 
 export function TopPapersMarker(): ReactElement {
   const { t } = useTranslation("feed");
@@ -14,7 +13,7 @@ export function TopPapersMarker(): ReactElement {
     <View style={styles.marker}>
       <Icon name="checkmark" size="sm" tone="quiet" />
       <Text variant="meta" tone="quiet" style={styles.words}>
-        {t("topPapers", { count: TOP_PAPERS })}
+        {t("topPapers", { count: TOP_PAPER_COUNT })}
       </Text>
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionMenu, ConfirmDialog } from "@/components/shared";
 import type { MenuAction } from "@/components/shared/ActionMenu";
+import { usePlayBriefing } from "@/features/briefing/usePlayBriefing";
 import type { Collection } from "@/features/library/libraryRecords";
 import { useCollectionActions } from "@/features/library/useCollectionActions";
 import { useOpenExport } from "@/features/library/useOpenExport";
@@ -29,9 +30,15 @@ export function CollectionMenu({
   const navigation = useNavigation();
   const { renameCollection, deleteCollection } = useCollectionActions();
   const openExport = useOpenExport(collection.id);
+  const playBriefing = usePlayBriefing();
   const [dialog, setDialog] = useState<"rename" | "delete">();
   const [isDeleteConfirmed, setDeleteConfirmed] = useState(false);
   const closeDialog = (): void => setDialog(undefined);
+  const playAction: MenuAction = {
+    label: t("collection.play"),
+    icon: "headset-outline",
+    onPress: () => playBriefing({ title: collection.name, pmids: collection.pmids }),
+  };
 
   function confirmDelete(): void {
     setDeleteConfirmed(true);
@@ -53,6 +60,7 @@ export function CollectionMenu({
         onClose={onClose}
         actions={[
           ...leadingActions,
+          ...(collection.pmids.length > 0 ? [playAction] : []),
           {
             label: t("collection.rename"),
             icon: "create-outline",

@@ -9,25 +9,34 @@ interface IconButtonProps extends Omit<IconProps, "name"> {
   icon: IconName;
   /** What a screen reader says. */
   label: string;
+  disabled?: boolean;
   onPress: () => void;
 }
 
 export function IconButton({
   icon,
   label,
+  disabled,
   onPress,
   size = "lg",
   tone,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const isOnAccent = tone === "onAccent";
   return (
-    <Touchable aria-label={label} feedback="highlight" onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      feedback={isOnAccent ? "dim" : "highlight"}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, isOnAccent && styles.onAccent, disabled && styles.disabled]}
+    >
       <Icon name={icon} size={size} tone={tone} />
     </Touchable>
   );
 }
 
-const useStyles = themedStyles(({ radius, size }) => ({
+const useStyles = themedStyles(({ colors, opacity, radius, size }) => ({
   button: {
     width: size.target,
     height: size.target,
@@ -35,4 +44,6 @@ const useStyles = themedStyles(({ radius, size }) => ({
     justifyContent: "center",
     borderRadius: radius.round,
   },
+  onAccent: { outlineColor: colors.onAccent },
+  disabled: { opacity: opacity.disabled },
 }));

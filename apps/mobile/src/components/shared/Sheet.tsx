@@ -7,12 +7,12 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton, Text } from "@/components/primitives";
 import { themedStyles } from "@/theme";
 
 import { Overlay, type OverlayProps } from "./Overlay";
+import { useWindowInsets } from "./windowInsets";
 
 interface SheetProps extends OverlayProps {
   children: ReactNode;
@@ -23,7 +23,7 @@ interface SheetProps extends OverlayProps {
 export function Sheet({ children, footer, ...overlay }: SheetProps): ReactElement {
   const { t } = useTranslation("common");
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom } = useWindowInsets();
   const slide = { inputRange: [0, 1], outputRange: [useWindowDimensions().height, 0] };
   return (
     <Overlay {...overlay}>

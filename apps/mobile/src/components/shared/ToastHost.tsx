@@ -10,7 +10,7 @@ import { dismissToast, useToastStore } from "./toast";
 const SHOWN_MS = 7000;
 
 /** Mounted once, after the navigator. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
@@ -29,7 +29,7 @@ export function ToastHost(): ReactElement {
   }
 
   return (
-    <View aria-live="polite" style={[styles.host, { marginBottom: bottom }]}>
+    <View aria-live="polite" style={[styles.host, { marginBottom: bottom + bottomOffset }]}>
       {toast && (
         <View style={styles.toast}>
           <Text variant="small" tone="onInverse" style={styles.message}>

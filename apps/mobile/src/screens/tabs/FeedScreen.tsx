@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TopPapersButton } from "@/components/briefing/TopPapersButton";
 import { FeedList } from "@/components/feed/FeedList";
 import { IconButton } from "@/components/primitives";
 import { Header, Screen, Wordmark } from "@/components/shared";
@@ -24,6 +25,7 @@ export function FeedScreen(): ReactElement {
           label={t("openTopics")}
           onPress={() => navigation.navigate("Topics")}
         />
+        <TopPapersButton />
       </Header>
       <FeedList filtering={filtering} />
     </Screen>

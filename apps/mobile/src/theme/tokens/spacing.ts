@@ -26,9 +26,12 @@ export const size = {
   term: 104,
   /** Clears a tab bar or an action bar. */
   bottomBar: 80,
+  /** Includes the margins around the bar. */
+  miniPlayer: 68,
+  playButton: 64,
   dialog: 360,
   column: 640,
-  icon: { sm: 16, md: 20, lg: 24 },
+  icon: { sm: 16, md: 20, lg: 24, xl: 30 },
   /** A column widens with the longest word in its head, by `letter` for each letter. */
   matrix: { row: 48, names: 108, narrowColumn: 60, wideColumn: 92, letter: 6.5 },
   mark: { md: 28, lg: 64 },

@@ -1,0 +1,10 @@
+/** Rejects if `promise` has not settled within `timeoutMs`. */
+export function withTimeout<Value>(promise: Promise<Value>, timeoutMs: number): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Timed out after ${timeoutMs} ms.`)),
+      timeoutMs,
+    );
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
