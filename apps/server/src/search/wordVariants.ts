@@ -22,14 +22,19 @@ export function listCompletions(prefix: string): string[] {
   );
 }
 
+export function toAmericanSpelling(lowercaseText: string): string {
+  return BRITISH_TO_AMERICAN.reduce(
+    (text, [britishForm, americanForm]) => text.replaceAll(britishForm, americanForm),
+    lowercaseText,
+  );
+}
+
 /** Returns `phrase` with its American and British spellings. An invalid variant matches nothing. */
 export function listSpellings(phrase: string): string[] {
   const original = phrase.toLowerCase();
-  let american = original;
   let british = original;
   for (const [britishForm, americanForm] of BRITISH_TO_AMERICAN) {
-    american = american.replaceAll(britishForm, americanForm);
     if (!original.includes(britishForm)) british = british.replaceAll(americanForm, britishForm);
   }
-  return [...new Set([original, american, british])];
+  return [...new Set([original, toAmericanSpelling(original), british])];
 }

@@ -1,0 +1,35 @@
+import type { AnswerPart, DeclineReason, Evidence, Retrieval } from "../answerTypes";
+import { formatFinding } from "./formatFinding";
+
+const DECLINE_MESSAGES: Record<DeclineReason, string> = {
+  "no-subject":
+    "I couldn't tell what to look up. Name a condition, an operation or a treatment, and what you'd like to know about it.",
+  "paper-retracted":
+    "This paper has been retracted, so I won't quote it. You can ask what other studies found.",
+  "no-abstract":
+    "This paper has no abstract for me to quote. You can ask what other studies found.",
+  "not-in-abstract":
+    "I couldn't find that in this paper's abstract. The full text may cover it, or you can ask what other studies found.",
+};
+const TOO_FEW_PAPERS =
+  "I found fewer than 2 relevant papers, which is not enough to answer this. Try a broader question, or another name for the treatment or outcome.";
+
+function createCitedPart(evidence: Evidence): AnswerPart {
+  return { text: formatFinding(evidence), startsParagraph: true, citation: evidence };
+}
+
+/** One cited paragraph for each paper. No sentence draws a conclusion across papers. */
+export function composeAnswer({
+  evidence,
+  isSufficient,
+  isSinglePaper,
+  declineReason,
+}: Retrieval): AnswerPart[] {
+  if (isSufficient || isSinglePaper) return evidence.map(createCitedPart);
+  return [
+    {
+      text: declineReason ? DECLINE_MESSAGES[declineReason] : TOO_FEW_PAPERS,
+      startsParagraph: true,
+    },
+  ];
+}

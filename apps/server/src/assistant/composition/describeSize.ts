@@ -1,0 +1,42 @@
+import type { PaperDetail } from "@lamella/contract";
+
+import { parseWholeNumber, WHOLE_NUMBER } from "../../text/numberWords";
+import { splitSentences } from "../../text/sentences";
+import { joinAbstract } from "../retrieval/paperText";
+
+const STUDY_COUNT = new RegExp(
+  String.raw`(?<![\w.,-]|level |phase )(${WHOLE_NUMBER}) (?:(?:randomi[sz]ed|controlled|clinical|eligible|unique|comparative|observational|prospective|retrospective|cohort|relevant|original)[ ,-]+)*(studies|trials|RCTs|articles)\b`,
+  "gi",
+);
+const INCLUSION = /\b(?:included|inclusion|involving|comprising|pooled|analy[sz]ed)\b/i;
+const SCREENING =
+  /\b(?:screen|yield|retriev|exclu[ds]|of which|of these|out of)|^(?:Of|From|Among)\b/i;
+const PEOPLE_COUNT = new RegExp(
+  String.raw`(${WHOLE_NUMBER}) (?:[a-z-]+ ){0,3}?(patients|adults|children|adolescents|infants|athletes|players|runners|volunteers|surgeons|respondents|women|men|cases)\b`,
+  "gi",
+);
+
+/** Returns null unless the title, or the first sentence on included studies, has exactly one count. */
+function describeStudyCount(paper: PaperDetail): string | null {
+  const sentences = splitSentences(joinAbstract(paper));
+  const source = [paper.title, ...sentences].find((text) => text.search(STUDY_COUNT) >= 0);
+  if (!source) return null;
+  if (source !== paper.title && (!INCLUSION.test(source) || SCREENING.test(source))) return null;
+
+  const [match, ...otherMatches] = source.matchAll(STUDY_COUNT);
+  const [, number = "", noun = ""] = match ?? [];
+  const count = parseWholeNumber(number);
+  if (otherMatches.length > 0 || count < 2) return null;
+  return `${count} ${/trials|RCTs/i.test(noun) ? "trials" : "studies"}`;
+}
+
+/** Returns e.g. "180 patients" or "12 trials", or null if the abstract states no clear size. */
+export function describeSize(paper: PaperDetail): string | null {
+  if (paper.design === "meta-analysis" || paper.design === "review")
+    return describeStudyCount(paper);
+  if (paper.sampleSize === null) return null;
+  const mention = [...joinAbstract(paper).matchAll(PEOPLE_COUNT)].find(
+    ([, number = ""]) => parseWholeNumber(number) === paper.sampleSize,
+  );
+  return `${paper.sampleSize.toLocaleString("en-US")} ${mention?.[2]?.toLowerCase() ?? "participants"}`;
+}

@@ -1,0 +1,32 @@
+import type { Concept, ConceptKind } from "../vocabulary/concepts";
+
+/** In "Does TXA reduce blood loss in THA?", TXA is the focus and THA the setting. */
+export type Role = "focus" | "outcome" | "setting";
+
+/** A noun phrase of a question: any modifiers, then the head. */
+export interface Phrase {
+  concepts: Concept[];
+  role: Role;
+}
+
+export function getHeadKind({ concepts }: Pick<Phrase, "concepts">): ConceptKind {
+  return concepts.at(-1)!.kind;
+}
+
+export function filterByRole(phrases: Phrase[], ...roles: Role[]): Phrase[] {
+  return phrases.filter(({ role }) => roles.includes(role));
+}
+
+export function isTreatment(phrase: Phrase): boolean {
+  return ["procedure", "technique", "therapy"].includes(getHeadKind(phrase));
+}
+
+export function formatPhrase({ concepts }: Phrase): string {
+  return concepts.map(({ name }) => name).join(" ");
+}
+
+/** Keeps the first of equal phrases, as in "tranexamic acid (TXA)". */
+export function removeDuplicates(phrases: Phrase[]): Phrase[] {
+  const names = phrases.map(formatPhrase);
+  return phrases.filter((phrase, index) => names.indexOf(formatPhrase(phrase)) === index);
+}

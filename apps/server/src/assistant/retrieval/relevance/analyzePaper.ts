@@ -1,0 +1,88 @@
+import type { PaperDetail } from "@lamella/contract";
+
+import { isBoilerplate, withoutOwnCitation } from "../../../summary/boilerplate";
+import { DESCRIBES_METHOD, DESCRIBES_SAMPLE, STATES_AIM } from "../../../summary/cues";
+import type { Glossary } from "../../../summary/glossary";
+import { splitAtInlineLabels } from "../../../summary/inlineLabels";
+import { outlineAbstract } from "../../../summary/outline";
+import { type SectionRole, sectionRole } from "../../../text/sectionRoles";
+import { splitSentences } from "../../../text/sentences";
+import { createPaperGlossary } from "../paperText";
+import { matchTerm } from "../vocabulary/concepts";
+import { toStems } from "../vocabulary/tokenize";
+
+export interface Sentence {
+  /** Word for word from the abstract. */
+  text: string;
+  /** With the paper's abbreviations expanded. */
+  stems: string[];
+  role: SectionRole;
+}
+
+export interface AnalyzedPaper {
+  paper: PaperDetail;
+  titleStems: string[];
+  sentences: Sentence[];
+  glossary: Glossary;
+  isProtocol: boolean;
+}
+
+const ABBREVIATION = /\b[a-z]?[A-Z][A-Za-z]?[A-Z]+s?\b/g;
+const DEFINITION = / [([][a-z]?[A-Z]{2,}s?[)\]]/g;
+/** These names of questionnaires would count as mentions of injury and osteoarthritis. */
+const QUESTIONNAIRE =
+  /(?:(?:knee|hip) (?:injury|disability) (?:and )?)?osteoarthritis (?:outcomes? scores?|index)/gi;
+
+/** The paper's own definition overrides the vocabulary's: RSA is also radiostereometric analysis. */
+function toExpandedStems(text: string, glossary: Glossary): string[] {
+  const expanded = text
+    .replace(DEFINITION, (definition) => (glossary(definition.slice(2, -1)) ? "" : definition))
+    .replace(ABBREVIATION, (abbreviation) => {
+      const longForm = glossary(abbreviation);
+      if (!longForm) return abbreviation;
+      return matchTerm(toStems(abbreviation), 0) ? longForm : `${longForm} ${abbreviation}`;
+    });
+  return toStems(expanded.replace(QUESTIONNAIRE, abbreviateQuestionnaire));
+}
+
+function abbreviateQuestionnaire(name: string): string {
+  if (/index/i.test(name)) return "WOMAC";
+  return /^hip/i.test(name) ? "HOOS" : "KOOS";
+}
+
+function inferOpeningRole(text: string): SectionRole {
+  if (STATES_AIM.test(text)) return "aim";
+  return DESCRIBES_METHOD.test(text) || DESCRIBES_SAMPLE.test(text) ? "methods" : "background";
+}
+
+export function analyzePaper(paper: PaperDetail): AnalyzedPaper {
+  const sections = paper.abstractSections.map(withoutOwnCitation);
+  const glossary = createPaperGlossary(paper);
+  const outline = outlineAbstract(sections);
+
+  function resolveRole(text: string, labelRole: SectionRole | null): SectionRole {
+    if (labelRole === "background" || labelRole === "aim")
+      return STATES_AIM.test(text) ? "aim" : "background";
+    if (labelRole) return labelRole;
+    if (outline.takeaways.slice(outline.guessedStart ?? 0).includes(text)) return "conclusion";
+    const openingRole = inferOpeningRole(text);
+    return openingRole === "background" && outline.results.includes(text) ? "results" : openingRole;
+  }
+
+  const sentences = sections.flatMap(splitAtInlineLabels).flatMap((section) =>
+    splitSentences(section.text)
+      .filter((text) => !isBoilerplate(text))
+      .map((text) => ({
+        text,
+        stems: toExpandedStems(text, glossary),
+        role: resolveRole(text, sectionRole(section)),
+      })),
+  );
+  return {
+    paper,
+    titleStems: toExpandedStems(paper.title, glossary),
+    sentences,
+    glossary,
+    isProtocol: paper.studyType === "protocol" || outline.kind === "protocol",
+  };
+}

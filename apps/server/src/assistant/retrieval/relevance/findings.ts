@@ -1,0 +1,55 @@
+import { countUnexplained } from "../../../summary/abbreviations";
+import type { Cue } from "../../../summary/cue";
+import * as cues from "../../../summary/cues";
+import { trimOpening } from "../../../summary/trimSentence";
+import type { AnalyzedPaper, Sentence } from "./analyzePaper";
+
+const MAX_SENTENCE_LENGTH = 520;
+const PREFERRED_SENTENCE_LENGTH = 260;
+
+const DISQUALIFYING_CUES: Cue[] = [
+  cues.UNNAMED_GROUP,
+  cues.LEANS_BACK,
+  cues.POINTS_BACK,
+  cues.RESTATES_AIM,
+  cues.BARE_AIM,
+  cues.DESCRIBES_SAMPLE,
+  cues.CITES_ONE_STUDY,
+  cues.NAMES_MODEL_TERM,
+  /\b(?:experimental|observation|study|intervention|test|treatment) group\b/i,
+  /^(?:Further|Future|More|Additional|Larger)\b.*\b(?:research|studies|trials)\b|\?$/,
+];
+
+const CUE_WEIGHTS: [Cue, number][] = [
+  [cues.HAS_MAGNITUDE, 1.5],
+  [cues.HAS_CONTRAST, 1],
+  [cues.SIDE_FINDING, -1.5],
+  [cues.HAS_TEST_STATISTIC, -1],
+  [cues.ONE_ARM_ONLY, -2],
+  [cues.UNNAMED_ARMS, -1],
+  [cues.DESCRIBES_BASELINE, -3],
+  [cues.DESCRIBES_METHOD, -3],
+  [cues.CALLS_FOR_RESEARCH, -3],
+  [cues.SAYS_LITTLE, -3],
+];
+
+/** Whether `sentence` reports a result that a reader can follow without the rest of the abstract. */
+export function isStandaloneFinding(sentence: Sentence): boolean {
+  if (sentence.role !== "results" && sentence.role !== "conclusion") return false;
+  const text = trimOpening(sentence.text);
+  return (
+    text.length <= MAX_SENTENCE_LENGTH &&
+    (cues.REPORTS_FINDING.test(text) || cues.HAS_MAGNITUDE.test(text)) &&
+    !DISQUALIFYING_CUES.some((cue) => cue.test(text))
+  );
+}
+
+/** How informative and readable `sentence` is, whatever the question. A plain statement scores 0. */
+export function scoreFinding({ text }: Sentence, { glossary }: AnalyzedPaper): number {
+  const cueScore = CUE_WEIGHTS.reduce(
+    (sum, [cue, weight]) => sum + (cue.test(text) ? weight : 0),
+    0,
+  );
+  const lengthPenalty = Math.max(0, text.length - PREFERRED_SENTENCE_LENGTH) / 100;
+  return cueScore - lengthPenalty - 2 * countUnexplained(text, glossary);
+}

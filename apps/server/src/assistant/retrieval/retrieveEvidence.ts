@@ -1,0 +1,93 @@
+import type { PaperDetail } from "@lamella/contract";
+
+import type { Services } from "../../services";
+import type { DeclineReason, Evidence, Question, Retrieval } from "../answerTypes";
+import { findPaperReference, type PaperReference } from "./question/paperReference";
+import { parseClause } from "./question/parseClause";
+import { getHeadKind, type Phrase } from "./question/phrase";
+import { hasSubject, isSelfContained, resolveQuestion } from "./question/resolveQuestion";
+import { quotePaper } from "./quotePaper";
+import { analyzePaper } from "./relevance/analyzePaper";
+import { rankEvidence } from "./relevance/rankEvidence";
+import { searchPubmed } from "./searchPubmed";
+import { selectCandidates, selectPapers } from "./selectCandidates";
+
+const MIN_RELEVANT_PAPERS = 2;
+/** No paper has more phrases than this as its subject, and each one enlarges the index query. */
+const MAX_PHRASES = 12;
+
+function decline(declineReason: DeclineReason): Retrieval {
+  return { evidence: [], isSufficient: false, declineReason };
+}
+
+function toRetrieval(evidence: Evidence[]): Retrieval {
+  return { evidence, isSufficient: evidence.length >= MIN_RELEVANT_PAPERS };
+}
+
+async function findCandidates(
+  services: Services,
+  phrases: Phrase[],
+  userId?: string,
+): Promise<PaperDetail[]> {
+  if (phrases.length === 0 || phrases.length > MAX_PHRASES) return [];
+  const [indexMatches, pubmedPmids] = await Promise.all([
+    selectCandidates(services.db, phrases),
+    searchPubmed(services, phrases, userId),
+  ]);
+  const additionalPmids = pubmedPmids.filter(
+    (pmid) => !indexMatches.some((paper) => paper.pmid === pmid),
+  );
+  const pubmedMatches = await selectPapers(services.db, additionalPmids);
+  return [
+    ...indexMatches,
+    ...pubmedMatches.filter(({ isCitable }) => isCitable).map(({ paper }) => paper),
+  ];
+}
+
+/** A title's vocabulary terms, without the subtitle and qualifiers that only this paper has. */
+function parseTitle({ title }: PaperDetail): Phrase[] {
+  return parseClause(title.replace(/: an? .*/i, ""))
+    .filter((phrase) => !["unknown", "qualifier"].includes(getHeadKind(phrase)))
+    .map((phrase) => ({
+      ...phrase,
+      concepts: phrase.concepts.filter(({ kind }) => kind !== "qualifier"),
+    }));
+}
+
+async function retrieveForPaper(
+  services: Services,
+  paper: PaperDetail,
+  { text, asksForOtherPapers }: PaperReference,
+  userId?: string,
+): Promise<Retrieval> {
+  const passages = paper.retracted ? [] : quotePaper(analyzePaper(paper), text);
+  const ownEvidence = passages.length > 0 ? [{ paper, passages }] : [];
+
+  if (asksForOtherPapers || isSelfContained(text)) {
+    const phrases = resolveQuestion([text], parseTitle(paper));
+    const candidates = await findCandidates(services, phrases, userId);
+    const others = rankEvidence(
+      candidates.filter(({ pmid }) => pmid !== paper.pmid),
+      phrases,
+    );
+    if (asksForOtherPapers || others.length > 0) return toRetrieval([...ownEvidence, ...others]);
+  }
+  if (paper.retracted) return decline("paper-retracted");
+  if (paper.abstractSections.length === 0) return decline("no-abstract");
+  if (ownEvidence.length === 0) return decline("not-in-abstract");
+  return { ...toRetrieval(ownEvidence), isSinglePaper: true };
+}
+
+/** Finds the papers and sentences that answer `question`. See docs/assistant.md. */
+export async function retrieveEvidence(services: Services, question: Question): Promise<Retrieval> {
+  const reference = findPaperReference(question);
+  if (reference) {
+    const [stored] = await selectPapers(services.db, [reference.pmid]);
+    if (stored) return retrieveForPaper(services, stored.paper, reference, question.userId);
+  }
+  const phrases = resolveQuestion([...question.previousQuestions, question.text]);
+  if (!hasSubject(question.text, phrases)) return decline("no-subject");
+  return toRetrieval(
+    rankEvidence(await findCandidates(services, phrases, question.userId), phrases),
+  );
+}

@@ -1,0 +1,63 @@
+import type { PaperDetail } from "@lamella/contract";
+import { sql } from "drizzle-orm";
+
+import type { Database } from "../../db/database";
+import { queryRows } from "../../db/queryRows";
+import { paperDetailJson } from "../../papers/paperJson";
+import { buildTsquery } from "../../search/buildTsquery";
+import { filterByRole, type Phrase } from "./question/phrase";
+import { listTermGroups } from "./termGroups";
+
+/** The newest index matches that SQL ranks, and how many of those have their abstracts analyzed. */
+const MAX_MATCHES = 1500;
+const MAX_CANDIDATES = 60;
+
+const IS_CITABLE = sql`not (p.retracted or p.is_notice or p.removed)
+  and p.study_type is distinct from 'protocol'`;
+
+function buildQuery(db: Database, phrases: Phrase[]): Promise<string> {
+  return buildTsquery(
+    db,
+    listTermGroups(phrases).map((terms) => ({ phrases: terms, isNegated: false })),
+  );
+}
+
+/** Citable papers that contain the question's terms, those with the terms in their title first. */
+export async function selectCandidates(db: Database, phrases: Phrase[]): Promise<PaperDetail[]> {
+  const [fullQuery, subjectQuery, focusQuery] = await Promise.all([
+    buildQuery(db, phrases),
+    buildQuery(db, filterByRole(phrases, "focus", "setting")),
+    buildQuery(db, filterByRole(phrases, "focus")),
+  ]);
+  // GIN stores no positions, so a phrase operator would force a recheck of every matching row.
+  const indexQuery = fullQuery.replace(/<(?:-|\d+)>/g, "&");
+  // Not a prepared statement: the best plan depends on how frequent the terms are.
+  const { rows } = await db.execute<{ paper: PaperDetail }>(sql`
+    with matches as materialized (
+      select pmid, ts_filter(words, '{a}') as title_words
+      from (select * from paper_index where words @@ ${indexQuery}::tsquery
+            order by pmid desc limit ${MAX_MATCHES}) newest
+    ),
+    candidates as (
+      select pmid from matches join papers p using (pmid)
+      where ${IS_CITABLE}
+      order by title_words @@ ${fullQuery}::tsquery desc, title_words @@ ${subjectQuery}::tsquery desc,
+        title_words @@ ${focusQuery}::tsquery desc, p.evidence_level nulls last, pmid desc
+      limit ${MAX_CANDIDATES}
+    )
+    select ${paperDetailJson} as paper from candidates join papers p using (pmid)`);
+  return rows.map(({ paper }) => paper);
+}
+
+export interface StoredPaper {
+  paper: PaperDetail;
+  isCitable: boolean;
+}
+
+export function selectPapers(db: Database, pmids: string[]): Promise<StoredPaper[]> {
+  return queryRows<StoredPaper>(
+    db,
+    sql`select ${paperDetailJson} as paper, ${IS_CITABLE} as "isCitable"
+        from papers p where pmid = any(${sql.param(pmids)})`,
+  );
+}

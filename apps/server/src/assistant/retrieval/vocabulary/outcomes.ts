@@ -1,0 +1,75 @@
+export const OUTCOMES = `
+blood loss, bleeding, hemorrhage > hemoglobin drop, hemarthrosis, transfusion
+transfusion, blood transfusion
+infection > PJI, surgical site infection, septic arthritis, re-infection
+PJI, peri-prosthetic joint infection, prosthetic joint infection, peri-prosthetic infection, joint infection
+surgical site infection, wound infection, SSI
+thromboembolism, venous thromboembolism, thromboembolic, VTE, blood clot, clot, thrombosis, thromboses, thrombotic > DVT, pulmonary embolism
+DVT, deep vein thrombosis, deep venous thrombosis
+complication, adverse event, adverse effect, side effect, safe, safety, harm, harmful, dangerous > infection, thromboembolism, morbidity
+wound complication, wound healing, dehiscence
+donor site morbidity, harvest site morbidity, donor site > anterior knee pain, kneeling pain
+pain, painful, analgesia, analgesic, hurt > VAS, visual analog scale, visual analogue scale
+opioid, narcotic, opiate, opioid consumption > morphine, oxycodone, tramadol
+function, functional > patient-reported outcome, disability
+patient-reported outcome, patient-reported, PROM > IKDC, KOOS, HOOS, WOMAC, Lysholm, Tegner, ASES, DASH, QuickDASH, AOFAS, ODI, PROMIS, VISA, Harris hip score, Oxford knee score, Oxford hip score, Constant score, Knee Society score
+IKDC, International Knee Documentation Committee
+KOOS, Knee injury and Osteoarthritis Outcome Score
+HOOS, Hip disability and Osteoarthritis Outcome Score
+WOMAC, Western Ontario and McMaster Universities Osteoarthritis Index
+ODI, Oswestry Disability Index, Oswestry
+quality of life, QoL, HRQoL
+satisfaction, satisfied, dissatisfaction
+range of motion, ROM, range of movement
+stiffness, stiff, arthrofibrosis
+strength, stronger, weakness > torque
+atrophy, muscle mass, muscle volume, muscle size
+return to sport, return to play, return to activity, back to sport, RTS, RTP > return to pre-injury, return to competition
+return to work, back to work, RTW
+return to running
+revision, re-operation, revised, repeat surgery, revision surgery
+failure, fail > re-tear, revision
+re-tear, re-rupture, graft failure, graft rupture, re-injury, second injury, second ACL injury > failure rate
+survival, survivorship, longevity, durability, lifespan
+mortality, death, die, died, dying
+re-admission, re-admitted
+length of stay, hospital stay, length of hospital stay, LOS
+operative time, operating time, surgical time, operation time, duration of surgery
+cost, cost-effective, economic, expensive, cheaper > QALY
+dislocation
+instability, unstable > dislocation
+stability, laxity, stable > pivot shift, Lachman, side-to-side difference, instability
+recurrence, recur, relapse, re-dislocation
+union, healing, fusion rate > non-union
+non-union, pseudarthrosis, pseudoarthrosis > union rate
+malunion
+loosening
+subsidence
+wear
+osteolysis
+heterotopic ossification
+cement leakage, leakage, leak, extravasation
+adjacent fracture, adjacent vertebral fracture, adjacent level fracture, new vertebral fracture, new fracture, re-fracture, subsequent fracture
+adjacent segment disease, adjacent segment degeneration, adjacent segment
+proximal junctional kyphosis, PJK
+kyphosis, kyphotic
+vertebral height, vertebral body height, height restoration
+curve progression
+tunnel widening, tunnel enlargement
+graft maturation, graft maturity, ligamentization
+alignment, malalignment
+accuracy, accurate, precision > sensitivity
+leg length discrepancy, limb length discrepancy, LLD
+nerve injury, nerve palsy, nerve damage, neurapraxia
+nausea, vomiting, PONV
+delirium
+swelling, edema, effusion
+proprioception, proprioceptive, joint position sense
+balance, postural control, postural stability
+gait, walking
+kinesiophobia, fear of re-injury, fear of movement, fear
+psychological readiness, ACL-RSI
+sleep
+radiation exposure, radiation dose
+learning curve
+`;
