@@ -1,6 +1,7 @@
 import { DAY_MS } from "@lamella/contract";
 import { eq, lte, notExists } from "drizzle-orm";
 
+import { sweepAssistant } from "../assistant/sweepAssistant";
 import { SESSION_IDLE_LIMIT_MS } from "../auth/sessions";
 import { sessions, signInCodes } from "../db/schema/accounts";
 import { rateCounters } from "../db/schema/bookkeeping";
@@ -13,7 +14,8 @@ import { shiftMoment } from "../time";
 const PROCESSED_EDIT_RETENTION_MS = 180 * DAY_MS;
 
 /** Deletes what has lapsed, and the searches that nobody tracks. */
-export async function sweep({ db, now }: Services): Promise<void> {
+export async function sweep(services: Services): Promise<void> {
+  const { db, now } = services;
   await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now()));
   await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now()));
   await db
@@ -25,4 +27,5 @@ export async function sweep({ db, now }: Services): Promise<void> {
   await db
     .delete(searches)
     .where(notExists(db.select().from(topics).where(eq(topics.searchId, searches.id))));
+  await sweepAssistant(services);
 }
