@@ -8,7 +8,7 @@ const RESPELLINGS: Replacement[] = [
   [/\b(p)aed/gi, "$1ed"],
   [/\b(re)(?:-|(?=tears?\b|operat))/gi, "$1e-"],
   [/\b(t)endinopath/gi, "$1endin-oppath"],
-  [/\b(a)rthroscop(?=y|ies)/gi, "$1r-throsscup"],
+  [/\b(a)rthroscop(?=y|ies)/gi, "$1r-thross-kupp"],
   [/\b(p)atello(?=femoral)/gi, "$1atello-"],
   // A tendon tear, which flite would rhyme with "ear".
   [/\b(t)ear(s?)\b/gi, "$1air$2"],
