@@ -15,6 +15,8 @@ export interface Evidence {
   paper: PaperDetail;
   /** The sentences that answer the question, word for word from the abstract. */
   passages: string[];
+  /** The passages come from the paper's introduction, and are not its findings. */
+  isBackground?: boolean;
 }
 
 /** Why a question has no answer, where the cause is not a lack of relevant papers. */

@@ -8,9 +8,10 @@ const STUDY_COUNT = new RegExp(
   String.raw`(?<![\w.,-]|level |phase )(${WHOLE_NUMBER}) (?:(?:randomi[sz]ed|controlled|clinical|eligible|unique|comparative|observational|prospective|retrospective|cohort|relevant|original)[ ,-]+)*(studies|trials|RCTs|articles)\b`,
   "gi",
 );
-const INCLUSION = /\b(?:included|inclusion|involving|comprising|pooled|analy[sz]ed)\b/i;
+const INCLUSION =
+  /\b(?:were (?:\w+ly )?(?:included|analy[sz]ed|selected|eligible|pooled)|(?:we|review|analysis) included|met (?:the |our )?(?:inclusion|eligibility)|(?:studies|trials|RCTs),? (?:involving|comprising|with a total))\b/i;
 const SCREENING =
-  /\b(?:screen|yield|retriev|exclu[ds]|of which|of these|out of)|^(?:Of|From|Among)\b/i;
+  /\b(?:screen|search|identif|yield|retriev|exclu[ds]|of which|of these|out of)|^(?:Of|From|Among)\b/i;
 const PEOPLE_COUNT = new RegExp(
   String.raw`(${WHOLE_NUMBER}) (?:[a-z-]+ ){0,3}?(patients|adults|children|adolescents|infants|athletes|players|runners|volunteers|surgeons|respondents|women|men|cases)\b`,
   "gi",
@@ -18,10 +19,9 @@ const PEOPLE_COUNT = new RegExp(
 
 /** Returns null unless the title, or the first sentence on included studies, has exactly one count. */
 function describeStudyCount(paper: PaperDetail): string | null {
-  const sentences = splitSentences(joinAbstract(paper));
-  const source = [paper.title, ...sentences].find((text) => text.search(STUDY_COUNT) >= 0);
-  if (!source) return null;
-  if (source !== paper.title && (!INCLUSION.test(source) || SCREENING.test(source))) return null;
+  const inclusions = splitSentences(joinAbstract(paper)).filter((text) => INCLUSION.test(text));
+  const source = [paper.title, ...inclusions].find((text) => text.search(STUDY_COUNT) >= 0);
+  if (!source || SCREENING.test(source)) return null;
 
   const [match, ...otherMatches] = source.matchAll(STUDY_COUNT);
   const [, number = "", noun = ""] = match ?? [];

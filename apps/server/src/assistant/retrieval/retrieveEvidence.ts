@@ -5,14 +5,19 @@ import type { DeclineReason, Evidence, Question, Retrieval } from "../answerType
 import { findPaperReference, type PaperReference } from "./question/paperReference";
 import { parseClause } from "./question/parseClause";
 import { getHeadKind, type Phrase } from "./question/phrase";
-import { hasSubject, isSelfContained, resolveQuestion } from "./question/resolveQuestion";
+import {
+  asksForMore,
+  hasSubject,
+  isSelfContained,
+  resolveAspect,
+  resolveQuestion,
+} from "./question/resolveQuestion";
 import { quotePaper } from "./quotePaper";
 import { analyzePaper } from "./relevance/analyzePaper";
-import { rankEvidence } from "./relevance/rankEvidence";
+import { MIN_SOURCES, rankEvidence } from "./relevance/rankEvidence";
 import { searchPubmed } from "./searchPubmed";
 import { selectCandidates, selectPapers } from "./selectCandidates";
 
-const MIN_RELEVANT_PAPERS = 2;
 /** No paper has more phrases than this as its subject, and each one enlarges the index query. */
 const MAX_PHRASES = 12;
 
@@ -21,7 +26,7 @@ function decline(declineReason: DeclineReason): Retrieval {
 }
 
 function toRetrieval(evidence: Evidence[]): Retrieval {
-  return { evidence, isSufficient: evidence.length >= MIN_RELEVANT_PAPERS };
+  return { evidence, isSufficient: evidence.length >= MIN_SOURCES };
 }
 
 async function findCandidates(
@@ -85,9 +90,12 @@ export async function retrieveEvidence(services: Services, question: Question): 
     const [stored] = await selectPapers(services.db, [reference.pmid]);
     if (stored) return retrieveForPaper(services, stored.paper, reference, question.userId);
   }
-  const phrases = resolveQuestion([...question.previousQuestions, question.text]);
+  const questions = [...question.previousQuestions, question.text];
+  const phrases = resolveQuestion(questions);
   if (!hasSubject(question.text, phrases)) return decline("no-subject");
-  return toRetrieval(
-    rankEvidence(await findCandidates(services, phrases, question.userId), phrases),
-  );
+
+  const excludedPmids = asksForMore(question.text) ? question.previousCitations : [];
+  const candidates = await findCandidates(services, phrases, question.userId);
+  const uncited = candidates.filter(({ pmid }) => !excludedPmids.includes(pmid));
+  return toRetrieval(rankEvidence(uncited, phrases, resolveAspect(questions)));
 }

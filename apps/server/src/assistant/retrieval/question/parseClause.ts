@@ -7,29 +7,17 @@ import {
   type Role,
 } from "./phrase";
 import { readTokens, type Token } from "./readTokens";
+import { rewriteIdioms } from "./rewriteIdioms";
 
-/** Idioms and elliptical pairs, rewritten in vocabulary terms. */
-const REWRITES: [RegExp, string][] = [
-  [/\bhow long (?:do|does|will|can) (.+) last\b/i, "survival in $1"],
-  [/\b(?:play(?:ing)?(?: sports?)?|sports?) again\b/i, "return to sport"],
-  [
-    /\b(single|double|one|two|mobile|fixed)-? (vs\.?|versus|or|and|(?:better|worse) than) (\w+)[- ](bundle|row|stage|bearing)/i,
-    "$1 $4 $2 $3 $4",
-  ],
-  [
-    /\b(kinematic|mechanical|anterior|posterior|lateral|spinal|general) (vs\.?|versus|or|and|(?:better|worse) than) (\w+) (alignment|approach|ana?esthesia)/i,
-    "$1 $4 $2 $3 $4",
-  ],
-  [/\b(PRP|plasma|acid|steroid|corticosteroid|cortisone|cell) (?:injection|shot)s?\b/gi, "$1"],
-  [/\bGLP-?1(?: receptor)?(?: agonists?| RAs?)?/gi, "GLP"],
-  [/\blet(?:['’]s| me| us)\b/gi, ""],
-];
-
-function isMeasured(tokens: Token[], index: number): boolean {
-  return (
-    tokens[index + 1] === "measure" ||
-    (tokens[index - 2] === "measure" && tokens[index - 1] === "stop")
-  );
+/** "Fracture" is the outcome in "fracture risk", and the setting in "delays fracture healing". */
+function findRoleFromNeighbors(tokens: Token[], index: number, defaultRole: Role): Role {
+  const [current, next] = tokens.slice(index);
+  if (next === "measure" || (tokens[index - 2] === "measure" && tokens[index - 1] === "stop"))
+    return "outcome";
+  const precedesOutcome = Array.isArray(next) && next[0]?.kind === "outcome";
+  const isSubjectTerm =
+    Array.isArray(current) && ["condition", "technique"].includes(current.at(-1)!.kind);
+  return defaultRole === "outcome" && precedesOutcome && isSubjectTerm ? "setting" : defaultRole;
 }
 
 /** Gives each noun phrase the role that its position in the clause implies. */
@@ -37,48 +25,67 @@ function assignRolesByPosition(tokens: Token[]): Phrase[] {
   const phrases: Phrase[] = [];
   let role: Role = "focus";
   for (const [index, token] of tokens.entries()) {
+    const previous = tokens.slice(0, index).findLast((other) => other !== "stop");
     if (token === "effect") role = "outcome";
     else if (token === "preposition") role = "setting";
     else if (token === "comparison") role = "focus";
-    else if (Array.isArray(token))
-      phrases.push({ concepts: token, role: isMeasured(tokens, index) ? "outcome" : role });
+    else if (Array.isArray(token)) {
+      const isComparator = previous === "comparison" || previous === "conjunction";
+      phrases.push({
+        concepts: token,
+        role: findRoleFromNeighbors(tokens, index, role),
+        isComparator,
+      });
+    }
   }
   return phrases;
+}
+
+/** An outcome term can also be a cause ("does pain affect sleep") or a diagnosis ("failure in PJI"). */
+function resolveOutcomeRole({ role }: Phrase, others: Phrase[]): Role {
+  const otherOutcomes = others.filter((other) => getHeadKind(other) === "outcome");
+  if (role === "focus" && filterByRole(others, "outcome").some((other) => !isTreatment(other)))
+    return "focus";
+  if (role === "setting" && filterByRole(otherOutcomes, "focus", "outcome").length > 0)
+    return "setting";
+  return "outcome";
 }
 
 /** Overrides a position's role where the kind of term decides it, as in a list of keywords. */
 function resolveRole(phrase: Phrase, phrases: Phrase[]): Role {
   const kind = getHeadKind(phrase);
   const others = phrases.filter((other) => other !== phrase);
-  const otherFocuses = filterByRole(others, "focus");
-  if (kind === "outcome") {
-    const hasOtherOutcome = others.some(
-      (other) => getHeadKind(other) === "outcome" && other.role !== "setting",
-    );
-    return phrase.role === "setting" && hasOtherOutcome ? "setting" : "outcome";
-  }
+  const otherFocuses = filterByRole(others, "focus").filter(
+    (other) => getHeadKind(other) !== "outcome",
+  );
+  if (kind === "outcome") return resolveOutcomeRole(phrase, others);
   if (phrase.role === "outcome") {
-    if (kind === "population") return "setting";
     return isTreatment(phrase) && otherFocuses.length === 0 ? "focus" : "outcome";
   }
   if (kind === "condition" && otherFocuses.some(isTreatment)) return "setting";
-  if (kind === "procedure" && phrase.concepts.length > 1) {
-    const hasAdjunct = otherFocuses.some((other) => getHeadKind(other) === "technique");
-    if (hasAdjunct) return "setting";
-  }
+  // "Is pain lower with cryotherapy?"
+  if ((kind === "therapy" || kind === "technique") && otherFocuses.length === 0) return "focus";
+  // In "robotic knee arthroplasty" the technique is the focus.
+  const isPlainOperation = kind === "procedure" && phrase.concepts[0]?.kind === "anatomy";
+  if (isPlainOperation && otherFocuses.some((other) => getHeadKind(other) === "technique"))
+    return "setting";
   return phrase.role;
 }
 
+/** Completes "early" in "early versus delayed reconstruction" from the phrase that follows. */
+function completeQualifier(phrase: Phrase, next: Phrase | undefined): Phrase {
+  if (getHeadKind(phrase) !== "qualifier" || next?.concepts[0]?.kind !== "qualifier") return phrase;
+  return { ...phrase, concepts: [...phrase.concepts, ...next.concepts.slice(1)] };
+}
+
 export function parseClause(text: string): Phrase[] {
-  const rewritten = REWRITES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
   // "In THA, does TXA…" and "Achilles rupture: surgery or a cast?" start again after the punctuation.
-  const segments = rewritten.split(
+  const segments = rewriteIdioms(text).split(
     /[:;]|, (?=(?:do|does|is|are|can|should|what|which|how|will|would)\b)/i,
   );
-  const phrases = segments.flatMap((segment) => assignRolesByPosition(readTokens(segment)));
+  const phrases = segments
+    .flatMap((segment) => assignRolesByPosition(readTokens(segment)))
+    .map((phrase, index, all) => completeQualifier(phrase, all[index + 1]));
   return removeDuplicates(
     phrases.map((phrase) => ({ ...phrase, role: resolveRole(phrase, phrases) })),
   );

@@ -7,6 +7,8 @@ export type Role = "focus" | "outcome" | "setting";
 export interface Phrase {
   concepts: Concept[];
   role: Role;
+  /** Follows "versus", "than" or "or", so a paper must contrast it with another focus. */
+  isComparator?: boolean;
 }
 
 export function getHeadKind({ concepts }: Pick<Phrase, "concepts">): ConceptKind {
@@ -19,6 +21,15 @@ export function filterByRole(phrases: Phrase[], ...roles: Role[]): Phrase[] {
 
 export function isTreatment(phrase: Phrase): boolean {
   return ["procedure", "technique", "therapy"].includes(getHeadKind(phrase));
+}
+
+/** A trait or state of the patient whose effect the question asks about. */
+export function isRiskFactor(phrase: Phrase): boolean {
+  return phrase.role === "focus" && ["population", "outcome"].includes(getHeadKind(phrase));
+}
+
+export function listSites({ concepts }: Phrase): Concept[] {
+  return concepts.filter(({ kind }) => kind === "anatomy");
 }
 
 export function formatPhrase({ concepts }: Phrase): string {

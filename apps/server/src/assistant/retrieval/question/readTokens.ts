@@ -13,12 +13,34 @@ function isModifierOf(modifier: Concept, next: Concept): boolean {
   );
 }
 
+/** True for a repeated concept, and for the generic noun in "suspensory fixation". */
+function isRedundant(phrase: Concept[], next: Concept): boolean {
+  const followsTechnique = phrase.at(-1)?.kind === "technique";
+  return phrase.includes(next) || (followsTechnique && ["fixation", "graft"].includes(next.name));
+}
+
 function appendConcept(tokens: Token[], concept: Concept): void {
   const previous = tokens.at(-1);
   if (!Array.isArray(previous)) tokens.push([concept]);
-  else if (previous.includes(concept)) return;
+  else if (isRedundant(previous, concept)) return;
   else if (isModifierOf(previous.at(-1)!, concept)) previous.push(concept);
   else tokens.push([concept]);
+}
+
+/** Reorders "torn ACL" and "osteoarthritis of the knee" as "ACL tear" and "knee osteoarthritis". */
+function attachTrailingSites(tokens: Token[]): Token[] {
+  const attached: Token[] = [];
+  for (const token of tokens) {
+    const previous = attached.findLast((other) => other !== "stop");
+    const isSite = Array.isArray(token) && token.every(({ kind }) => kind === "anatomy");
+    const lacksSite =
+      Array.isArray(previous) &&
+      previous.at(-1)?.kind === "condition" &&
+      previous.every(({ kind }) => kind !== "anatomy");
+    if (isSite && lacksSite) previous.splice(-1, 0, ...token);
+    else attached.push(token);
+  }
+  return attached;
 }
 
 export function readTokens(text: string): Token[] {
@@ -33,5 +55,5 @@ export function readTokens(text: string): Token[] {
     else if (wordClass !== "filler") tokens.push(wordClass);
     index += term?.length ?? 1;
   }
-  return tokens;
+  return attachTrailingSites(tokens);
 }

@@ -1,3 +1,6 @@
+import { capitalize } from "../../../summary/trimSentence";
+import { GIVEN_NAMES } from "./givenNames";
+
 const NAME_WORD = String.raw`(?:\p{Lu}['’])?\p{Lu}(?:\p{Ll}[\p{L}'’-]*|\.)`;
 const QUESTION_WORD = "(?:Should|Would|Will|Can|Could|Does|Do|Is|Are|What|Which|How|In|For|My|The)";
 const NAME = String.raw`(?<![\p{L}-])(?!${QUESTION_WORD}\b)${NAME_WORD}(?: ${NAME_WORD}){0,2}`;
@@ -17,6 +20,7 @@ const IDENTIFIERS = [
   String.raw`${NAME}(?= ${AGE})`,
   String.raw`(?<=\b(?:[Ss]hould|[Ww]ould|[Ww]ill|[Cc]an|[Dd]oes) )${NAME}(?= (?:get|undergo|receive|benefit from)\b)`,
   String.raw`(?<=\b[Ss]hould )${NAME}(?= have\b)`,
+  String.raw`(?<!Tommy )\b(?=(?:${GIVEN_NAMES.map(capitalize).join("|")})\b)${NAME}`,
   String.raw`\b${AGE}(?: ${PERSON}\b)?`,
 ].map((source) => new RegExp(source, "gu"));
 

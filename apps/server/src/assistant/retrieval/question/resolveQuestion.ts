@@ -1,5 +1,13 @@
+import { type Aspect, findAspect } from "./aspects";
 import { parseQuestion } from "./parseQuestion";
-import { filterByRole, getHeadKind, isTreatment, type Phrase, removeDuplicates } from "./phrase";
+import {
+  filterByRole,
+  getHeadKind,
+  isTreatment,
+  listSites,
+  type Phrase,
+  removeDuplicates,
+} from "./phrase";
 
 const ELLIPSIS =
   /^\W*(?:(?:ok|okay|so|thanks)\W+)?(?:and|but|also|or|(?:what|how) about|what if|same|(?:in|for|after|with)\b(?!.*[,:]))\b/i;
@@ -7,9 +15,10 @@ const PRONOUN =
   /\b(?:its?|they|them|their|either|both|(?:does|do|is|are|was|about|of) (?:this|that|these|those)|which (?:one|is|has))\b/i;
 const ADDS_COMPARATOR =
   /^\W*(?:and )?(?:vs|versus|compared)\b|\b(?:it|they|that|this)\b.*\b(?:than|compare|versus|vs)\b/i;
+const COURTESY = /^(?:\W*(?:thanks|thank you|ok|okay|great|hello|hi)\b)+\W*$/i;
 
-function hasSite({ concepts }: Phrase): boolean {
-  return concepts.some(({ kind }) => kind === "anatomy");
+function hasSite(phrase: Phrase): boolean {
+  return listSites(phrase).length > 0;
 }
 
 function namesClinicalSetting(phrase: Phrase): boolean {
@@ -23,10 +32,15 @@ function namesClinicalSetting(phrase: Phrase): boolean {
 
 function isFollowUp(text: string, phrases: Phrase[]): boolean {
   const hasSetting = phrases.some(namesClinicalSetting);
-  const subjects = filterByRole(phrases, "focus", "setting");
-  const hasFocus = filterByRole(phrases, "focus").length > 0;
-  if (hasSetting && hasFocus && subjects.length > 1) return false;
+  const hasFocus = filterByRole(phrases, "focus").some(
+    (phrase) => getHeadKind(phrase) !== "qualifier",
+  );
+  if (hasSetting && hasFocus && filterByRole(phrases, "focus", "setting").length > 1) return false;
   if (ELLIPSIS.test(text) || PRONOUN.test(text) || ADDS_COMPARATOR.test(text)) return true;
+  const opensTopic = ["definition", "diagnosis", "treatment"].includes(
+    findAspect(text)?.name ?? "",
+  );
+  if (opensTopic && phrases.length > 0) return false;
   return !hasSetting && !(hasFocus && phrases.length > 1);
 }
 
@@ -88,6 +102,20 @@ export function isSelfContained(text: string): boolean {
 
 /** False for "Is it safe?" with no earlier question. "How is PJI treated?" has a subject. */
 export function hasSubject(text: string, phrases: Phrase[]): boolean {
+  if (COURTESY.test(text)) return false;
   if (filterByRole(phrases, "focus", "setting").length > 0) return true;
   return phrases.length > 0 && !PRONOUN.test(text) && !ELLIPSIS.test(text);
+}
+
+/** "And in children?" keeps the aspect of the question before it. */
+export function resolveAspect(questions: string[]): Aspect | undefined {
+  return questions.reduce<Aspect | undefined>(
+    (previous, text) => findAspect(text) ?? (ELLIPSIS.test(text) ? previous : undefined),
+    undefined,
+  );
+}
+
+/** "Tell me more" repeats the previous question, for papers that its answer didn't cite. */
+export function asksForMore(text: string): boolean {
+  return /\b(?:more|other|else)\b/i.test(text) && parseQuestion(text).length === 0;
 }

@@ -16,6 +16,8 @@ const DISQUALIFYING_CUES: Cue[] = [
   cues.DESCRIBES_SAMPLE,
   cues.CITES_ONE_STUDY,
   cues.NAMES_MODEL_TERM,
+  /^We (?:focus|review|describe|discuss|present|report)|\b(?:is|are) (?:discussed|described|reviewed)\b/,
+  /^The (?:variables|model)\b/,
   /\b(?:experimental|observation|study|intervention|test|treatment) group\b/i,
   /^(?:Further|Future|More|Additional|Larger)\b.*\b(?:research|studies|trials)\b|\?$/,
 ];
@@ -26,7 +28,7 @@ const CUE_WEIGHTS: [Cue, number][] = [
   [cues.SIDE_FINDING, -1.5],
   [cues.HAS_TEST_STATISTIC, -1],
   [cues.ONE_ARM_ONLY, -2],
-  [cues.UNNAMED_ARMS, -1],
+  [cues.UNNAMED_ARMS, -1.5],
   [cues.DESCRIBES_BASELINE, -3],
   [cues.DESCRIBES_METHOD, -3],
   [cues.CALLS_FOR_RESEARCH, -3],

@@ -1,28 +1,59 @@
-import { filterByRole, getHeadKind, isTreatment, type Phrase } from "../question/phrase";
-import type { AnalyzedPaper } from "./analyzePaper";
-import { listConcepts, mentionsConcept, mentionsPhrase } from "./mentions";
+import {
+  filterByRole,
+  getHeadKind,
+  isRiskFactor,
+  isTreatment,
+  type Phrase,
+} from "../question/phrase";
+import type { AnalyzedPaper, Sentence } from "./analyzePaper";
+import {
+  listConcepts,
+  mentionsAsFactor,
+  mentionsConcept,
+  mentionsContrast,
+  mentionsPhrase,
+} from "./mentions";
 
 /** The methods open with who was studied. Later sentences list covariates and measurements. */
 const OPENING_METHOD_COUNT = 2;
 const EXCLUSION = /\bexclu[ds]/i;
+const RISK_FACTOR_TITLE = /\b(?:factors?|predict\w+|determinants|incidence|epidemiology)\b/i;
 const UNASKED_TOPIC_PENALTY = 0.15;
 
-function listSubjectStems(
-  { titleStems, sentences }: AnalyzedPaper,
-  methodCount: number,
-): string[][] {
+function listSubjectSentences({ sentences }: AnalyzedPaper, phrase: Phrase): Sentence[] {
   const aims = sentences.filter(({ role }) => role === "aim");
+  if (phrase.role === "focus") return aims;
+  // Most methods count their women and men, so a patient group must be in a conclusion instead.
+  if (getHeadKind(phrase) === "population")
+    return [...aims, ...sentences.filter(({ role }) => role === "conclusion")];
   const methods = sentences.filter(({ role, text }) => role === "methods" && !EXCLUSION.test(text));
-  return [titleStems, ...[...aims, ...methods.slice(0, methodCount)].map(({ stems }) => stems)];
+  return [...aims, ...methods.slice(0, OPENING_METHOD_COUNT)];
 }
 
-function isSubject(paper: AnalyzedPaper, phrase: Phrase): boolean {
-  const isRiskFactor = phrase.role === "focus" && getHeadKind(phrase) === "population";
-  // A study of risk factors names them only in its results, where `selectPassages` requires them.
-  if (isRiskFactor) return true;
-  const methodCount =
-    phrase.role === "setting" && getHeadKind(phrase) !== "population" ? OPENING_METHOD_COUNT : 0;
-  return listSubjectStems(paper, methodCount).some((stems) => mentionsPhrase(stems, phrase));
+function isSubject(paper: AnalyzedPaper, phrase: Phrase, focuses: Phrase[]): boolean {
+  const texts = [
+    paper.titleStems,
+    ...listSubjectSentences(paper, phrase).map(({ stems }) => stems),
+  ];
+  if (isRiskFactor(phrase)) {
+    // A study of many risk factors names them only in its results, where `selectPassages` requires them.
+    return (
+      RISK_FACTOR_TITLE.test(paper.paper.title) ||
+      texts.some((stems) => mentionsAsFactor(stems, phrase))
+    );
+  }
+  const alternatives = focuses.filter((focus) => focus !== phrase);
+  const needsContrast = phrase.isComparator && phrase.role === "focus" && alternatives.length > 0;
+  return texts.some(
+    (stems) =>
+      mentionsPhrase(stems, phrase) &&
+      (!needsContrast || alternatives.some((other) => mentionsContrast(stems, phrase, other))),
+  );
+}
+
+function isInTitle({ titleStems }: AnalyzedPaper, phrase: Phrase): boolean {
+  if (getHeadKind(phrase) !== "outcome") return mentionsPhrase(titleStems, phrase);
+  return phrase.concepts.every((concept) => mentionsConcept(titleStems, concept));
 }
 
 /** The title's treatments and patient groups that the question doesn't name. */
@@ -44,9 +75,10 @@ function countUnaskedTopics({ titleStems }: AnalyzedPaper, phrases: Phrase[]): n
  */
 export function matchSubject(paper: AnalyzedPaper, phrases: Phrase[]): number | null {
   const subjects = filterByRole(phrases, "focus", "setting");
-  if (!subjects.every((phrase) => isSubject(paper, phrase))) return null;
+  const focuses = filterByRole(phrases, "focus");
+  if (!subjects.every((phrase) => isSubject(paper, phrase, focuses))) return null;
 
-  const inTitle = phrases.filter((phrase) => mentionsPhrase(paper.titleStems, phrase));
+  const inTitle = phrases.filter((phrase) => isInTitle(paper, phrase));
   const subjectsInTitle = filterByRole(inTitle, "focus", "setting");
   if (inTitle.length === 0 || subjectsInTitle.length < subjects.length / 2) return null;
   return (

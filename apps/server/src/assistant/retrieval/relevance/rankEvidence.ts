@@ -2,6 +2,7 @@ import type { PaperDetail } from "@lamella/contract";
 
 import type { Evidence } from "../../answerTypes";
 import { isLaboratoryStudy } from "../../composition/introduceStudy";
+import type { Aspect } from "../question/aspects";
 import { filterByRole, type Phrase } from "../question/phrase";
 import { analyzePaper } from "./analyzePaper";
 import { matchSubject } from "./matchSubject";
@@ -11,7 +12,11 @@ interface Match extends Evidence {
   subjectScore: number;
 }
 
+export const MIN_SOURCES = 2;
 const MAX_SOURCES = 4;
+/** Beyond `MIN_SOURCES`, a paper that scores this far below the best is left out. */
+const MAX_SCORE_GAP = 5;
+const ASPECT_TITLE_SCORE = 0.3;
 const UNRATED_RANK = 5.5;
 const LABORATORY_RANK = 7;
 /** A title that matches the question fully outweighs this many levels of evidence. */
@@ -38,12 +43,23 @@ function scoreMatch({ paper, subjectScore }: Match): number {
   return SUBJECT_WEIGHT * subjectScore - getEvidenceRank(paper);
 }
 
-function matchPaper(paper: PaperDetail, phrases: Phrase[]): Match[] {
+function matchPaper(paper: PaperDetail, phrases: Phrase[], aspect?: Aspect): Match[] {
   const analyzed = analyzePaper(paper);
-  const subjectScore = analyzed.isProtocol ? null : matchSubject(analyzed, phrases);
-  if (subjectScore === null) return [];
-  const passages = selectPassages(analyzed, phrases);
+  const titleScore = analyzed.isProtocol ? null : matchSubject(analyzed, phrases);
+  if (titleScore === null) return [];
+  const passages = selectPassages(analyzed, phrases, aspect);
+  const subjectScore =
+    titleScore + (aspect?.titlePattern.test(paper.title) ? ASPECT_TITLE_SCORE : 0);
   return passages.length > 0 ? [{ paper, passages, subjectScore }] : [];
+}
+
+/** Several reports of one trial would look like independent confirmations. */
+function isSameStudy(a: Evidence, b: Evidence): boolean {
+  const sharesAuthor = a.paper.authors.some(({ name }) =>
+    b.paper.authors.some((author) => author.name === name),
+  );
+  const sharesSample = a.paper.sampleSize !== null && a.paper.sampleSize === b.paper.sampleSize;
+  return sharesAuthor && (sharesSample || a.paper.title === b.paper.title);
 }
 
 function isNullResult({ passages }: Evidence): boolean {
@@ -60,21 +76,28 @@ function findDissent(selected: Match[], matches: Match[]): Match[] {
 }
 
 /** The relevant papers among `candidates` with their passages, strongest evidence first. */
-export function rankEvidence(candidates: PaperDetail[], phrases: Phrase[]): Evidence[] {
+export function rankEvidence(
+  candidates: PaperDetail[],
+  phrases: Phrase[],
+  aspect?: Aspect,
+): Evidence[] {
   const matches = candidates
-    .flatMap((paper) => matchPaper(paper, phrases))
+    .flatMap((paper) => matchPaper(paper, phrases, aspect))
     .sort((a, b) => scoreMatch(b) - scoreMatch(a) || compareStrength(a, b))
-    // A study that was published twice, or first as a preprint, counts once.
-    .filter((match, index, all) => all.findIndex((other) => isSameStudy(match, other)) === index);
-  const selected = matches.slice(0, MAX_SOURCES);
+    .filter((match, index, all) => !all.slice(0, index).some((other) => isSameStudy(match, other)));
+  if (aspect?.name === "definition") {
+    return matches
+      .slice(0, MIN_SOURCES)
+      .map(({ paper, passages }) => ({ paper, passages, isBackground: true }));
+  }
+  const selected = matches
+    .slice(0, MAX_SOURCES)
+    .filter(
+      (match, index) =>
+        index < MIN_SOURCES || scoreMatch(matches[0]!) - scoreMatch(match) <= MAX_SCORE_GAP,
+    );
   const dissent = filterByRole(phrases, "focus").length > 0 ? findDissent(selected, matches) : [];
   return [...selected, ...dissent]
     .sort(compareStrength)
     .map(({ paper, passages }) => ({ paper, passages }));
-}
-
-function isSameStudy(a: Evidence, b: Evidence): boolean {
-  return (
-    a.paper.title.toLowerCase() === b.paper.title.toLowerCase() && a.passages[0] === b.passages[0]
-  );
 }

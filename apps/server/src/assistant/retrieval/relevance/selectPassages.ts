@@ -1,16 +1,55 @@
 import { HAS_MAGNITUDE, UNNAMED_ARMS } from "../../../summary/cues";
-import { filterByRole, getHeadKind, type Phrase } from "../question/phrase";
+import type { Aspect } from "../question/aspects";
+import {
+  filterByRole,
+  getHeadKind,
+  isRiskFactor,
+  isTreatment,
+  listSites,
+  type Phrase,
+} from "../question/phrase";
+import { toStems } from "../vocabulary/tokenize";
 import type { AnalyzedPaper, Sentence } from "./analyzePaper";
 import { isStandaloneFinding, scoreFinding } from "./findings";
-import { listConcepts, mentionsPhrase, mentionsPhraseWithoutSite } from "./mentions";
+import {
+  listConcepts,
+  listOtherSites,
+  mentionsConcept,
+  mentionsPhrase,
+  mentionsPhraseWithoutSite,
+} from "./mentions";
 
 const MIN_FINDING_SCORE = -1.5;
-const MAX_COMBINED_LENGTH = 520;
+const MENTION_WEIGHT = 2;
+const MAIN_CONCLUSION_WEIGHT = 2.5;
+const MAX_COMBINED_LENGTH = 480;
 const GENERAL_VERDICT =
   /\b(?:outcomes?|results|effective\w*|efficac\w+|benefi\w+|superior|success\w*|improve\w*)\b/i;
+const COMPARISON =
+  /\b(?:than|vs|versus|compar\w+|between|favou?r\w*|superior|inferior|similar|higher|lower|greater|fewer|better|worse|less)\b/i;
+const ASSOCIATION =
+  /\b(?:associat|risk|predict|correlat|odds|affect|influenc|increas|reduc|results? in)/i;
 
 function countMentions({ stems }: Sentence, phrases: Phrase[]): number {
   return phrases.filter((phrase) => mentionsPhraseWithoutSite(stems, phrase)).length;
+}
+
+/** "Graft failure" reports "ACL graft failure" if the title names the ACL and the sentence no other site. */
+function mentionsOutcome(
+  { stems }: Sentence,
+  { titleStems }: AnalyzedPaper,
+  outcome: Phrase,
+): boolean {
+  if (mentionsPhrase(stems, outcome)) return true;
+  const isSiteImplied =
+    getHeadKind(outcome) === "outcome"
+      ? listSites(outcome).every((site) => mentionsConcept(titleStems, site))
+      : mentionsPhrase(titleStems, outcome);
+  return (
+    isSiteImplied &&
+    mentionsPhraseWithoutSite(stems, outcome) &&
+    listOtherSites(stems, outcome).length === 0
+  );
 }
 
 /** Any one of the asked outcomes is enough. If none is asked, any clinical outcome is. */
@@ -21,51 +60,96 @@ function reportsOutcome(sentence: Sentence, paper: AnalyzedPaper, outcomes: Phra
       listConcepts(sentence.stems).some(({ kind }) => kind === "outcome")
     );
   }
-  const isReported = (outcome: Phrase): boolean =>
-    mentionsPhrase(sentence.stems, outcome) ||
-    (mentionsPhrase(paper.titleStems, outcome) &&
-      mentionsPhraseWithoutSite(sentence.stems, outcome));
-  const unknownOutcomes = outcomes.filter((outcome) => getHeadKind(outcome) === "unknown");
-  return outcomes.some(isReported) && unknownOutcomes.every(isReported);
+  const isReported = (outcome: Phrase): boolean => mentionsOutcome(sentence, paper, outcome);
+  // An unknown word may qualify its neighbor, as in "kidney failure".
+  const hasUnknownWord = outcomes.some((outcome) => getHeadKind(outcome) === "unknown");
+  return hasUnknownWord ? outcomes.every(isReported) : outcomes.some(isReported);
 }
 
-function namesFocus(sentence: Sentence, focuses: Phrase[]): boolean {
-  const riskFactors = focuses.filter((focus) => getHeadKind(focus) === "population");
+/** In a paper on "patellar and Achilles tendinopathy", a sentence may be about the other one alone. */
+function isAboutOtherSite(
+  { stems }: Sentence,
+  { titleStems }: AnalyzedPaper,
+  setting: Phrase,
+): boolean {
+  return (
+    listSites(setting).some((site) => !mentionsConcept(stems, site)) &&
+    listOtherSites(titleStems, setting).some((site) => mentionsConcept(stems, site))
+  );
+}
+
+function addressesFocus(sentence: Sentence, focuses: Phrase[]): boolean {
+  const riskFactors = focuses.filter(isRiskFactor);
   if (countMentions(sentence, riskFactors) < riskFactors.length) return false;
-  return focuses.length === 0 || countMentions(sentence, focuses) > 0;
+  if (riskFactors.length > 0 && !COMPARISON.test(sentence.text) && !ASSOCIATION.test(sentence.text))
+    return false;
+  const mentionCount = countMentions(sentence, focuses);
+  if (mentionCount === focuses.length) return true;
+  const isComparison = focuses.filter(isTreatment).length > 1;
+  return mentionCount > 0 && (!isComparison || COMPARISON.test(sentence.text));
+}
+
+/** The standalone findings on the asked outcome, best first. */
+function rankFindings(paper: AnalyzedPaper, phrases: Phrase[]): Sentence[] {
+  const outcomes = filterByRole(phrases, "outcome");
+  const settings = filterByRole(phrases, "setting");
+  const mainConclusion = paper.sentences.find(({ role }) => role === "conclusion");
+  const scoreRelevance = (sentence: Sentence): number =>
+    MENTION_WEIGHT * countMentions(sentence, filterByRole(phrases, "focus", "outcome")) +
+    settings.filter((setting) => mentionsPhrase(sentence.stems, setting)).length +
+    (sentence === mainConclusion ? MAIN_CONCLUSION_WEIGHT : 0);
+
+  return paper.sentences
+    .filter(
+      (sentence) => reportsOutcome(sentence, paper, outcomes) && isStandaloneFinding(sentence),
+    )
+    .filter((sentence) => !settings.some((setting) => isAboutOtherSite(sentence, paper, setting)))
+    .map((sentence) => ({
+      sentence,
+      quality: scoreFinding(sentence, paper),
+      relevance: scoreRelevance(sentence),
+    }))
+    .filter(({ quality }) => quality >= MIN_FINDING_SCORE)
+    .sort((a, b) => b.quality + b.relevance - (a.quality + a.relevance))
+    .map(({ sentence }) => sentence);
+}
+
+/** An abstract's opening sentence, if its grammatical subject is the term to define. */
+function selectDefinition(
+  { sentences: [opening] }: AnalyzedPaper,
+  phrases: Phrase[],
+  aspect: Aspect,
+): string[] {
+  const subject = opening && aspect.sentencePattern.exec(opening.text)?.[0];
+  if (!subject) return [];
+  const stems = toStems(subject);
+  const askedConcepts = phrases.flatMap(({ concepts }) => concepts);
+  const isExactSubject =
+    phrases.every((phrase) => mentionsPhrase(stems, phrase)) &&
+    listConcepts(stems).every((concept) => askedConcepts.includes(concept)) &&
+    !/ (?:of|for|in|after|with) /.test(subject);
+  return isExactSubject ? [opening.text] : [];
 }
 
 /**
  * The sentence that best answers the question, with one that complements it: the figures behind a
  * conclusion, or the conclusion drawn from figures. Returns [] if no sentence answers it.
  */
-export function selectPassages(paper: AnalyzedPaper, phrases: Phrase[]): string[] {
+export function selectPassages(paper: AnalyzedPaper, phrases: Phrase[], aspect?: Aspect): string[] {
+  if (aspect?.name === "definition") return selectDefinition(paper, phrases, aspect);
   const focuses = filterByRole(phrases, "focus");
-  const outcomes = filterByRole(phrases, "outcome");
-  const mainConclusion = paper.sentences.find(({ role }) => role === "conclusion");
-  const findings = paper.sentences
-    .filter(
-      (sentence) => isStandaloneFinding(sentence) && reportsOutcome(sentence, paper, outcomes),
-    )
-    .map((sentence) => ({ sentence, quality: scoreFinding(sentence, paper) }))
-    .filter(({ quality }) => quality >= MIN_FINDING_SCORE)
-    .map(({ sentence, quality }) => ({
-      sentence,
-      score:
-        quality +
-        2 * countMentions(sentence, [...focuses, ...outcomes]) +
-        (sentence === mainConclusion ? 2.5 : 0),
-    }))
-    .sort((a, b) => b.score - a.score)
-    .map(({ sentence }) => sentence);
+  const findings = rankFindings(paper, phrases).filter(
+    ({ text }) => !aspect || aspect.sentencePattern.test(text),
+  );
 
-  const best = findings.find((sentence) => namesFocus(sentence, focuses));
+  const best = findings.find((sentence) => addressesFocus(sentence, focuses));
   if (!best) return [];
   const complement = findings.find(
     (sentence) =>
       sentence.role !== best.role &&
-      (sentence === mainConclusion || HAS_MAGNITUDE.test(sentence.text)) &&
-      (namesFocus(sentence, focuses) || UNNAMED_ARMS.test(sentence.text)) &&
+      (sentence.role === "conclusion" || HAS_MAGNITUDE.test(sentence.text)) &&
+      (addressesFocus(sentence, focuses) ||
+        (sentence.role === "results" && UNNAMED_ARMS.test(sentence.text))) &&
       best.text.length + sentence.text.length <= MAX_COMBINED_LENGTH,
   );
   if (!complement) return [best.text];

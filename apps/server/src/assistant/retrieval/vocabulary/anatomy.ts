@@ -4,7 +4,7 @@ knee > patellofemoral, tibiofemoral, tibial plateau
 shoulder, glenohumeral > rotator cuff, glenoid, subacromial, proximal humerus
 elbow > olecranon, radial head, distal humerus, capitellum
 wrist > distal radius, scaphoid, scapholunate, TFCC
-hand > finger, thumb, metacarpal
+hand > finger, thumb, metacarpal ! other hand
 finger, digit, phalanx, phalangeal
 thumb, trapeziometacarpal, carpometacarpal, CMC
 ankle, tibiotalar > malleolus, syndesmosis, talus
@@ -12,7 +12,8 @@ foot, feet > forefoot, midfoot, hindfoot, metatarsal, calcaneus, Lisfranc, toe, 
 spine, spinal > lumbar, cervical, thoracolumbar, vertebral
 vertebral, vertebra, vertebrae > thoracolumbar, spine
 lumbar, lumbosacral
-cervical
+cervical ! cervical rib, cervical cancer
+cervical rib
 thoracic
 spinal cord
 sacroiliac, SI joint
@@ -88,7 +89,6 @@ sciatic nerve, sciatic
 brachial plexus
 disc, disk
 epidural
-tibial slope, posterior tibial slope, PTS
 growth plate, physis, physeal
 lower limb, lower extremity, leg
 upper limb, upper extremity

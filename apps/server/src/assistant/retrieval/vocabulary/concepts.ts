@@ -5,7 +5,10 @@ import { OUTCOMES } from "./outcomes";
 import { toStems } from "./tokenize";
 import { PROCEDURES, QUALIFIERS, TECHNIQUES, THERAPIES } from "./treatments";
 
-/** Each line of a table is one concept: `term, synonym > narrower term, narrower term`. */
+/**
+ * Each line of a table is one concept: `synonyms > narrower terms ! excluded terms`. An excluded
+ * term contains a synonym but means something else, as "septic arthritis" does for "arthritis".
+ */
 const TABLES = {
   anatomy: ANATOMY,
   condition: CONDITIONS,
@@ -26,12 +29,14 @@ export interface Concept {
   terms: string[];
   /** The stems of each of `terms`. */
   patterns: string[][];
+  excludedPatterns: string[][];
 }
 
 interface Entry {
   kind: ConceptKind;
   synonyms: string[];
   narrowerTerms: string[];
+  excludedTerms: string[];
 }
 
 function splitTerms(list = ""): string[] {
@@ -49,16 +54,23 @@ function parseTables(): Map<string, Entry> {
       .trim()
       .split("\n")
       .map((line) => {
-        const [synonyms, narrowerTerms] = line.split(" > ");
+        const [includedTerms = "", excludedTerms] = line.split(" ! ");
+        const [synonyms, narrowerTerms] = includedTerms.split(" > ");
         return {
           kind: kind as ConceptKind,
           synonyms: splitTerms(synonyms),
           narrowerTerms: splitTerms(narrowerTerms),
+          excludedTerms: splitTerms(excludedTerms),
         };
       }),
   );
   const implicitEntries = entries.flatMap(({ kind, narrowerTerms }) =>
-    narrowerTerms.map((term): Entry => ({ kind, synonyms: [term], narrowerTerms: [] })),
+    narrowerTerms.map((term): Entry => ({
+      kind,
+      synonyms: [term],
+      narrowerTerms: [],
+      excludedTerms: [],
+    })),
   );
   return new Map(
     [...implicitEntries, ...entries].flatMap((entry) =>
@@ -93,7 +105,13 @@ function buildConcept(entry: Entry): Concept {
       ({ term }) => term,
     ),
   ];
-  return { name: entry.synonyms[0]!, kind: entry.kind, terms, patterns: terms.map(toStems) };
+  return {
+    name: entry.synonyms[0]!,
+    kind: entry.kind,
+    terms,
+    patterns: terms.map(toStems),
+    excludedPatterns: [...closure].flatMap(({ excludedTerms }) => excludedTerms).map(toStems),
+  };
 }
 
 const CONCEPTS = new Map(
@@ -119,5 +137,11 @@ export function matchTerm(
 
 /** A word outside the vocabulary. Papers must still mention it, but it is never sent to PubMed. */
 export function createUnknownConcept(word: string): Concept {
-  return { name: word, kind: "unknown", terms: [word], patterns: [toStems(word)] };
+  return {
+    name: word,
+    kind: "unknown",
+    terms: [word],
+    patterns: [toStems(word)],
+    excludedPatterns: [],
+  };
 }

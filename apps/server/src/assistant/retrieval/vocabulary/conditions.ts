@@ -4,7 +4,7 @@ tear, rupture, torn, tore > injury, lesion, deficient
 injury, injured > tear, trauma
 lesion, defect
 sprain
-osteoarthritis, OA, arthritis, arthrosis, osteoarthritic, arthritic, degenerative joint disease
+osteoarthritis, OA, arthritis, arthrosis, osteoarthritic, arthritic, degenerative joint disease ! septic arthritis, rheumatoid arthritis, inflammatory arthritis, psoriatic arthritis
 rheumatoid arthritis, rheumatoid
 septic arthritis
 ankylosing spondylitis
@@ -48,12 +48,13 @@ low back pain, lower back pain, back pain, LBP
 neck pain
 patellofemoral pain, PFPS, runner knee
 cauda equina
+neurological deficit, neurologic deficit
 compartment syndrome
 cerebral palsy
 tumor, neoplasm, cancer, malignancy > sarcoma, metastasis, myeloma
 sarcoma > osteosarcoma, chondrosarcoma, Ewing sarcoma
 giant cell tumor, GCT, GCTB
-metastasis, metastatic
+metastasis, metastases, metastatic
 cyst
 bone loss
 varus
@@ -83,6 +84,9 @@ obesity, obese, BMI, body mass index, overweight
 diabetes, diabetic, diabetes mellitus > HbA1c, hyperglycemia
 smoking, smoker, tobacco, nicotine, cigarette
 alcohol
+pre-operative opioid, chronic opioid
+tibial slope, posterior tibial slope, slope of the tibia
+graft diameter, graft size
 cannabis, marijuana
 frailty, frail
 sarcopenia

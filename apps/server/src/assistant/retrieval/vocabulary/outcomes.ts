@@ -3,11 +3,12 @@ blood loss, bleeding, hemorrhage > hemoglobin drop, hemarthrosis, transfusion
 transfusion, blood transfusion
 infection > PJI, surgical site infection, septic arthritis, re-infection
 PJI, peri-prosthetic joint infection, prosthetic joint infection, peri-prosthetic infection, joint infection
-surgical site infection, wound infection, SSI
+surgical site infection, wound infection, SSI > superficial infection, deep infection
 thromboembolism, venous thromboembolism, thromboembolic, VTE, blood clot, clot, thrombosis, thromboses, thrombotic > DVT, pulmonary embolism
 DVT, deep vein thrombosis, deep venous thrombosis
-complication, adverse event, adverse effect, side effect, safe, safety, harm, harmful, dangerous > infection, thromboembolism, morbidity
-wound complication, wound healing, dehiscence
+complication, adverse event, adverse effect, side effect > infection, morbidity
+safety, safe, harm, harmful, dangerous > complication, thromboembolism
+wound complication, wound healing, wound problem, dehiscence > surgical site infection
 donor site morbidity, harvest site morbidity, donor site > anterior knee pain, kneeling pain
 pain, painful, analgesia, analgesic, hurt > VAS, visual analog scale, visual analogue scale
 opioid, narcotic, opiate, opioid consumption > morphine, oxycodone, tramadol
@@ -23,13 +24,16 @@ satisfaction, satisfied, dissatisfaction
 range of motion, ROM, range of movement
 stiffness, stiff, arthrofibrosis
 strength, stronger, weakness > torque
+flexion strength, flexor strength > flexion torque
+extension strength, extensor strength > extension torque
 atrophy, muscle mass, muscle volume, muscle size
-return to sport, return to play, return to activity, back to sport, RTS, RTP > return to pre-injury, return to competition
+return to sport, return to play, return to activity, back to sport, RTS, RTP > pre-injury level, return to competition ! return to sport after injury, return to sport criteria, return to sport test
+return to sport test, return to sport criteria, RTS test, RTS criteria
 return to work, back to work, RTW
 return to running
 revision, re-operation, revised, repeat surgery, revision surgery
-failure, fail > re-tear, revision
-re-tear, re-rupture, graft failure, graft rupture, re-injury, second injury, second ACL injury > failure rate
+failure, fail > re-tear, revision ! heart failure, renal failure, kidney failure
+re-tear, re-rupture, graft failure, graft rupture, re-injury, second injury, second ACL injury > reconstruction failure, ACLR failure ! fear of re-injury
 survival, survivorship, longevity, durability, lifespan
 mortality, death, die, died, dying
 re-admission, re-admitted
@@ -40,7 +44,7 @@ dislocation
 instability, unstable > dislocation
 stability, laxity, stable > pivot shift, Lachman, side-to-side difference, instability
 recurrence, recur, relapse, re-dislocation
-union, healing, fusion rate > non-union
+union, healing, fusion rate > non-union ! wound healing
 non-union, pseudarthrosis, pseudoarthrosis > union rate
 malunion
 loosening
@@ -49,7 +53,7 @@ wear
 osteolysis
 heterotopic ossification
 cement leakage, leakage, leak, extravasation
-adjacent fracture, adjacent vertebral fracture, adjacent level fracture, new vertebral fracture, new fracture, re-fracture, subsequent fracture
+adjacent fracture, adjacent vertebral fracture, adjacent level fracture, new vertebral fracture, new fracture, re-fracture, subsequent fracture, subsequent vertebral fracture, adjacent segment fracture
 adjacent segment disease, adjacent segment degeneration, adjacent segment
 proximal junctional kyphosis, PJK
 kyphosis, kyphotic
@@ -70,6 +74,16 @@ gait, walking
 kinesiophobia, fear of re-injury, fear of movement, fear
 psychological readiness, ACL-RSI
 sleep
+bone density, bone mineral density, BMD
+kidney injury, acute kidney injury, kidney failure, renal failure, AKI
+myocardial infarction, heart attack
+stroke
+organism, pathogen, bacteria, microorganism > staphylococcus, MRSA
+pneumothorax
+dysphagia
+hematoma
+patency
+hop test, hop performance, hop distance
 radiation exposure, radiation dose
 learning curve
 `;

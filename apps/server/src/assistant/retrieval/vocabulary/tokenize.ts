@@ -7,16 +7,12 @@ const HYPHENATED_PREFIX =
 const CLITIC = /['’](?:s|t|d|m|re|ve|ll)\b/g;
 const MAX_ABBREVIATION_LENGTH = 3;
 
-/** Words whose Porter2 stem is that of an unrelated word, and irregular forms. */
-const STEM_OVERRIDES = new Map([
-  ["ases", "ases"],
-  ["eras", "eras"],
-  ["metastases", "metastasi"],
-  ["operative", "operative"],
-  ["operatively", "operative"],
-  ["positive", "positive"],
-  ["prostheses", "prosthesi"],
-]);
+/** Words whose Porter2 stem is that of an unrelated word: "lateral" would match "later". */
+const UNSTEMMED_WORDS = new Set(
+  "accelerated ases delayed eras lateral ligamentization operative positive stabilization tendonitis topical".split(
+    " ",
+  ),
+);
 
 /** Lowercase words without accents, in American spelling. "Non-operative" is one word. */
 export function splitWords(text: string): string[] {
@@ -29,7 +25,7 @@ export function splitWords(text: string): string[] {
 }
 
 export function stemWord(word: string): string {
-  return STEM_OVERRIDES.get(word) ?? (word.length > MAX_ABBREVIATION_LENGTH ? stem(word) : word);
+  return word.length <= MAX_ABBREVIATION_LENGTH || UNSTEMMED_WORDS.has(word) ? word : stem(word);
 }
 
 export function toStems(text: string): string[] {

@@ -1,6 +1,6 @@
 export const PROCEDURES = `
 surgery, surgical, operative, operation > arthroplasty, reconstruction, repair, fixation, fusion, decompression, arthroscopy, resection, osteotomy, meniscectomy, discectomy
-arthroplasty, replacement, joint replacement, joint arthroplasty, TJA, prosthesis > hemi-arthroplasty, UKA
+arthroplasty, replacement, joint replacement, joint arthroplasty, TJA, prosthesis, prostheses > hemi-arthroplasty, UKA
 unicompartmental knee arthroplasty, unicompartmental knee replacement, partial knee replacement, partial knee, unicompartmental, unicondylar, UKA, UKR
 reverse shoulder arthroplasty, reverse total shoulder arthroplasty, reverse shoulder replacement, reverse total shoulder, reverse arthroplasty, rTSA, RSA
 hemi-arthroplasty, partial hip replacement
@@ -48,6 +48,7 @@ microfracture, marrow stimulation
 autologous chondrocyte implantation, ACI, MACI
 DAIR, debridement antibiotics and implant retention, implant retention
 debridement
+stabilization
 manipulation under anesthesia, MUA
 `;
 
@@ -84,7 +85,7 @@ graft > autograft, allograft
 autograft, autologous graft, autogenous
 allograft, donor graft, cadaver graft
 hamstring autograft, hamstring tendon autograft, hamstring graft, hamstring tendon graft > hamstring
-patellar tendon autograft, patellar tendon graft, patellar tendon, bone-patellar tendon-bone, bone-patellar tendon-bone autograft, bone-tendon-bone, BPTB autograft, BPTB, BTB
+patellar tendon autograft, patellar tendon graft, patellar tendon, bone-patellar tendon-bone, bone-patellar tendon-bone autograft, bone-tendon-bone, BPTB autograft, BPTB graft, BTB autograft, BTB graft, BPTB, BTB
 quadriceps tendon autograft, quadriceps tendon graft, quadriceps autograft, quadriceps graft, quadriceps tendon, quad tendon, quad graft
 peroneus longus, peroneus longus tendon, peroneus longus autograft, peroneus longus tendon autograft
 synthetic graft, synthetic ligament, artificial ligament, LARS
@@ -95,11 +96,12 @@ double-row
 all-inside
 transtibial
 anteromedial portal, anteromedial, transportal
-remnant preservation, remnant-sparing, remnant
+remnant preservation, preserving the remnant, remnant-sparing, remnant
 suture tape, internal brace, suture tape augmentation, suture augmentation
 suture button, TightRope
 suspensory, cortical button, Endobutton
 interference screw
+graft soaking, soaking, pre-soaking, soaking of the graft, soaking the graft
 bioabsorbable, biodegradable, absorbable, bioresorbable
 metal, metallic, titanium
 augmentation
@@ -114,7 +116,10 @@ Kirschner wire, K-wire, pinning
 external fixation, external fixator
 cage
 growing rod
-tethering
+vertebral body tethering, tethering, VBT
+short-segment
+long-segment
+irradiated
 tourniquet
 drain, drainage
 `;
@@ -125,7 +130,8 @@ aspirin, acetylsalicylic acid
 anticoagulant, blood thinner, thromboprophylaxis > heparin, warfarin, DOAC
 heparin, low-molecular-weight heparin, LMWH > enoxaparin, dalteparin
 DOAC, direct oral anticoagulant > rivaroxaban, apixaban, dabigatran
-antibiotic, antimicrobial > vancomycin, cefazolin, gentamicin, tobramycin, rifampin
+antibiotic, antimicrobial > vancomycin, cefazolin, gentamicin, tobramycin, rifampin, fluoroquinolone
+fluoroquinolone, quinolone > ciprofloxacin, levofloxacin
 povidone-iodine, betadine
 chlorhexidine
 corticosteroid, steroid, cortisone, glucocorticoid > dexamethasone, methylprednisolone, triamcinolone, prednisone
@@ -172,11 +178,22 @@ chemotherapy
 radiotherapy, radiation therapy
 non-operative, non-surgical, conservative, without surgery > cast, physical therapy
 physical therapy, physiotherapy, physio, rehabilitation, rehab, PT > exercise
-exercise, training > strengthening
+exercise, training > strengthening, loading
 resistance training, strength training, resistance exercise, strengthening
 neuromuscular training, neuromuscular exercise > prevention program
 prevention program, prevention programme, injury prevention program
 plyometric
+heavy slow resistance
+cross-education
+stretching
+manual therapy
+massage
+kinetic chain, kinetic chain exercise
+perturbation training
+balance training, proprioceptive training
+aquatic therapy, hydrotherapy
+biofeedback
+thrombolysis
 blood flow restriction, blood flow restriction training, BFR, BFRT
 electrical stimulation, neuromuscular electrical stimulation, NMES
 shockwave, shock wave, extracorporeal shockwave, extracorporeal shock wave, ESWT
@@ -238,13 +255,14 @@ volar
 anatomic, anatomical
 reverse
 peri-prosthetic
-topical
+topical, topically
 intravenous, IV
 oral
 intra-articular
 eccentric
 isokinetic
 home, home-based
+supervised
 insertional
 midportion, mid-portion
 neurogenic
