@@ -55,7 +55,7 @@ export function Tabs(): ReactElement {
       title: t(name),
       headerShown: false,
       tabBarInactiveTintColor: colors.textQuiet,
-      tabBarLabelStyle: typography.chip,
+      tabBarLabelStyle: typography.tabLabel,
       tabBarStyle: { height: size.row + space.xs + bottom },
       tabBarIcon: ({ focused }) => (
         <Icon

@@ -26,6 +26,7 @@ export const typography = {
   label: face("Inter_600SemiBold", 13, 18),
   meta: face("Inter_500Medium", 12, 16),
   chip: face("Inter_600SemiBold", 12, 16),
+  tabLabel: face("Inter_600SemiBold", 11, 16),
   rowName: face("Inter_500Medium", 13, 16),
   columnHead: { ...face("Inter_600SemiBold", 11, 14), letterSpacing: -0.1 },
   section: { ...face("Inter_600SemiBold", 11, 14), letterSpacing: 0.7, textTransform: "uppercase" },
