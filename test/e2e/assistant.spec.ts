@@ -122,3 +122,14 @@ test("deleting the open thread asks first, then closes it", async ({ page, backe
   await getButton(page, "Ask a question").click();
   await expect(page.getByRole("heading", { name: "Ask the literature" })).toBeVisible();
 });
+
+test("every example question gets a cited answer", async ({ page, backend }) => {
+  await openAssistant(page, backend);
+  const examples = page.getByRole("button", { name: /\?$/ });
+  await expect(examples).toHaveCount(3);
+  for (const example of await examples.all()) {
+    await example.click();
+    await expect(getCitation(page, 2)).toBeVisible();
+    await getButton(page, "New thread").click();
+  }
+});

@@ -14,12 +14,14 @@ import { usePaper } from "@/features/papers/usePaper";
 import { usePaperSharing } from "@/features/papers/usePaperSharing";
 import type { RootScreenProps } from "@/navigation/types";
 import { useBack } from "@/navigation/useBack";
+import { themedStyles } from "@/theme";
 
 export function PaperDetailScreen({
   navigation,
   route,
 }: RootScreenProps<"PaperDetail">): ReactElement {
   const { t } = useTranslation("paper");
+  const styles = useStyles();
   const back = useBack();
   const { sharePaper } = usePaperSharing();
   const openLink = useOpenLink();
@@ -54,6 +56,7 @@ export function PaperDetailScreen({
           <Button
             kind="secondary"
             label={t("ask")}
+            style={styles.action}
             onPress={() =>
               navigation.popTo("Tabs", { screen: "Assistant", params: { pmid: paper.pmid } })
             }
@@ -61,6 +64,7 @@ export function PaperDetailScreen({
           <Button
             label={t("pubmedShort")}
             aria-label={t("pubmed")}
+            style={styles.action}
             trailingIcon="open-outline"
             onPress={() => openLink(pubmedUrl(paper.pmid))}
           />
@@ -69,3 +73,8 @@ export function PaperDetailScreen({
     </Screen>
   );
 }
+
+const useStyles = themedStyles(({ space }) => ({
+  // Keeps both buttons on one row at a width of 320.
+  action: { paddingHorizontal: space.sm },
+}));

@@ -9,7 +9,7 @@ import { themedStyles } from "@/theme";
 import { ContextPaperCard } from "./ContextPaperCard";
 
 const GENERAL_EXAMPLES = ["bloodLoss", "graft", "robotic"] as const;
-const PAPER_EXAMPLES = ["findings", "comparison"] as const;
+const PAPER_EXAMPLES = ["findings"] as const;
 
 interface ThreadStartProps {
   contextPmid: string | undefined;
