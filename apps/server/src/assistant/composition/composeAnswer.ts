@@ -1,5 +1,5 @@
-import type { AnswerPart, DeclineReason, Evidence, Retrieval } from "../answerTypes";
-import { formatFinding } from "./formatFinding";
+import type { AnswerPart, DeclineReason, Retrieval } from "../answerTypes";
+import { formatExcerpt, formatFinding } from "./formatFinding";
 
 const DECLINE_MESSAGES: Record<DeclineReason, string> = {
   "no-subject":
@@ -14,10 +14,6 @@ const DECLINE_MESSAGES: Record<DeclineReason, string> = {
 const TOO_FEW_PAPERS =
   "I found fewer than 2 relevant papers, which is not enough to answer this. Try a broader question, or another name for the treatment or outcome.";
 
-function createCitedPart(evidence: Evidence): AnswerPart {
-  return { text: formatFinding(evidence), startsParagraph: true, citation: evidence };
-}
-
 /** One cited paragraph for each paper. No sentence draws a conclusion across papers. */
 export function composeAnswer({
   evidence,
@@ -25,7 +21,14 @@ export function composeAnswer({
   isSinglePaper,
   declineReason,
 }: Retrieval): AnswerPart[] {
-  if (isSufficient || isSinglePaper) return evidence.map(createCitedPart);
+  if (isSufficient || isSinglePaper) {
+    const formatEvidence = isSinglePaper ? formatExcerpt : formatFinding;
+    return evidence.map((citation) => ({
+      text: formatEvidence(citation),
+      startsParagraph: true,
+      citation,
+    }));
+  }
   return [
     {
       text: declineReason ? DECLINE_MESSAGES[declineReason] : TOO_FEW_PAPERS,

@@ -5,7 +5,7 @@ import { capitalize, trimLinks, trimOpening } from "../../summary/trimSentence";
 import { trimSpreads } from "../../summary/trimStatistics";
 import type { Evidence } from "../answerTypes";
 import { createPaperGlossary, joinAbstract } from "../retrieval/paperText";
-import { introduceBackground, introduceStudy } from "./introduceStudy";
+import { describeStudy, introduceStudy } from "./introduceStudy";
 
 const CAPITALIZED_WORD = /^(?:A(?= )|[A-Z][a-z]+\b)/;
 const SELF_INTRODUCTION =
@@ -29,12 +29,29 @@ function editPassage(passage: string): string {
   return capitalize(trimSpreads(trimLinks(attributed)));
 }
 
+function formatPassages({ paper, passages }: Evidence): string {
+  const text = spellOutAbbreviations(
+    passages.map(editPassage).join(" "),
+    createPaperGlossary(paper),
+  );
+  // The app would render "[3]" as a citation marker.
+  return text.replace(/\[(\d+)\]/g, "($1)");
+}
+
 /** The study's design and size, then its passages with the paper's own abbreviations spelled out. */
-export function formatFinding({ paper, passages, isBackground }: Evidence): string {
-  const sentences = passages.map(editPassage);
-  const quotation = spellOutAbbreviations(sentences.join(" "), createPaperGlossary(paper))
-    .replace(CAPITALIZED_WORD, (word) => (isProperNoun(word, paper) ? word : word.toLowerCase()))
-    // The app would render "[3]" as a citation marker.
-    .replace(/\[(\d+)\]/g, "($1)");
-  return `${isBackground ? introduceBackground(paper) : introduceStudy(paper)}, ${quotation}`;
+export function formatFinding(evidence: Evidence): string {
+  const { paper, isBackground } = evidence;
+  const clause = formatPassages(evidence).replace(CAPITALIZED_WORD, (word) =>
+    isProperNoun(word, paper) ? word : word.toLowerCase(),
+  );
+  if (isBackground) return `${capitalize(describeStudy(paper))} explains that ${clause}`;
+  // Avoids "In a cohort study, in patients with…".
+  if (clause.startsWith("in "))
+    return `${capitalize(describeStudy(paper))} reported that ${clause}`;
+  return `${introduceStudy(paper)}, ${clause}`;
+}
+
+/** For a question about one paper, whose passages may be its aim or methods. */
+export function formatExcerpt(evidence: Evidence): string {
+  return `This is ${describeStudy(evidence.paper)}. From its abstract: ${formatPassages(evidence)}`;
 }

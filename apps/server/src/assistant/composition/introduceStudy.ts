@@ -43,21 +43,19 @@ export function isLaboratoryStudy({ studyType }: Paper): boolean {
   return studyType !== null && studyType in LABORATORY_DESIGNS;
 }
 
-function describeDesign({ studyType }: Paper): string {
-  return studyType ? DESIGN_NAMES[studyType] : "one paper";
-}
-
 function describeCaveat({ expressionOfConcern, preprint }: Paper): string {
   if (expressionOfConcern) return " (under an expression of concern)";
   return preprint ? " (a preprint, not yet peer reviewed)" : "";
 }
 
-/** Returns e.g. "In a randomized trial of 180 patients", without trailing punctuation. */
-export function introduceStudy(paper: PaperDetail): string {
+/** Returns e.g. "a randomized trial of 180 patients". */
+export function describeStudy(paper: PaperDetail): string {
+  const design = paper.studyType ? DESIGN_NAMES[paper.studyType] : "a study";
   const size = describeSize(paper);
-  return `In ${describeDesign(paper)}${size ? ` of ${size}` : ""}${describeCaveat(paper)}`;
+  return `${design}${size ? ` of ${size}` : ""}${describeCaveat(paper)}`;
 }
 
-export function introduceBackground(paper: Paper): string {
-  return `According to the introduction of ${describeDesign(paper)}${describeCaveat(paper)}`;
+/** The opening of a sentence about the paper's finding, without trailing punctuation. */
+export function introduceStudy(paper: PaperDetail): string {
+  return `In ${describeStudy(paper)}`;
 }

@@ -44,13 +44,13 @@ export const SECTION_REQUESTS: SectionRequest[] = [
     select: createSelector(
       STUDY_ROLES,
       2,
-      /^(?=.*\bfollow(?:ed|[- ]?up))(?=.*\b(?:day|week|month|year)s?\b)/i,
+      /^(?=.*\b(?:follow(?:ed(?! by)|[- ]?up)|post-?operatively|after surgery))(?=.*\b(?:day|week|month|year)s?\b)/i,
     ),
   },
   {
     pattern:
       /\bhow many (?:patients|participants|people|subjects|cases|studies|trials)|\b(?:sample(?: size)?|population|participants|inclusion criteria)\b|\bhow (?:big|large) (?:was|is) (?:it|the (?:study|trial|cohort))|\bwho (?:was|were|did)\b|\b(?:which|what) patients/i,
-    select: createSelector(STUDY_ROLES, 2, cues.COUNTS_SUBJECTS),
+    select: createSelector(STUDY_ROLES, 1, cues.COUNTS_SUBJECTS),
   },
   {
     pattern: /\b(?:primary|secondary) (?:outcome|end ?point)s?|\boutcome measures?|\bmeasured?\b/i,
@@ -62,7 +62,7 @@ export const SECTION_REQUESTS: SectionRequest[] = [
   },
   {
     pattern:
-      /\b(?:method(?:s|ology)?|design(?:ed)?|randomi[sz]ed|blind(?:ed|ing)|level of evidence|evidence level|(?:kind|type) of study|conducted|carried out)\b|\b(?:what|how) did they do\b|\bhow was .* done\b/i,
+      /\b(?:method(?:s|ology)?|design(?:ed)?|randomi[sz]ed|blind(?:ed|ing)|level of evidence|evidence level|how (?:strong|reliable)|(?:kind|type) of study|conducted|carried out)\b|\b(?:what|how) did they do\b|\bhow was .* done\b/i,
     select: createSelector(["design", "methods"], 4),
   },
   {

@@ -3,8 +3,8 @@ import type { PaperDetail } from "@lamella/contract";
 import type { Services } from "../../services";
 import type { DeclineReason, Evidence, Question, Retrieval } from "../answerTypes";
 import { findPaperReference, type PaperReference } from "./question/paperReference";
-import { parseClause } from "./question/parseClause";
-import { getHeadKind, type Phrase } from "./question/phrase";
+import { parseTitle } from "./question/parseTitle";
+import type { Phrase } from "./question/phrase";
 import {
   asksForMore,
   hasSubject,
@@ -14,7 +14,7 @@ import {
 } from "./question/resolveQuestion";
 import { quotePaper } from "./quotePaper";
 import { analyzePaper } from "./relevance/analyzePaper";
-import { MIN_SOURCES, rankEvidence } from "./relevance/rankEvidence";
+import { isSameStudy, MIN_SOURCES, rankEvidence } from "./relevance/rankEvidence";
 import { searchPubmed } from "./searchPubmed";
 import { selectCandidates, selectPapers } from "./selectCandidates";
 
@@ -49,16 +49,6 @@ async function findCandidates(
   ];
 }
 
-/** A title's vocabulary terms, without the subtitle and qualifiers that only this paper has. */
-function parseTitle({ title }: PaperDetail): Phrase[] {
-  return parseClause(title.replace(/: an? .*/i, ""))
-    .filter((phrase) => !["unknown", "qualifier"].includes(getHeadKind(phrase)))
-    .map((phrase) => ({
-      ...phrase,
-      concepts: phrase.concepts.filter(({ kind }) => kind !== "qualifier"),
-    }));
-}
-
 async function retrieveForPaper(
   services: Services,
   paper: PaperDetail,
@@ -69,10 +59,10 @@ async function retrieveForPaper(
   const ownEvidence = passages.length > 0 ? [{ paper, passages }] : [];
 
   if (asksForOtherPapers || isSelfContained(text)) {
-    const phrases = resolveQuestion([text], parseTitle(paper));
+    const phrases = resolveQuestion([text], parseTitle(paper.title));
     const candidates = await findCandidates(services, phrases, userId);
     const others = rankEvidence(
-      candidates.filter(({ pmid }) => pmid !== paper.pmid),
+      candidates.filter((candidate) => !isSameStudy(candidate, paper)),
       phrases,
     );
     if (asksForOtherPapers || others.length > 0) return toRetrieval([...ownEvidence, ...others]);

@@ -11,26 +11,45 @@ import { listTermGroups } from "./termGroups";
 /** The newest index matches that SQL ranks, and how many of those have their abstracts analyzed. */
 const MAX_MATCHES = 1500;
 const MAX_CANDIDATES = 60;
+const MAX_INDEX_WORDS = 50;
 
 const IS_CITABLE = sql`not (p.retracted or p.is_notice or p.removed)
   and p.study_type is distinct from 'protocol'`;
 
-function buildQuery(db: Database, phrases: Phrase[]): Promise<string> {
+function buildQuery(db: Database, termGroups: string[][]): Promise<string> {
   return buildTsquery(
     db,
-    listTermGroups(phrases).map((terms) => ({ phrases: terms, isNegated: false })),
+    termGroups.map((terms) => ({ phrases: terms, isNegated: false })),
   );
+}
+
+function countWords(terms: string[]): number {
+  return terms.join(" ").split(" ").length;
+}
+
+/**
+ * A GIN scan slows with each word, so the broadest groups ("surgery") are left to the ranking. GIN
+ * stores no positions, so phrases become conjunctions, which need no recheck of the matching rows.
+ */
+async function buildIndexQuery(db: Database, termGroups: string[][]): Promise<string> {
+  const smallestGroups = termGroups
+    .toSorted((a, b) => countWords(a) - countWords(b))
+    .filter(
+      (_, index, groups) =>
+        index === 0 || countWords(groups.slice(0, index + 1).flat()) <= MAX_INDEX_WORDS,
+    );
+  return (await buildQuery(db, smallestGroups)).replace(/<(?:-|\d+)>/g, "&");
 }
 
 /** Citable papers that contain the question's terms, those with the terms in their title first. */
 export async function selectCandidates(db: Database, phrases: Phrase[]): Promise<PaperDetail[]> {
-  const [fullQuery, subjectQuery, focusQuery] = await Promise.all([
-    buildQuery(db, phrases),
-    buildQuery(db, filterByRole(phrases, "focus", "setting")),
-    buildQuery(db, filterByRole(phrases, "focus")),
+  const termGroups = listTermGroups(phrases);
+  const [indexQuery, fullQuery, subjectQuery, focusQuery] = await Promise.all([
+    buildIndexQuery(db, termGroups),
+    buildQuery(db, termGroups),
+    buildQuery(db, listTermGroups(filterByRole(phrases, "focus", "setting"))),
+    buildQuery(db, listTermGroups(filterByRole(phrases, "focus"))),
   ]);
-  // GIN stores no positions, so a phrase operator would force a recheck of every matching row.
-  const indexQuery = fullQuery.replace(/<(?:-|\d+)>/g, "&");
   // Not a prepared statement: the best plan depends on how frequent the terms are.
   const { rows } = await db.execute<{ paper: PaperDetail }>(sql`
     with matches as materialized (

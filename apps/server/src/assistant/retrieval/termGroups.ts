@@ -2,17 +2,15 @@ import { filterByRole, type Phrase } from "./question/phrase";
 import type { Concept } from "./vocabulary/concepts";
 import { splitWords } from "./vocabulary/tokenize";
 
-/** Includes both "non-operative" and "nonoperative". */
+/** Includes both "non-operative" and "nonoperative". Omits "total hip" if "hip" is listed. */
 function listTerms(concepts: Concept[]): string[] {
-  const terms = concepts.flatMap((concept) => concept.terms);
-  return [
-    ...new Set(
-      terms.flatMap((term) => [
-        term.toLowerCase().replaceAll("-", " "),
-        splitWords(term).join(" "),
-      ]),
-    ),
-  ];
+  const spellings = concepts
+    .flatMap((concept) => concept.terms)
+    .flatMap((term) => [term.toLowerCase().replaceAll("-", " "), splitWords(term).join(" ")]);
+  const terms = [...new Set(spellings)];
+  return terms.filter(
+    (term) => !terms.some((other) => other !== term && ` ${term} `.includes(` ${other} `)),
+  );
 }
 
 /** A search must match one term of every group. The outcomes are alternatives, so they share one. */

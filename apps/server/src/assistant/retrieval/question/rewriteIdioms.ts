@@ -17,6 +17,11 @@ const REWRITES: [RegExp, string][] = [
     "$1 non-operative",
   ],
   [/\bas (?:good|well|effective) as\b|\bcompare[ds]? (?:with|to)\b/gi, "versus"],
+  [
+    /\bimprove (?=(?:total )?\w+ (?:arthroplasty|replacement|reconstruction|repair|surgery)|T[HK]A)/i,
+    "help in ",
+  ],
+  [/\b(organisms|bacteria|pathogens) cause\b/i, "$1 in"],
   [/\bwear(?:ing)? an? /gi, ""],
   [/\blet(?:['’]s| me| us)\b/gi, ""],
 ];

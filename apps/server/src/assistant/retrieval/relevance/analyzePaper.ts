@@ -1,7 +1,13 @@
 import type { PaperDetail } from "@lamella/contract";
 
 import { isBoilerplate, withoutOwnCitation } from "../../../summary/boilerplate";
-import { DESCRIBES_METHOD, DESCRIBES_SAMPLE, STATES_AIM } from "../../../summary/cues";
+import {
+  DESCRIBES_METHOD,
+  DESCRIBES_SAMPLE,
+  HAS_STATISTIC,
+  REPORTS_FINDING,
+  STATES_AIM,
+} from "../../../summary/cues";
 import type { Glossary } from "../../../summary/glossary";
 import { splitAtInlineLabels } from "../../../summary/inlineLabels";
 import { outlineAbstract } from "../../../summary/outline";
@@ -66,7 +72,8 @@ export function analyzePaper(paper: PaperDetail): AnalyzedPaper {
     if (labelRole) return labelRole;
     if (outline.takeaways.slice(outline.guessedStart ?? 0).includes(text)) return "conclusion";
     const openingRole = inferOpeningRole(text);
-    return openingRole === "background" && outline.results.includes(text) ? "results" : openingRole;
+    if (openingRole !== "background" || !outline.results.includes(text)) return openingRole;
+    return REPORTS_FINDING.test(text) || HAS_STATISTIC.test(text) ? "results" : "methods";
   }
 
   const sentences = sections.flatMap(splitAtInlineLabels).flatMap((section) =>

@@ -33,6 +33,7 @@ const CUE_WEIGHTS: [Cue, number][] = [
   [cues.DESCRIBES_METHOD, -3],
   [cues.CALLS_FOR_RESEARCH, -3],
   [cues.SAYS_LITTLE, -3],
+  [/\bawareness\b|\bshould be aware\b/i, -3],
 ];
 
 /** Whether `sentence` reports a result that a reader can follow without the rest of the abstract. */

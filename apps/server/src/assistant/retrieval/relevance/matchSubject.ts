@@ -1,10 +1,4 @@
-import {
-  filterByRole,
-  getHeadKind,
-  isRiskFactor,
-  isTreatment,
-  type Phrase,
-} from "../question/phrase";
+import { filterByRole, getHeadKind, isRiskFactor, type Phrase } from "../question/phrase";
 import type { AnalyzedPaper, Sentence } from "./analyzePaper";
 import {
   listConcepts,
@@ -18,7 +12,7 @@ import {
 const OPENING_METHOD_COUNT = 2;
 const EXCLUSION = /\bexclu[ds]/i;
 const RISK_FACTOR_TITLE = /\b(?:factors?|predict\w+|determinants|incidence|epidemiology)\b/i;
-const UNASKED_TOPIC_PENALTY = 0.15;
+const UNASKED_TOPIC_PENALTY = 0.12;
 
 function listSubjectSentences({ sentences }: AnalyzedPaper, phrase: Phrase): Sentence[] {
   const aims = sentences.filter(({ role }) => role === "aim");
@@ -56,15 +50,13 @@ function isInTitle({ titleStems }: AnalyzedPaper, phrase: Phrase): boolean {
   return phrase.concepts.every((concept) => mentionsConcept(titleStems, concept));
 }
 
-/** The title's treatments and patient groups that the question doesn't name. */
+/** The title's concepts that narrow the paper beyond the question, such as a second treatment. */
 function countUnaskedTopics({ titleStems }: AnalyzedPaper, phrases: Phrase[]): number {
   const askedConcepts = phrases.flatMap(({ concepts }) => concepts);
   return listConcepts(titleStems)
-    .filter(
-      (concept) =>
-        concept.kind === "population" || isTreatment({ concepts: [concept], role: "focus" }),
+    .filter(({ kind, name }) =>
+      kind === "outcome" ? name === "revision" : kind !== "anatomy" && name !== "surgery",
     )
-    .filter(({ name }) => name !== "surgery")
     .filter(({ patterns }) => !askedConcepts.some((asked) => mentionsConcept(patterns[0]!, asked)))
     .length;
 }

@@ -16,6 +16,7 @@ const PHRASE_BOUNDARIES = new Set(
 const INVERSION_LINKS = new Set(["of", "for", "in", "to"]);
 const CONTRAST_LINKS = new Set(toStems("versus vs or and than compared with to over"));
 const SEQUENCE_LINKS = new Set(toStems("after following before prior combined"));
+const SETTING_LINKS = new Set(toStems("after following during undergoing in for"));
 const CONTROL_LINKS = new Set(toStems("versus vs than compared without"));
 
 function findPatterns(stems: string[], patterns: string[][]): Span[] {
@@ -130,4 +131,10 @@ export function mentionsAsFactor(stems: string[], { concepts }: Phrase): boolean
     const precedingStems = stems.slice(0, start).slice(-MAX_GAP);
     return hasControls || !(precedingStems.includes("in") || precedingStems.includes("among"));
   });
+}
+
+/** In "Bracing after ACL repair", bracing is the intervention and the repair only the setting. */
+export function isStudiedIntervention(titleStems: string[], phrase: Phrase): boolean {
+  const settingIndex = titleStems.findIndex((stem) => SETTING_LINKS.has(stem));
+  return mentionsPhrase(settingIndex < 0 ? titleStems : titleStems.slice(0, settingIndex), phrase);
 }

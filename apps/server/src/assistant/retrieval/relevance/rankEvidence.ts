@@ -54,12 +54,12 @@ function matchPaper(paper: PaperDetail, phrases: Phrase[], aspect?: Aspect): Mat
 }
 
 /** Several reports of one trial would look like independent confirmations. */
-function isSameStudy(a: Evidence, b: Evidence): boolean {
-  const sharesAuthor = a.paper.authors.some(({ name }) =>
-    b.paper.authors.some((author) => author.name === name),
+export function isSameStudy(a: PaperDetail, b: PaperDetail): boolean {
+  const sharesAuthor = a.authors.some(({ name }) =>
+    b.authors.some((author) => author.name === name),
   );
-  const sharesSample = a.paper.sampleSize !== null && a.paper.sampleSize === b.paper.sampleSize;
-  return sharesAuthor && (sharesSample || a.paper.title === b.paper.title);
+  const sharesSample = a.sampleSize !== null && a.sampleSize === b.sampleSize;
+  return a.pmid === b.pmid || (sharesAuthor && (sharesSample || a.title === b.title));
 }
 
 function isNullResult({ passages }: Evidence): boolean {
@@ -84,7 +84,10 @@ export function rankEvidence(
   const matches = candidates
     .flatMap((paper) => matchPaper(paper, phrases, aspect))
     .sort((a, b) => scoreMatch(b) - scoreMatch(a) || compareStrength(a, b))
-    .filter((match, index, all) => !all.slice(0, index).some((other) => isSameStudy(match, other)));
+    .filter(
+      (match, index, all) =>
+        !all.slice(0, index).some((other) => isSameStudy(match.paper, other.paper)),
+    );
   if (aspect?.name === "definition") {
     return matches
       .slice(0, MIN_SOURCES)

@@ -8,16 +8,17 @@ import {
   listSites,
   type Phrase,
 } from "../question/phrase";
-import { toStems } from "../vocabulary/tokenize";
 import type { AnalyzedPaper, Sentence } from "./analyzePaper";
 import { isStandaloneFinding, scoreFinding } from "./findings";
 import {
+  isStudiedIntervention,
   listConcepts,
   listOtherSites,
   mentionsConcept,
   mentionsPhrase,
   mentionsPhraseWithoutSite,
 } from "./mentions";
+import { selectDefinition } from "./selectDefinition";
 
 const MIN_FINDING_SCORE = -1.5;
 const MENTION_WEIGHT = 2;
@@ -29,6 +30,8 @@ const COMPARISON =
   /\b(?:than|vs|versus|compar\w+|between|favou?r\w*|superior|inferior|similar|higher|lower|greater|fewer|better|worse|less)\b/i;
 const ASSOCIATION =
   /\b(?:associat|risk|predict|correlat|odds|affect|influenc|increas|reduc|results? in)/i;
+const NO_DIFFERENCE_BETWEEN_ARMS =
+  /\b(?:no|not|similar|comparable)\b.*\b(?:between|in both)(?: the)?(?: two| 2)? groups\b|\b(?:was|were) not increased\b/i;
 
 function countMentions({ stems }: Sentence, phrases: Phrase[]): number {
   return phrases.filter((phrase) => mentionsPhraseWithoutSite(stems, phrase)).length;
@@ -114,21 +117,27 @@ function rankFindings(paper: AnalyzedPaper, phrases: Phrase[]): Sentence[] {
     .map(({ sentence }) => sentence);
 }
 
-/** An abstract's opening sentence, if its grammatical subject is the term to define. */
-function selectDefinition(
-  { sentences: [opening] }: AnalyzedPaper,
-  phrases: Phrase[],
-  aspect: Aspect,
+/**
+ * "Infections did not differ between groups" names no treatment, so it is quoted only from a study
+ * of the focus, after the conclusion that names it.
+ */
+function selectSecondaryOutcome(
+  paper: AnalyzedPaper,
+  findings: Sentence[],
+  focuses: Phrase[],
 ): string[] {
-  const subject = opening && aspect.sentencePattern.exec(opening.text)?.[0];
-  if (!subject) return [];
-  const stems = toStems(subject);
-  const askedConcepts = phrases.flatMap(({ concepts }) => concepts);
-  const isExactSubject =
-    phrases.every((phrase) => mentionsPhrase(stems, phrase)) &&
-    listConcepts(stems).every((concept) => askedConcepts.includes(concept)) &&
-    !/ (?:of|for|in|after|with) /.test(subject);
-  return isExactSubject ? [opening.text] : [];
+  if (
+    !focuses.every((focus) => isTreatment(focus) && isStudiedIntervention(paper.titleStems, focus))
+  )
+    return [];
+  const conclusion = paper.sentences.find(
+    (sentence) =>
+      sentence.role === "conclusion" &&
+      isStandaloneFinding(sentence) &&
+      countMentions(sentence, focuses) === focuses.length,
+  );
+  const result = findings.find(({ text }) => NO_DIFFERENCE_BETWEEN_ARMS.test(text));
+  return conclusion && result ? [conclusion.text, result.text] : [];
 }
 
 /**
@@ -143,11 +152,11 @@ export function selectPassages(paper: AnalyzedPaper, phrases: Phrase[], aspect?:
   );
 
   const best = findings.find((sentence) => addressesFocus(sentence, focuses));
-  if (!best) return [];
+  if (!best) return selectSecondaryOutcome(paper, findings, focuses);
   const complement = findings.find(
     (sentence) =>
       sentence.role !== best.role &&
-      (sentence.role === "conclusion" || HAS_MAGNITUDE.test(sentence.text)) &&
+      HAS_MAGNITUDE.test((sentence.role === "results" ? sentence : best).text) &&
       (addressesFocus(sentence, focuses) ||
         (sentence.role === "results" && UNNAMED_ARMS.test(sentence.text))) &&
       best.text.length + sentence.text.length <= MAX_COMBINED_LENGTH,

@@ -4,7 +4,7 @@ transfusion, blood transfusion
 infection > PJI, surgical site infection, septic arthritis, re-infection
 PJI, peri-prosthetic joint infection, prosthetic joint infection, peri-prosthetic infection, joint infection
 surgical site infection, wound infection, SSI > superficial infection, deep infection
-thromboembolism, venous thromboembolism, thromboembolic, VTE, blood clot, clot, thrombosis, thromboses, thrombotic > DVT, pulmonary embolism
+thromboembolism, venous thromboembolism, thromboembolic, VTE, blood clot, clot, thrombosis, thromboses, thrombotic, vascular event > DVT, pulmonary embolism
 DVT, deep vein thrombosis, deep venous thrombosis
 complication, adverse event, adverse effect, side effect > infection, morbidity
 safety, safe, harm, harmful, dangerous > complication, thromboembolism
@@ -60,7 +60,7 @@ kyphosis, kyphotic
 vertebral height, vertebral body height, height restoration
 curve progression
 tunnel widening, tunnel enlargement
-graft maturation, graft maturity, ligamentization
+graft maturation, graft maturity, graft healing, graft incorporation, ligamentization
 alignment, malalignment
 accuracy, accurate, precision > sensitivity
 leg length discrepancy, limb length discrepancy, LLD

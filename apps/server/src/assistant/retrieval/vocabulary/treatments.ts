@@ -1,6 +1,6 @@
 export const PROCEDURES = `
 surgery, surgical, operative, operation > arthroplasty, reconstruction, repair, fixation, fusion, decompression, arthroscopy, resection, osteotomy, meniscectomy, discectomy
-arthroplasty, replacement, joint replacement, joint arthroplasty, TJA, prosthesis, prostheses > hemi-arthroplasty, UKA
+arthroplasty, replacement, joint replacement, joint arthroplasty, TJA, prosthesis, prostheses > hemi-arthroplasty ! unicompartmental knee arthroplasty, unicompartmental knee replacement, partial knee replacement
 unicompartmental knee arthroplasty, unicompartmental knee replacement, partial knee replacement, partial knee, unicompartmental, unicondylar, UKA, UKR
 reverse shoulder arthroplasty, reverse total shoulder arthroplasty, reverse shoulder replacement, reverse total shoulder, reverse arthroplasty, rTSA, RSA
 hemi-arthroplasty, partial hip replacement
@@ -176,8 +176,9 @@ glucagon-like peptide, GLP, GLP receptor agonist, GLP agonist > semaglutide, tir
 botulinum toxin, botox
 chemotherapy
 radiotherapy, radiation therapy
-non-operative, non-surgical, conservative, without surgery > cast, physical therapy
+non-operative, non-surgical, conservative, without surgery > cast, rehabilitation alone, exercise therapy
 physical therapy, physiotherapy, physio, rehabilitation, rehab, PT > exercise
+exercise therapy, therapeutic exercise
 exercise, training > strengthening, loading
 resistance training, strength training, resistance exercise, strengthening
 neuromuscular training, neuromuscular exercise > prevention program
