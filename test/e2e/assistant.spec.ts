@@ -39,7 +39,7 @@ test("an offline restart restores the thread and the draft, with asking disabled
   backend,
 }) => {
   const account = await openAssistant(page, backend);
-  await getButton(page, QUESTION).click();
+  await sendQuestion(page);
   await expect(getSourceHeadings(page)).toBeVisible();
   await getComposer(page).fill("And topically?");
 
