@@ -19,6 +19,7 @@ test.each([
   ["In a randomized trial of 1,200 children", "We enrolled 1200 children.", { sampleSize: 1200 }],
   ["In a meta-analysis of 12 trials", "Twelve RCTs were included.", META_ANALYSIS],
   ["In a meta-analysis", "Of 900 studies screened, 12 were included.", META_ANALYSIS],
+  ["In a meta-analysis", "We reviewed 90 studies, and 12 were included.", META_ANALYSIS],
   ["In a laboratory study of cadavers", "", { design: "other", studyType: "cadaver-study" }],
   ["In a randomized trial (a preprint, not yet peer reviewed)", "", { preprint: true }],
 ])("a study is introduced as: %s", (expected, abstract, overrides) => {

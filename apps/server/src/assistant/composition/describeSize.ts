@@ -10,18 +10,27 @@ const STUDY_COUNT = new RegExp(
 );
 const INCLUSION =
   /\b(?:were (?:\w+ly )?(?:included|analy[sz]ed|selected|eligible|pooled)|(?:we|review|analysis) included|met (?:the |our )?(?:inclusion|eligibility)|(?:studies|trials|RCTs),? (?:involving|comprising|with a total))\b/i;
-const SCREENING =
-  /\b(?:screen|search|identif|yield|retriev|exclu[ds]|of which|of these|out of)|^(?:Of|From|Among)\b/i;
+const ANY_STUDY_COUNT = new RegExp(
+  String.raw`\b${WHOLE_NUMBER} (?:[a-z-]+ ){0,5}(?:studies|trials|RCTs|articles)\b`,
+  "i",
+);
+/** Wording in which the count may be of the studies screened, as in "50 studies, and 14 were included". */
+const SCREENING = new RegExp(
+  String.raw`\b(?:screen|search|identif|yield|retriev|exclu[ds]|of which|of these|out of|meta-analyses|${WHOLE_NUMBER} (?:were|met))|^(?:Of|From|Among)\b`,
+  "i",
+);
 const PEOPLE_COUNT = new RegExp(
   String.raw`(${WHOLE_NUMBER}) (?:[a-z-]+ ){0,3}?(patients|adults|children|adolescents|infants|athletes|players|runners|volunteers|surgeons|respondents|women|men|cases)\b`,
   "gi",
 );
 
-/** Returns null unless the title, or the first sentence on included studies, has exactly one count. */
+/** Returns null unless the title, or the first sentence that counts studies, has exactly one count. */
 function describeStudyCount(paper: PaperDetail): string | null {
-  const inclusions = splitSentences(joinAbstract(paper)).filter((text) => INCLUSION.test(text));
-  const source = [paper.title, ...inclusions].find((text) => text.search(STUDY_COUNT) >= 0);
+  const sentences = splitSentences(joinAbstract(paper));
+  // Later counts belong to subgroups.
+  const source = [paper.title, ...sentences].find((text) => ANY_STUDY_COUNT.test(text));
   if (!source || SCREENING.test(source)) return null;
+  if (source !== paper.title && !INCLUSION.test(source)) return null;
 
   const [match, ...otherMatches] = source.matchAll(STUDY_COUNT);
   const [, number = "", noun = ""] = match ?? [];

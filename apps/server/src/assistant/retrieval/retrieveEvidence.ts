@@ -20,6 +20,7 @@ import { selectCandidates, selectPapers } from "./selectCandidates";
 
 /** No paper has more phrases than this as its subject, and each one enlarges the index query. */
 const MAX_PHRASES = 12;
+const MAX_PREVIOUS_QUESTIONS = 20;
 
 function decline(declineReason: DeclineReason): Retrieval {
   return { evidence: [], isSufficient: false, declineReason };
@@ -80,7 +81,7 @@ export async function retrieveEvidence(services: Services, question: Question): 
     const [stored] = await selectPapers(services.db, [reference.pmid]);
     if (stored) return retrieveForPaper(services, stored.paper, reference, question.userId);
   }
-  const questions = [...question.previousQuestions, question.text];
+  const questions = [...question.previousQuestions.slice(-MAX_PREVIOUS_QUESTIONS), question.text];
   const phrases = resolveQuestion(questions);
   if (!hasSubject(question.text, phrases)) return decline("no-subject");
 

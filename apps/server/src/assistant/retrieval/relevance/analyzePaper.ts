@@ -14,8 +14,7 @@ import { outlineAbstract } from "../../../summary/outline";
 import { type SectionRole, sectionRole } from "../../../text/sectionRoles";
 import { splitSentences } from "../../../text/sentences";
 import { createPaperGlossary } from "../paperText";
-import { matchTerm } from "../vocabulary/concepts";
-import { toStems } from "../vocabulary/tokenize";
+import { toExpandedStems } from "./expandedStems";
 
 export interface Sentence {
   /** Word for word from the abstract. */
@@ -31,29 +30,6 @@ export interface AnalyzedPaper {
   sentences: Sentence[];
   glossary: Glossary;
   isProtocol: boolean;
-}
-
-const ABBREVIATION = /\b[a-z]?[A-Z][A-Za-z]?[A-Z]+s?\b/g;
-const DEFINITION = / [([][a-z]?[A-Z]{2,}s?[)\]]/g;
-/** These names of questionnaires would count as mentions of injury and osteoarthritis. */
-const QUESTIONNAIRE =
-  /(?:(?:knee|hip) (?:injury|disability) (?:and )?)?osteoarthritis (?:outcomes? scores?|index)/gi;
-
-/** The paper's own definition overrides the vocabulary's: RSA is also radiostereometric analysis. */
-function toExpandedStems(text: string, glossary: Glossary): string[] {
-  const expanded = text
-    .replace(DEFINITION, (definition) => (glossary(definition.slice(2, -1)) ? "" : definition))
-    .replace(ABBREVIATION, (abbreviation) => {
-      const longForm = glossary(abbreviation);
-      if (!longForm) return abbreviation;
-      return matchTerm(toStems(abbreviation), 0) ? longForm : `${longForm} ${abbreviation}`;
-    });
-  return toStems(expanded.replace(QUESTIONNAIRE, abbreviateQuestionnaire));
-}
-
-function abbreviateQuestionnaire(name: string): string {
-  if (/index/i.test(name)) return "WOMAC";
-  return /^hip/i.test(name) ? "HOOS" : "KOOS";
 }
 
 function inferOpeningRole(text: string): SectionRole {

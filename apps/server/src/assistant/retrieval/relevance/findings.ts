@@ -17,10 +17,16 @@ const DISQUALIFYING_CUES: Cue[] = [
   cues.CITES_ONE_STUDY,
   cues.NAMES_MODEL_TERM,
   /^We (?:focus|review|describe|discuss|present|report)|\b(?:is|are) (?:discussed|described|reviewed)\b/,
-  /^The (?:variables|model)\b/,
+  /^The (?:variables|model)\b|\bresults above\b|\bnot (?:evaluated|assessed|measured)\b/,
   /\b(?:experimental|observation|study|intervention|test|treatment) group\b/i,
   /^(?:Further|Future|More|Additional|Larger)\b.*\b(?:research|studies|trials)\b|\?$/,
 ];
+
+/** `SAYS_LITTLE` matches "the first" as in "the first study", which "in the first week" is not. */
+const IS_PLATITUDE: Cue = {
+  test: (text) =>
+    cues.SAYS_LITTLE.test(text.replace(/\b(?:in|within|during|on|at|for|over) the first\b/gi, "")),
+};
 
 const CUE_WEIGHTS: [Cue, number][] = [
   [cues.HAS_MAGNITUDE, 1.5],
@@ -32,7 +38,7 @@ const CUE_WEIGHTS: [Cue, number][] = [
   [cues.DESCRIBES_BASELINE, -3],
   [cues.DESCRIBES_METHOD, -3],
   [cues.CALLS_FOR_RESEARCH, -3],
-  [cues.SAYS_LITTLE, -3],
+  [IS_PLATITUDE, -3],
   [/\bawareness\b|\bshould be aware\b/i, -3],
 ];
 

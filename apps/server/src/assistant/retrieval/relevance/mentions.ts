@@ -1,6 +1,6 @@
 import { listSites, type Phrase } from "../question/phrase";
 import { type Concept, matchTerm } from "../vocabulary/concepts";
-import { toStems } from "../vocabulary/tokenize";
+import { stemWord, toStems } from "../vocabulary/tokenize";
 
 interface Span {
   start: number;
@@ -17,6 +17,7 @@ const INVERSION_LINKS = new Set(["of", "for", "in", "to"]);
 const CONTRAST_LINKS = new Set(toStems("versus vs or and than compared with to over"));
 const SEQUENCE_LINKS = new Set(toStems("after following before prior combined"));
 const SETTING_LINKS = new Set(toStems("after following during undergoing in for"));
+const EXCLUDING = stemWord("excluding");
 const CONTROL_LINKS = new Set(toStems("versus vs than compared without"));
 
 function findPatterns(stems: string[], patterns: string[][]): Span[] {
@@ -35,7 +36,9 @@ function findPatterns(stems: string[], patterns: string[][]): Span[] {
 function findSpans(stems: string[], { patterns, excludedPatterns }: Concept): Span[] {
   const excludedSpans = findPatterns(stems, excludedPatterns);
   return findPatterns(stems, patterns).filter(
-    (span) => !excludedSpans.some(({ start, end }) => start <= span.start && span.end <= end),
+    (span) =>
+      stems[span.start - 1] !== EXCLUDING &&
+      !excludedSpans.some(({ start, end }) => start <= span.start && span.end <= end),
   );
 }
 

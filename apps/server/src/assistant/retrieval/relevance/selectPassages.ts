@@ -20,14 +20,14 @@ import {
 } from "./mentions";
 import { selectDefinition } from "./selectDefinition";
 
-const MIN_FINDING_SCORE = -1.5;
+const MIN_FINDING_SCORE = -1.9;
 const MENTION_WEIGHT = 2;
 const MAIN_CONCLUSION_WEIGHT = 2.5;
 const MAX_COMBINED_LENGTH = 480;
 const GENERAL_VERDICT =
   /\b(?:outcomes?|results|effective\w*|efficac\w+|benefi\w+|superior|success\w*|improve\w*)\b/i;
 const COMPARISON =
-  /\b(?:than|vs|versus|compar\w+|between|favou?r\w*|superior|inferior|similar|higher|lower|greater|fewer|better|worse|less)\b/i;
+  /\b(?:than|vs|versus|compar\w+|between|favou?r\w*|superior\w*|(?:non-?)?inferior\w*|equal\w*|equivalent|differ\w*|similar|higher|lower|greater|fewer|better|worse|less)\b/i;
 const ASSOCIATION =
   /\b(?:associat|risk|predict|correlat|odds|affect|influenc|increas|reduc|results? in)/i;
 const NO_DIFFERENCE_BETWEEN_ARMS =

@@ -1,6 +1,6 @@
 export const ANATOMY = `
 hip > femoral neck, intertrochanteric, acetabulum, proximal femur, femoral head, femoroacetabular
-knee > patellofemoral, tibiofemoral, tibial plateau
+knee > ACL, meniscus, patellofemoral, tibiofemoral, tibial plateau
 shoulder, glenohumeral > rotator cuff, glenoid, subacromial, proximal humerus
 elbow > olecranon, radial head, distal humerus, capitellum
 wrist > distal radius, scaphoid, scapholunate, TFCC

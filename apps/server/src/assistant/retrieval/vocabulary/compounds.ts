@@ -10,6 +10,7 @@ ankle + arthroplasty = TAA, TAR, total ankle arthroplasty, total ankle replaceme
 revision + hip + arthroplasty = rTHA
 revision + knee + arthroplasty = rTKA
 ACL + reconstruction = ACLR
+anterolateral ligament + reconstruction = ALLR, ALL reconstruction
 PCL + reconstruction = PCLR
 MPFL + reconstruction = MPFLR
 UCL + reconstruction = UCLR, Tommy John surgery

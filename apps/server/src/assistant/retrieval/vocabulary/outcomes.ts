@@ -23,10 +23,10 @@ quality of life, QoL, HRQoL
 satisfaction, satisfied, dissatisfaction
 range of motion, ROM, range of movement
 stiffness, stiff, arthrofibrosis
-strength, stronger, weakness > torque
+strength, muscle strength, stronger, weakness > torque
 flexion strength, flexor strength > flexion torque
 extension strength, extensor strength > extension torque
-atrophy, muscle mass, muscle volume, muscle size
+atrophy, muscle atrophy, muscle mass, muscle volume, muscle size > muscle thickness, cross-sectional area
 return to sport, return to play, return to activity, back to sport, RTS, RTP > pre-injury level, return to competition ! return to sport after injury, return to sport criteria, return to sport test
 return to sport test, return to sport criteria, RTS test, RTS criteria
 return to work, back to work, RTW
@@ -43,6 +43,7 @@ cost, cost-effective, economic, expensive, cheaper > QALY
 dislocation
 instability, unstable > dislocation
 stability, laxity, stable > pivot shift, Lachman, side-to-side difference, instability
+rotational stability, rotatory stability, rotational laxity, rotatory laxity, rotational instability, rotatory instability > pivot shift
 recurrence, recur, relapse, re-dislocation
 union, healing, fusion rate > non-union ! wound healing
 non-union, pseudarthrosis, pseudoarthrosis > union rate

@@ -33,6 +33,7 @@ transfer
 transplantation
 tenodesis
 tenotomy
+pectoralis minor tenotomy, pectoralis minor release
 lateral extra-articular tenodesis, lateral extra-articular procedure, extra-articular tenodesis, lateral tenodesis, LET, Lemaire
 Latarjet, coracoid transfer
 Bankart repair, Bankart
@@ -211,7 +212,7 @@ brace, orthosis, orthoses, orthotic, splint
 cast, plaster
 immobilization > sling, cast
 weight bearing, weightbearing
-mobilization, ambulation
+mobilization, ambulation > functional rehabilitation, weight bearing, controlled motion
 prehabilitation, prehab, pre-operative rehabilitation, pre-operative exercise
 enhanced recovery, ERAS, fast-track
 negative pressure wound therapy, NPWT, wound vac
