@@ -2,6 +2,7 @@ import { PassThrough } from "node:stream";
 
 import { AnswerDraft } from "@lamella/server/assistant/answerDraft";
 import { createEventStream, KEEP_ALIVE_INTERVAL_MS } from "@lamella/server/assistant/eventStream";
+import { createTaskTracker } from "@lamella/server/http/taskTracker";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { QUESTION, startAssistantServer } from "./assistantServer";
@@ -10,7 +11,7 @@ test("the stream sends a comment at once, and more while it waits", () => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const pendingEvents = new PassThrough({ objectMode: true });
-  const stream = createEventStream(pendingEvents, vi.fn()).setEncoding("utf8");
+  const stream = createEventStream(pendingEvents, createTaskTracker(), vi.fn()).setEncoding("utf8");
   expect(stream.read()).toBe(": keep-alive\n\n");
   vi.advanceTimersByTime(KEEP_ALIVE_INTERVAL_MS);
   expect(stream.read()).toBe(": keep-alive\n\n");

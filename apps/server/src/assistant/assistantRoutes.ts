@@ -1,6 +1,7 @@
 import { routes } from "@lamella/contract";
 
 import type { Serve } from "../http/serve";
+import type { TaskTracker } from "../http/taskTracker";
 import { spendAllowance, type RateLimit } from "../limits/rateLimit";
 import type { Services } from "../services";
 import { MINUTE_MS } from "../time";
@@ -19,7 +20,7 @@ const ASSISTANT_REQUESTS: RateLimit = {
   complaint: "That is a lot of questions in a short time.",
 };
 
-export function serveAssistant(serve: Serve, services: Services): void {
+export function serveAssistant(serve: Serve, services: Services, tasks: TaskTracker): void {
   const { db, log } = services;
   const model = createModelClient(services.settings);
 
@@ -37,7 +38,7 @@ export function serveAssistant(serve: Serve, services: Services): void {
     await spendAllowance(services, ASSISTANT_REQUESTS, user.id);
     const question = await acceptQuestion(services, user, params.id, body);
     reply.headers(EVENT_STREAM_HEADERS);
-    return createEventStream(answerQuestion(services, model, user, question), (error) =>
+    return createEventStream(answerQuestion(services, model, user, question), tasks, (error) =>
       log.error({ failure: redactError(error) }, "Answer failed"),
     );
   });

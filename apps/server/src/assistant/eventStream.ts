@@ -2,6 +2,8 @@ import { PassThrough, type Readable } from "node:stream";
 
 import type { AnswerEvent } from "@lamella/contract";
 
+import type { TaskTracker } from "../http/taskTracker";
+
 export const KEEP_ALIVE_INTERVAL_MS = 10_000;
 const KEEP_ALIVE_COMMENT = ": keep-alive\n\n";
 
@@ -17,6 +19,7 @@ export const EVENT_STREAM_HEADERS = {
  */
 export function createEventStream(
   events: AsyncIterable<AnswerEvent>,
+  tasks: TaskTracker,
   onError: (error: unknown) => void,
 ): Readable {
   const stream = new PassThrough();
@@ -37,6 +40,6 @@ export function createEventStream(
     }
   }
 
-  void writeEvents();
+  void tasks.trackTask(writeEvents());
   return stream;
 }

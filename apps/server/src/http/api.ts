@@ -22,6 +22,7 @@ import { serveTopics } from "../topics/topicRoutes";
 import { serveAssociationFiles } from "./associationFiles";
 import { replyWithError } from "./errorReplies";
 import { createServe } from "./serve";
+import { createTaskTracker } from "./taskTracker";
 import { serveWebApp } from "./webApp";
 
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -83,12 +84,15 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     maxAge: 3600,
   });
 
-  const serve = createServe(app, services);
+  const tasks = createTaskTracker();
+  app.addHook("onClose", async () => tasks.waitUntilIdle());
+
+  const serve = createServe(app, services, tasks);
   serve(routes.readHealth, async () => {
     await services.pool.query("select 1");
     return { status: "ok" as const };
   });
-  for (const serveSubject of SUBJECTS) serveSubject(serve, services);
+  for (const serveSubject of SUBJECTS) serveSubject(serve, services, tasks);
   serveAssociationFiles(app, settings);
   await serveWebApp(app, settings.WEB_ROOT);
   return app;

@@ -7,6 +7,7 @@ import type { z } from "zod";
 import { authenticate } from "../auth/sessions";
 import type { Services } from "../services";
 import { Refusal } from "./refusal";
+import type { TaskTracker } from "./taskTracker";
 
 type Call<R extends Route> = ParsedRouteInput<R> & {
   request: FastifyRequest;
@@ -30,7 +31,7 @@ function parsePart(schema: z.ZodType | undefined, value: unknown): unknown {
   throw new Refusal("invalid_input", issue.message, { field: issue.path.join(".") || undefined });
 }
 
-export function createServe(app: FastifyInstance, services: Services): Serve {
+export function createServe(app: FastifyInstance, services: Services, tasks: TaskTracker): Serve {
   app.decorateRequest("user", null);
   return (route, handler) => {
     app.route({
@@ -40,7 +41,8 @@ export function createServe(app: FastifyInstance, services: Services): Serve {
       // Before the body is read, so a stranger can't make the server parse one.
       onRequest: async (request) => {
         if (route.isPublic) return;
-        request.setDecorator("user", await authenticate(services, request.headers.authorization));
+        const user = await tasks.trackTask(authenticate(services, request.headers.authorization));
+        request.setDecorator("user", user);
       },
       handler: async (request, reply) => {
         const call = {
@@ -53,7 +55,7 @@ export function createServe(app: FastifyInstance, services: Services): Serve {
         };
         reply.status(route.status ?? (route.response || route.contentType ? 200 : 204));
         reply.header("cache-control", "no-store");
-        const result = await handler(call as Call<typeof route>);
+        const result = await tasks.trackTask(handler(call as Call<typeof route>));
         if (route.contentType) reply.type(route.contentType);
         return reply.send(result);
       },
