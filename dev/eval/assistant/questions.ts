@@ -1,4 +1,5 @@
-import questions from "./questions.json";
+import heldOutQuestions from "./heldOutQuestions.json";
+import tuningQuestions from "./questions.json";
 
 export interface LabelledQuestion {
   question: string;
@@ -8,4 +9,7 @@ export interface LabelledQuestion {
   relevantPmids: string[];
 }
 
-export const LABELLED_QUESTIONS: LabelledQuestion[] = questions;
+export const TUNING_QUESTIONS: LabelledQuestion[] = tuningQuestions;
+
+/** For measurement only: tuning retrieval on these questions invalidates their scores. */
+export const HELD_OUT_QUESTIONS: LabelledQuestion[] = heldOutQuestions;
