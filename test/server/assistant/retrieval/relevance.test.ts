@@ -14,7 +14,7 @@ test("the sample papers answer the app's example questions", async () => {
   );
   for (const question of [
     TXA_QUESTION,
-    "Which graft is best for ACL reconstruction?",
+    "What affects healing after rotator cuff repair?",
     "Does robotic assistance improve total knee arthroplasty?",
   ]) {
     expect((await askQuestion(server, question)).pmids.length, question).toBeGreaterThanOrEqual(2);

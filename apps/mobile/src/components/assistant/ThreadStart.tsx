@@ -8,7 +8,7 @@ import { themedStyles } from "@/theme";
 
 import { ContextPaperCard } from "./ContextPaperCard";
 
-const GENERAL_EXAMPLES = ["graft", "robotic", "rotatorCuff"] as const;
+const GENERAL_EXAMPLES = ["tranexamicAcid", "robotic", "rotatorCuff"] as const;
 const PAPER_EXAMPLES = ["findings"] as const;
 
 interface ThreadStartProps {
