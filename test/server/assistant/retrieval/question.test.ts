@@ -21,6 +21,7 @@ function parseRoles(...questions) {
 test.each([
   TXA_QUESTION,
   "does txa lower bleeding after THR",
+  "whats the deal with txa shots, do they genuinely stop bleeding after a total hip",
   "DOES TXA REDUCE HAEMORRHAGE IN HIP REPLACEMENTS?",
   "In total hip arthroplasty (THA), what is the effect of tranexamic acid on blood loss?",
 ])("synonyms, abbreviations and spellings parse alike: %s", (question) => {
@@ -61,6 +62,11 @@ test.each([
     { focus: ["NSAID"], setting: ["fracture"], outcome: ["union"] },
   ],
   ["Early or delayed ACLR?", { focus: ["early ACL reconstruction", "delayed ACL reconstruction"] }],
+  ["Should I repair the meniscus?", { focus: ["meniscus repair"] }],
+  [
+    "He has a scaphoid fracture. What is the nonunion risk with surgery vs nonop?",
+    { focus: ["surgery", "non-operative"], outcome: ["non-union"], setting: ["scaphoid fracture"] },
+  ],
   ["Does pain affect sleep?", { focus: ["pain"], outcome: ["sleep"] }],
 ])("a term's role follows from the sentence: %s", (question, expected) => {
   expect(parseRoles(question)).toEqual(expected);

@@ -15,6 +15,7 @@ test("the sample papers answer the app's example questions", async () => {
   for (const question of [
     TXA_QUESTION,
     "What affects healing after rotator cuff repair?",
+    "How should an Achilles tendon rupture be treated?",
     "Does robotic assistance improve total knee arthroplasty?",
   ]) {
     expect((await askQuestion(server, question)).pmids.length, question).toBeGreaterThanOrEqual(2);
@@ -25,6 +26,7 @@ test("a question is declined if the papers miss any one of its concepts", async 
   const server = await startRetrievalServer([buildTrial(1), buildTrial(2)]);
   for (const question of [
     "Does Zorblaxin reduce blood loss in hip arthroplasty?",
+    "Does coffee reduce blood loss in hip arthroplasty?",
     "Does tranexamic acid reduce hair loss in hip arthroplasty?",
     "Does tranexamic acid reduce infection in hip arthroplasty?",
     "Does tranexamic acid reduce blood loss in hip arthroscopy?",
@@ -59,6 +61,30 @@ test("a site and a procedure must belong to one phrase", async () => {
   });
   const server = await startRetrievalServer([buildTrial(1), buildTrial(2), otherOperation]);
   expect((await askQuestion(server, TXA_QUESTION)).pmids).toEqual([2, 1]);
+});
+
+test("a paper is relevant if only its conclusion names the focus", async () => {
+  const title = "Blood loss in total hip arthroplasty";
+  const server = await startRetrievalServer([buildTrial(1), buildTrial(2, { title })]);
+  expect((await askQuestion(server, TXA_QUESTION)).pmids).toEqual([2, 1]);
+});
+
+test("a paper on another joint is irrelevant although its background names the setting", async () => {
+  const shoulderTrial = buildTrial(3, {
+    title: "Tranexamic acid and blood loss in shoulder arthroplasty",
+    abstract: { BACKGROUND: "Tranexamic acid is widely used in hip arthroplasty." },
+  });
+  const server = await startRetrievalServer([buildTrial(1), buildTrial(2), shoulderTrial]);
+  expect((await askQuestion(server, TXA_QUESTION)).pmids).toEqual([2, 1]);
+});
+
+test("the conclusion is quoted if only the title names the outcome", async () => {
+  const abstract = {
+    RESULTS: "Follow-up was complete.",
+    CONCLUSIONS: "Tranexamic acid was effective.",
+  };
+  const server = await startRetrievalServer([buildTrial(1), buildTrial(2, { abstract })]);
+  expect((await askQuestion(server, TXA_QUESTION)).passages).toContain(abstract.CONCLUSIONS);
 });
 
 test("higher evidence precedes a larger study", async () => {

@@ -11,7 +11,7 @@ const ASPECTS: Aspect[] = [
   {
     name: "risk-factors",
     questionPattern:
-      /\b(?:risk factors|predictors|(?:what|which) (?:factors|predicts|causes|increases))\b/i,
+      /\b(?:risk factors|predictors|(?:what|which) (?:factors|predicts|causes|increases|makes))\b/i,
     sentencePattern:
       /risk factor|predict|associated with|correlat|(?:increased|higher|greater) (?:the )?(?:risk|odds)/i,
     titlePattern: /factor|predict|associat/i,
@@ -25,9 +25,9 @@ const ASPECTS: Aspect[] = [
   },
   {
     name: "timing",
-    questionPattern: /\bhow (?:long|soon|quickly)\b|\bwhen (?:can|do|will)\b/i,
+    questionPattern: /\bhow (?:long|soon|quickly)\b|\bwhen (?:can|do|will|is it)\b/i,
     sentencePattern:
-      /^(?=.*\d[- ](?:day|week|month|year))(?=.*\b(?:time|mean of|median of|average|surviv\w+)\b)/i,
+      /^(?=.*(?:\d[- ](?:day|week|month|year)|(?:day|week|month) \d))(?=.*\b(?:time|mean of|median of|average|surviv\w+|return\w*|resum\w+|regain\w*|recover\w*)\b)/i,
     titlePattern: /\b(?:tim(?:e|ing)|surviv\w+)\b/i,
   },
   {
@@ -40,8 +40,9 @@ const ASPECTS: Aspect[] = [
     name: "treatment",
     questionPattern:
       /\bhow (?:is|are|do|should|to|best)\b.*\b(?:treat(?:ed)?|managed?)\b|\b(?:best|optimal|what is the) (?:treatment|management|way to treat)|\btreatment options/i,
-    sentencePattern: /treat|manag|therap|surg|operat/i,
-    titlePattern: /treat|manag|therap/i,
+    sentencePattern:
+      /treat|manag|therap|surg|operat|repair|reconstruct|fixation|conservative|exercise|injection|plasty|ectomy/i,
+    titlePattern: /treat|manag|therap|versus/i,
   },
   {
     name: "definition",

@@ -1,4 +1,5 @@
-import { toStems } from "../vocabulary/tokenize";
+import { stemWord, toStems } from "../vocabulary/tokenize";
+import { EVERYDAY_MODIFIERS, EVERYDAY_WORDS } from "./everydayWords";
 
 /** What a word outside the vocabulary does in a question. */
 export type WordClass =
@@ -9,7 +10,8 @@ const WORDS: Record<WordClass, string> = {
   effect: `reduce reduction lower decrease increase raise improve improvement prevent prevention cause
     affect influence predict worsen lead relieve shorten prolong speed minimize limit protect cut
     enhance promote restore alter change boost avoid associated linked fewer less higher on
-    accelerate alleviate delay ease eliminate impair mitigate preserve slow weaken`,
+    accelerate alleviate delay ease eliminate impair mitigate preserve slow weaken stop compromise
+    hinder hamper lessen mess ruin spoil jeopardize optimize maximize hasten facilitate`,
   /** The clinical setting follows. */
   preposition: `in for after following during undergoing among with without before at treat diagnose detect
     manage post cure`,
@@ -22,7 +24,8 @@ const WORDS: Record<WordClass, string> = {
     intraoperative postop preop routine standard conventional traditional manual clinical overall
     isolated severe mild moderate symptomatic elective prophylactic assisted based guided adult
     left right major minor modern simple complete supplemental additional adjunctive steep
-    small big large high low heavy excessive elevated extra regular proper bad drilling harvest`,
+    small big large high low heavy excessive elevated extra regular proper bad drilling harvest
+    ${EVERYDAY_MODIFIERS}`,
   stop: `a about above according achieve across actually add adding addition adequate adjunct
     administer administration advantage advice advise again ago all allow allowed alone along
     already also alternative always am amount an analysis another answer any anybody anymore
@@ -68,7 +71,7 @@ const WORDS: Record<WordClass, string> = {
     until up update upon us use useful usual usually utility value vary very via viable want
     warrant was way we week well went were what when where whether which while who whom whose
     why will within wonder work worse worth worthwhile would year yes yet yield yo you
-    your yr`,
+    your yr ${EVERYDAY_WORDS}`,
 };
 
 const CLASSES_BY_STEM = new Map(
@@ -77,7 +80,11 @@ const CLASSES_BY_STEM = new Map(
     .flatMap(([wordClass, words]) => toStems(words).map((stem) => [stem, wordClass as WordClass])),
 );
 
-/** A stem listed in several classes belongs to the first. Numbers are fillers. */
-export function classifyWord(stem: string): WordClass | undefined {
-  return /^\d/.test(stem) ? "filler" : CLASSES_BY_STEM.get(stem);
+const NUMBER_OR_ADVERB = /^\d|(?:al|ous|ive|ent|ant|ed|ing|ful|less|ate|ab|ib)ly$/;
+
+/** A stem listed in several classes belongs to the first. Unlisted numbers and adverbs are fillers. */
+export function classifyWord(word: string): WordClass | undefined {
+  return (
+    CLASSES_BY_STEM.get(stemWord(word)) ?? (NUMBER_OR_ADVERB.test(word) ? "filler" : undefined)
+  );
 }

@@ -2,6 +2,7 @@ import {
   filterByRole,
   getHeadKind,
   isTreatment,
+  listSites,
   type Phrase,
   removeDuplicates,
   type Role,
@@ -58,7 +59,18 @@ function resolveRole(phrase: Phrase, phrases: Phrase[]): Role {
   const otherFocuses = filterByRole(others, "focus").filter(
     (other) => getHeadKind(other) !== "outcome",
   );
+  // In "walk early after repair", "early" narrows the question and is not its outcome.
+  if (["qualifier", "population"].includes(kind) && phrase.role === "outcome") return "setting";
   if (kind === "outcome") return resolveOutcomeRole(phrase, others);
+  // "What is the risk with surgery versus a cast?"
+  const next = phrases[phrases.indexOf(phrase) + 1];
+  if (
+    isTreatment(phrase) &&
+    listSites(phrase).length === 0 &&
+    next?.isComparator &&
+    next.role === "focus"
+  )
+    return "focus";
   if (phrase.role === "outcome") {
     return isTreatment(phrase) && otherFocuses.length === 0 ? "focus" : "outcome";
   }

@@ -54,7 +54,7 @@ export function parseQuestion(text: string): Phrase[] {
   const needsFocus = filterByRole(phrases, "focus").length === 0 && PRONOUN_SUBJECT.test(text);
   const needsSetting = phrases.every(
     (phrase) =>
-      phrase.role !== "setting" &&
+      !(phrase.role === "setting" && getHeadKind(phrase) === "condition") &&
       (listSites(phrase).length === 0 || getHeadKind(phrase) === "anatomy"),
   );
   return removeDuplicates([

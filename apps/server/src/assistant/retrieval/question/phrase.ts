@@ -19,7 +19,7 @@ export function filterByRole(phrases: Phrase[], ...roles: Role[]): Phrase[] {
   return phrases.filter(({ role }) => roles.includes(role));
 }
 
-export function isTreatment(phrase: Phrase): boolean {
+export function isTreatment(phrase: Pick<Phrase, "concepts">): boolean {
   return ["procedure", "technique", "therapy"].includes(getHeadKind(phrase));
 }
 

@@ -5,6 +5,8 @@ import { classifyWord, type WordClass } from "./functionWords";
 /** A noun phrase, or the class of a function word. */
 export type Token = Concept[] | WordClass;
 
+const GENERIC_TREATMENTS = ["fixation", "graft", "exercise", "cast", "injection", "surgery"];
+
 function isModifierOf(modifier: Concept, next: Concept): boolean {
   if (modifier.kind === "unknown" || next.kind === "unknown") return modifier.kind === next.kind;
   if (modifier.name === "revision") return next.kind === "anatomy" || next.kind === "procedure";
@@ -13,10 +15,10 @@ function isModifierOf(modifier: Concept, next: Concept): boolean {
   );
 }
 
-/** True for a repeated concept, and for the generic noun in "suspensory fixation". */
+/** True for a repeated concept, and for the generic noun in "suspensory fixation" or "BFR training". */
 function isRedundant(phrase: Concept[], next: Concept): boolean {
-  const followsTechnique = phrase.at(-1)?.kind === "technique";
-  return phrase.includes(next) || (followsTechnique && ["fixation", "graft"].includes(next.name));
+  const followsTreatment = ["technique", "therapy"].includes(phrase.at(-1)!.kind);
+  return phrase.includes(next) || (followsTreatment && GENERIC_TREATMENTS.includes(next.name));
 }
 
 function appendConcept(tokens: Token[], concept: Concept): void {
@@ -27,7 +29,7 @@ function appendConcept(tokens: Token[], concept: Concept): void {
   else tokens.push([concept]);
 }
 
-/** Reorders "torn ACL" and "osteoarthritis of the knee" as "ACL tear" and "knee osteoarthritis". */
+/** Reorders "torn ACL" and "repair of the meniscus" as "ACL tear" and "meniscus repair". */
 function attachTrailingSites(tokens: Token[]): Token[] {
   const attached: Token[] = [];
   for (const token of tokens) {
@@ -35,7 +37,7 @@ function attachTrailingSites(tokens: Token[]): Token[] {
     const isSite = Array.isArray(token) && token.every(({ kind }) => kind === "anatomy");
     const lacksSite =
       Array.isArray(previous) &&
-      previous.at(-1)?.kind === "condition" &&
+      ["condition", "procedure"].includes(previous.at(-1)!.kind) &&
       previous.every(({ kind }) => kind !== "anatomy");
     if (isSite && lacksSite) previous.splice(-1, 0, ...token);
     else attached.push(token);
@@ -49,7 +51,7 @@ export function readTokens(text: string): Token[] {
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
     const term = matchTerm(stems, index);
-    const wordClass = classifyWord(stems[index]!);
+    const wordClass = classifyWord(words[index]!);
     if (term) term.concepts.forEach((concept) => appendConcept(tokens, concept));
     else if (!wordClass) appendConcept(tokens, createUnknownConcept(words[index]!));
     else if (wordClass !== "filler") tokens.push(wordClass);

@@ -17,7 +17,7 @@ const DISQUALIFYING_CUES: Cue[] = [
   cues.CITES_ONE_STUDY,
   cues.NAMES_MODEL_TERM,
   /^We (?:focus|review|describe|discuss|present|report)|\b(?:is|are) (?:discussed|described|reviewed)\b/,
-  /^The (?:variables|model)\b|\bresults above\b|\bnot (?:evaluated|assessed|measured)\b/,
+  /^The (?:variables|model)\b|\b(?:[Ii]n|[Ee]x)clusion criteria (?:was|were)\b|\bresults above\b|\bnot (?:evaluated|assessed|measured)\b/,
   /\b(?:experimental|observation|study|intervention|test|treatment) group\b/i,
   /^(?:Further|Future|More|Additional|Larger)\b.*\b(?:research|studies|trials)\b|\?$/,
 ];
@@ -28,9 +28,14 @@ const IS_PLATITUDE: Cue = {
     cues.SAYS_LITTLE.test(text.replace(/\b(?:in|within|during|on|at|for|over) the first\b/gi, "")),
 };
 
+const LACKS_FINDING: Cue = {
+  test: (text) => !cues.REPORTS_FINDING.test(text) && !cues.HAS_MAGNITUDE.test(text),
+};
+
 const CUE_WEIGHTS: [Cue, number][] = [
   [cues.HAS_MAGNITUDE, 1.5],
   [cues.HAS_CONTRAST, 1],
+  [LACKS_FINDING, -1.5],
   [cues.SIDE_FINDING, -1.5],
   [cues.HAS_TEST_STATISTIC, -1],
   [cues.ONE_ARM_ONLY, -2],
@@ -48,7 +53,7 @@ export function isStandaloneFinding(sentence: Sentence): boolean {
   const text = trimOpening(sentence.text);
   return (
     text.length <= MAX_SENTENCE_LENGTH &&
-    (cues.REPORTS_FINDING.test(text) || cues.HAS_MAGNITUDE.test(text)) &&
+    (sentence.role === "conclusion" || !LACKS_FINDING.test(text)) &&
     !DISQUALIFYING_CUES.some((cue) => cue.test(text))
   );
 }

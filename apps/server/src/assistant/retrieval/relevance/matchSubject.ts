@@ -1,53 +1,65 @@
-import { filterByRole, getHeadKind, isRiskFactor, type Phrase } from "../question/phrase";
+import {
+  filterByRole,
+  getHeadKind,
+  isRiskFactor,
+  listSites,
+  type Phrase,
+} from "../question/phrase";
 import type { AnalyzedPaper, Sentence } from "./analyzePaper";
 import {
   listConcepts,
   mentionsAsFactor,
   mentionsConcept,
   mentionsContrast,
-  mentionsPhrase,
+  mentionsPhraseInContext,
 } from "./mentions";
 
-/** The methods open with who was studied. Later sentences list covariates and measurements. */
-const OPENING_METHOD_COUNT = 2;
+/** How central a phrase is to a paper, by the most prominent part that mentions it. */
+const COVERAGE = { title: 1, aimOrConclusion: 0.5, body: 0.2, none: 0 };
+const MIN_MEAN_COVERAGE = 0.5;
+const UNASKED_TOPIC_PENALTY = 0.08;
 const EXCLUSION = /\bexclu[ds]/i;
-const RISK_FACTOR_TITLE = /\b(?:factors?|predict\w+|determinants|incidence|epidemiology)\b/i;
-const UNASKED_TOPIC_PENALTY = 0.12;
 
-function listSubjectSentences({ sentences }: AnalyzedPaper, phrase: Phrase): Sentence[] {
-  const aims = sentences.filter(({ role }) => role === "aim");
-  if (phrase.role === "focus") return aims;
-  // Most methods count their women and men, so a patient group must be in a conclusion instead.
-  if (getHeadKind(phrase) === "population")
-    return [...aims, ...sentences.filter(({ role }) => role === "conclusion")];
-  const methods = sentences.filter(({ role, text }) => role === "methods" && !EXCLUSION.test(text));
-  return [...aims, ...methods.slice(0, OPENING_METHOD_COUNT)];
+function isAimOrConclusion({ role }: Sentence): boolean {
+  return role === "aim" || role === "conclusion";
 }
 
-function isSubject(paper: AnalyzedPaper, phrase: Phrase, focuses: Phrase[]): boolean {
-  const texts = [
-    paper.titleStems,
-    ...listSubjectSentences(paper, phrase).map(({ stems }) => stems),
-  ];
-  if (isRiskFactor(phrase)) {
-    // A study of many risk factors names them only in its results, where `selectPassages` requires them.
-    return (
-      RISK_FACTOR_TITLE.test(paper.paper.title) ||
-      texts.some((stems) => mentionsAsFactor(stems, phrase))
-    );
-  }
-  const alternatives = focuses.filter((focus) => focus !== phrase);
-  const needsContrast = phrase.isComparator && phrase.role === "focus" && alternatives.length > 0;
-  return texts.some(
-    (stems) =>
-      mentionsPhrase(stems, phrase) &&
-      (!needsContrast || alternatives.some((other) => mentionsContrast(stems, phrase, other))),
+function isTitleAboutOtherSite({ titleStems }: AnalyzedPaper, phrase: Phrase): boolean {
+  return (
+    listSites(phrase).some((site) => !mentionsConcept(titleStems, site)) &&
+    listConcepts(titleStems).some(({ kind }) => kind === "anatomy")
   );
 }
 
-function isInTitle({ titleStems }: AnalyzedPaper, phrase: Phrase): boolean {
-  if (getHeadKind(phrase) !== "outcome") return mentionsPhrase(titleStems, phrase);
-  return phrase.concepts.every((concept) => mentionsConcept(titleStems, concept));
+/** The sentences besides the aim and conclusion in which a mention of `phrase` is not incidental. */
+function listBodySentences(paper: AnalyzedPaper, phrase: Phrase): Sentence[] {
+  if (isTitleAboutOtherSite(paper, phrase)) return [];
+  if (phrase.role !== "setting") return paper.sentences.filter(({ role }) => role === "results");
+  // Most abstracts count their women and men, without being about either.
+  if (getHeadKind(phrase) === "population") return [];
+  return paper.sentences.filter(({ text }) => !EXCLUSION.test(text));
+}
+
+function measureCoverage(paper: AnalyzedPaper, phrase: Phrase): number {
+  const hasMention = ({ stems }: Pick<Sentence, "stems">): boolean =>
+    isRiskFactor(phrase)
+      ? mentionsAsFactor(stems, phrase)
+      : mentionsPhraseInContext(stems, phrase, paper.titleStems);
+  if (hasMention({ stems: paper.titleStems })) return COVERAGE.title;
+  if (paper.sentences.filter(isAimOrConclusion).some(hasMention)) return COVERAGE.aimOrConclusion;
+  return listBodySentences(paper, phrase).some(hasMention) ? COVERAGE.body : COVERAGE.none;
+}
+
+/** True if `focuses` hold no comparison, or the paper contrasts two of the alternatives. */
+function contrastsAlternatives(paper: AnalyzedPaper, focuses: Phrase[]): boolean {
+  const comparators = focuses.slice(1).filter(({ isComparator }) => isComparator);
+  if (comparators.length === 0) return true;
+  const ownSentences = paper.sentences.filter(({ role }) => role !== "background");
+  return [paper.titleStems, ...ownSentences.map(({ stems }) => stems)].some((stems) =>
+    comparators.some((comparator) =>
+      focuses.some((other) => other !== comparator && mentionsContrast(stems, comparator, other)),
+    ),
+  );
 }
 
 /** The title's concepts that narrow the paper beyond the question, such as a second treatment. */
@@ -62,18 +74,16 @@ function countUnaskedTopics({ titleStems }: AnalyzedPaper, phrases: Phrase[]): n
 }
 
 /**
- * How closely the title matches the question, at most 1. Returns null unless the paper's subject
- * covers every focus and setting, and its title names at least half of them.
+ * How central the question is to the paper, at most 1. Returns null if the paper lacks a focus or
+ * a setting, or mentions the question's phrases only in passing.
  */
 export function matchSubject(paper: AnalyzedPaper, phrases: Phrase[]): number | null {
-  const subjects = filterByRole(phrases, "focus", "setting");
-  const focuses = filterByRole(phrases, "focus");
-  if (!subjects.every((phrase) => isSubject(paper, phrase, focuses))) return null;
-
-  const inTitle = phrases.filter((phrase) => isInTitle(paper, phrase));
-  const subjectsInTitle = filterByRole(inTitle, "focus", "setting");
-  if (inTitle.length === 0 || subjectsInTitle.length < subjects.length / 2) return null;
-  return (
-    inTitle.length / phrases.length - UNASKED_TOPIC_PENALTY * countUnaskedTopics(paper, phrases)
+  const coverages = phrases.map((phrase) => measureCoverage(paper, phrase));
+  const lacksSubject = phrases.some(
+    ({ role }, index) => role !== "outcome" && coverages[index] === COVERAGE.none,
   );
+  const meanCoverage = coverages.reduce((sum, coverage) => sum + coverage, 0) / phrases.length;
+  if (lacksSubject || meanCoverage < MIN_MEAN_COVERAGE) return null;
+  if (!contrastsAlternatives(paper, filterByRole(phrases, "focus"))) return null;
+  return meanCoverage - UNASKED_TOPIC_PENALTY * countUnaskedTopics(paper, phrases);
 }

@@ -14,7 +14,8 @@ const PHRASE_BOUNDARIES = new Set(
   toStems("after following during with without in for undergoing on at to"),
 );
 const INVERSION_LINKS = new Set(["of", "for", "in", "to"]);
-const CONTRAST_LINKS = new Set(toStems("versus vs or and than compared with to over"));
+const CONTRAST_LINKS = new Set(toStems("or and than compared with to over"));
+const VERSUS = new Set(toStems("versus vs"));
 const SEQUENCE_LINKS = new Set(toStems("after following before prior combined"));
 const SETTING_LINKS = new Set(toStems("after following during undergoing in for"));
 const EXCLUDING = stemWord("excluding");
@@ -84,6 +85,27 @@ export function mentionsPhraseWithoutSite(stems: string[], phrase: Phrase): bool
   return mentionsPhrase(stems, concepts.length > 0 ? { ...phrase, concepts } : phrase);
 }
 
+/**
+ * Also accepts modifiers that are apart from the head, in `stems` or in the title: under a title on
+ * the ACL, "graft failure" mentions "ACL graft failure", unless it is attached to another site.
+ */
+export function mentionsPhraseInContext(
+  stems: string[],
+  phrase: Phrase,
+  titleStems: string[],
+): boolean {
+  if (mentionsPhrase(stems, phrase)) return true;
+  const isImplied = (concept: Concept): boolean =>
+    mentionsConcept(stems, concept) ||
+    (concept.kind === "anatomy" && mentionsConcept(titleStems, concept));
+  return (
+    mentionsConcept(stems, phrase.concepts.at(-1)!) &&
+    phrase.concepts.every(isImplied) &&
+    (listSites(phrase).length === 0 ||
+      [stems, titleStems].every((text) => listOtherSites(text, phrase).length === 0))
+  );
+}
+
 /** The vocabulary concepts in `stems`, taking the longest term at each index. */
 export function listConcepts(stems: string[]): Concept[] {
   const concepts: Concept[] = [];
@@ -116,6 +138,7 @@ export function mentionsContrast(stems: string[], first: Phrase, second: Phrase)
       const isListed = a.end === b.start || b.end === a.start;
       return (
         isListed ||
+        gap.some((stem) => VERSUS.has(stem)) ||
         (gap.some((stem) => CONTRAST_LINKS.has(stem)) &&
           !gap.some((stem) => SEQUENCE_LINKS.has(stem)))
       );

@@ -1,4 +1,4 @@
-import { HAS_MAGNITUDE, UNNAMED_ARMS } from "../../../summary/cues";
+import { HAS_MAGNITUDE, REPORTS_FINDING, UNNAMED_ARMS } from "../../../summary/cues";
 import type { Aspect } from "../question/aspects";
 import {
   filterByRole,
@@ -16,6 +16,7 @@ import {
   listOtherSites,
   mentionsConcept,
   mentionsPhrase,
+  mentionsPhraseInContext,
   mentionsPhraseWithoutSite,
 } from "./mentions";
 import { selectDefinition } from "./selectDefinition";
@@ -30,6 +31,7 @@ const COMPARISON =
   /\b(?:than|vs|versus|compar\w+|between|favou?r\w*|superior\w*|(?:non-?)?inferior\w*|equal\w*|equivalent|differ\w*|similar|higher|lower|greater|fewer|better|worse|less)\b/i;
 const ASSOCIATION =
   /\b(?:associat|risk|predict|correlat|odds|affect|influenc|increas|reduc|results? in)/i;
+const NAMES_ARM = /\b(?:groups?|arms?|cohorts?|controls?|placebo|saline|respectively)\b/i;
 const NO_DIFFERENCE_BETWEEN_ARMS =
   /\b(?:no|not|similar|comparable)\b.*\b(?:between|in both)(?: the)?(?: two| 2)? groups\b|\b(?:was|were) not increased\b/i;
 
@@ -37,33 +39,19 @@ function countMentions({ stems }: Sentence, phrases: Phrase[]): number {
   return phrases.filter((phrase) => mentionsPhraseWithoutSite(stems, phrase)).length;
 }
 
-/** "Graft failure" reports "ACL graft failure" if the title names the ACL and the sentence no other site. */
-function mentionsOutcome(
-  { stems }: Sentence,
-  { titleStems }: AnalyzedPaper,
-  outcome: Phrase,
-): boolean {
-  if (mentionsPhrase(stems, outcome)) return true;
-  const isSiteImplied =
-    getHeadKind(outcome) === "outcome"
-      ? listSites(outcome).every((site) => mentionsConcept(titleStems, site))
-      : mentionsPhrase(titleStems, outcome);
-  return (
-    isSiteImplied &&
-    mentionsPhraseWithoutSite(stems, outcome) &&
-    listOtherSites(stems, outcome).length === 0
-  );
+function reportsAnyOutcome({ text, stems }: Sentence): boolean {
+  return GENERAL_VERDICT.test(text) || listConcepts(stems).some(({ kind }) => kind === "outcome");
 }
 
-/** Any one of the asked outcomes is enough. If none is asked, any clinical outcome is. */
+/** Any one of the asked outcomes is enough. If none is asked, any outcome or concluding finding is. */
 function reportsOutcome(sentence: Sentence, paper: AnalyzedPaper, outcomes: Phrase[]): boolean {
-  if (outcomes.length === 0) {
+  if (outcomes.length === 0)
     return (
-      GENERAL_VERDICT.test(sentence.text) ||
-      listConcepts(sentence.stems).some(({ kind }) => kind === "outcome")
+      reportsAnyOutcome(sentence) ||
+      (sentence.role === "conclusion" && REPORTS_FINDING.test(sentence.text))
     );
-  }
-  const isReported = (outcome: Phrase): boolean => mentionsOutcome(sentence, paper, outcome);
+  const isReported = (outcome: Phrase): boolean =>
+    mentionsPhraseInContext(sentence.stems, outcome, paper.titleStems);
   // An unknown word may qualify its neighbor, as in "kidney failure".
   const hasUnknownWord = outcomes.some((outcome) => getHeadKind(outcome) === "unknown");
   return hasUnknownWord ? outcomes.every(isReported) : outcomes.some(isReported);
@@ -93,19 +81,21 @@ function addressesFocus(sentence: Sentence, focuses: Phrase[]): boolean {
 }
 
 /** The standalone findings on the asked outcome, best first. */
-function rankFindings(paper: AnalyzedPaper, phrases: Phrase[]): Sentence[] {
+function rankFindings(paper: AnalyzedPaper, phrases: Phrase[], aspect?: Aspect): Sentence[] {
   const outcomes = filterByRole(phrases, "outcome");
   const settings = filterByRole(phrases, "setting");
   const mainConclusion = paper.sentences.find(({ role }) => role === "conclusion");
   const scoreRelevance = (sentence: Sentence): number =>
     MENTION_WEIGHT * countMentions(sentence, filterByRole(phrases, "focus", "outcome")) +
     settings.filter((setting) => mentionsPhrase(sentence.stems, setting)).length +
+    Number(reportsAnyOutcome(sentence)) +
     (sentence === mainConclusion ? MAIN_CONCLUSION_WEIGHT : 0);
 
   return paper.sentences
     .filter(
       (sentence) => reportsOutcome(sentence, paper, outcomes) && isStandaloneFinding(sentence),
     )
+    .filter(({ text }) => !aspect || aspect.sentencePattern.test(text))
     .filter((sentence) => !settings.some((setting) => isAboutOtherSite(sentence, paper, setting)))
     .map((sentence) => ({
       sentence,
@@ -115,6 +105,16 @@ function rankFindings(paper: AnalyzedPaper, phrases: Phrase[]): Sentence[] {
     .filter(({ quality }) => quality >= MIN_FINDING_SCORE)
     .sort((a, b) => b.quality + b.relevance - (a.quality + a.relevance))
     .map(({ sentence }) => sentence);
+}
+
+function appliesToAllPatients({ text, stems }: Sentence): boolean {
+  if (NO_DIFFERENCE_BETWEEN_ARMS.test(text)) return true;
+  const namesTreatment = listConcepts(stems).some((concept) =>
+    isTreatment({ concepts: [concept] }),
+  );
+  return (
+    HAS_MAGNITUDE.test(text) && !namesTreatment && !COMPARISON.test(text) && !NAMES_ARM.test(text)
+  );
 }
 
 /**
@@ -136,8 +136,29 @@ function selectSecondaryOutcome(
       isStandaloneFinding(sentence) &&
       countMentions(sentence, focuses) === focuses.length,
   );
-  const result = findings.find(({ text }) => NO_DIFFERENCE_BETWEEN_ARMS.test(text));
+  const result = findings.find(appliesToAllPatients);
   return conclusion && result ? [conclusion.text, result.text] : [];
+}
+
+/** If the title names the whole question, the conclusion answers it without repeating every phrase. */
+function selectConclusion(paper: AnalyzedPaper, phrases: Phrase[], aspect?: Aspect): string[] {
+  const { titleStems } = paper;
+  // A conclusion about women does not say whether being a woman is a risk factor.
+  if (phrases.some(isRiskFactor)) return [];
+  if (!phrases.every((phrase) => mentionsPhraseInContext(titleStems, phrase, titleStems)))
+    return [];
+  const subjects = filterByRole(phrases, "focus", "setting");
+  const interventions = filterByRole(phrases, "focus").filter(
+    (focus) => getHeadKind(focus) !== "condition",
+  );
+  return rankFindings(paper, subjects, aspect)
+    .filter(
+      (sentence) =>
+        sentence.role === "conclusion" &&
+        (interventions.length === 0 || countMentions(sentence, interventions) > 0),
+    )
+    .slice(0, 1)
+    .map(({ text }) => text);
 }
 
 /**
@@ -147,12 +168,13 @@ function selectSecondaryOutcome(
 export function selectPassages(paper: AnalyzedPaper, phrases: Phrase[], aspect?: Aspect): string[] {
   if (aspect?.name === "definition") return selectDefinition(paper, phrases, aspect);
   const focuses = filterByRole(phrases, "focus");
-  const findings = rankFindings(paper, phrases).filter(
-    ({ text }) => !aspect || aspect.sentencePattern.test(text),
-  );
+  const findings = rankFindings(paper, phrases, aspect);
 
   const best = findings.find((sentence) => addressesFocus(sentence, focuses));
-  if (!best) return selectSecondaryOutcome(paper, findings, focuses);
+  if (!best) {
+    const passages = selectSecondaryOutcome(paper, findings, focuses);
+    return passages.length > 0 ? passages : selectConclusion(paper, phrases, aspect);
+  }
   const complement = findings.find(
     (sentence) =>
       sentence.role !== best.role &&

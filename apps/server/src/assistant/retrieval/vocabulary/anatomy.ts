@@ -1,6 +1,7 @@
 export const ANATOMY = `
 hip > femoral neck, intertrochanteric, acetabulum, proximal femur, femoral head, femoroacetabular
 knee > ACL, meniscus, patellofemoral, tibiofemoral, tibial plateau
+hip or knee > hip, knee
 shoulder, glenohumeral > rotator cuff, glenoid, subacromial, proximal humerus
 elbow > olecranon, radial head, distal humerus, capitellum
 wrist > distal radius, scaphoid, scapholunate, TFCC
@@ -9,7 +10,7 @@ finger, digit, phalanx, phalangeal
 thumb, trapeziometacarpal, carpometacarpal, CMC
 ankle, tibiotalar > malleolus, syndesmosis, talus
 foot, feet > forefoot, midfoot, hindfoot, metatarsal, calcaneus, Lisfranc, toe, subtalar
-spine, spinal > lumbar, cervical, thoracolumbar, vertebral
+spine, spinal > lumbar, cervical, thoracolumbar, cervicothoracic, lumbopelvic, spinopelvic, interbody, vertebral
 vertebral, vertebra, vertebrae > thoracolumbar, spine
 lumbar, lumbosacral
 cervical ! cervical rib, cervical cancer
@@ -68,10 +69,10 @@ cartilage, chondral, osteochondral
 rotator cuff, cuff > supraspinatus, subscapularis, infraspinatus
 biceps
 triceps
-deltoid
+deltoid, deltoid ligament
 pectoralis major
 pectoralis minor
-achilles, achilles tendon
+achilles, achilles tendon, tendo achillis, heel cord
 hamstring, hamstring tendon > semitendinosus, gracilis
 quadriceps, quad
 gluteal, gluteus, abductor
@@ -87,7 +88,7 @@ median nerve
 radial nerve
 sciatic nerve, sciatic
 brachial plexus
-disc, disk
+disc, disk, intervertebral disc
 epidural
 growth plate, physis, physeal
 lower limb, lower extremity, leg

@@ -1,10 +1,10 @@
 export const CONDITIONS = `
-fracture, broken, broke, break
-tear, rupture, torn, tore > injury, lesion, deficient
+fracture, fx, cracked, broken, broke, break
+tear, rupture, torn, tore, ripped, blown, blew > injury, lesion, deficient
 injury, injured > tear, trauma
 lesion, defect
 sprain
-osteoarthritis, OA, arthritis, arthrosis, osteoarthritic, arthritic, degenerative joint disease ! septic arthritis, rheumatoid arthritis, inflammatory arthritis, psoriatic arthritis
+osteoarthritis, OA, arthritis, arthrosis, osteoarthritic, arthritic, degenerative joint disease, wear and tear, DJD ! septic arthritis, rheumatoid arthritis, inflammatory arthritis, psoriatic arthritis
 rheumatoid arthritis, rheumatoid
 septic arthritis
 ankylosing spondylitis
@@ -14,7 +14,7 @@ osteonecrosis, avascular necrosis, AVN, ONFH
 osteomyelitis, bone infection
 spondylodiscitis, discitis
 abscess
-tuberculosis, tuberculous, TB
+tuberculosis, tuberculous, TB, Pott disease
 tendinopathy, tendinitis, tendonitis, tendinosis
 lateral epicondylitis, tennis elbow, lateral elbow tendinopathy
 plantar fasciitis, plantar fasciopathy, plantar heel pain
@@ -51,10 +51,10 @@ cauda equina
 neurological deficit, neurologic deficit
 compartment syndrome
 cerebral palsy
-tumor, neoplasm, cancer, malignancy > sarcoma, metastasis, myeloma
+tumor, bone tumor, tumor of bone, neoplasm, cancer, bone cancer, malignancy, oncology, oncologic > giant cell tumor, sarcoma, metastasis, myeloma
 sarcoma > osteosarcoma, chondrosarcoma, Ewing sarcoma
-giant cell tumor, GCT, GCTB
-metastasis, metastases, metastatic
+giant cell tumor, giant cell tumor of bone, GCT, GCTB
+metastasis, metastases, metastatic, bone metastases, mets
 cyst
 bone loss
 varus
@@ -64,9 +64,11 @@ hypermobility, hyperlaxity, generalized joint laxity
 
 /** Patient groups, and the traits that are studied as risk factors. */
 export const POPULATIONS = `
-children, child, pediatric, kid, childhood > adolescent, skeletally immature, infant
+children, child, pediatric, kid, peds, childhood > adolescent, skeletally immature, infant
+infant, baby, newborn, toddler
+skeletally immature, open growth plate, open physes
 adolescent, teenager, teen, youth
-elderly, geriatric, older, senior, old people > octogenarian, nonagenarian
+elderly, geriatric, older, senior, old people, old patient, old folk, grandma, grandpa, grandmother, grandfather > octogenarian, nonagenarian
 young, younger > adolescent
 age > older, younger
 women, woman, female, girl
@@ -80,7 +82,7 @@ rugby
 skiing, skier
 elite, professional
 military, soldier, active duty, service member
-obesity, obese, BMI, body mass index, overweight
+obesity, obese, BMI, body mass index, overweight, heavier
 diabetes, diabetic, diabetes mellitus > HbA1c, hyperglycemia
 smoking, smoker, tobacco, nicotine, cigarette
 alcohol
@@ -97,5 +99,7 @@ anxiety
 dementia, cognitive impairment
 kidney disease, renal disease, CKD, dialysis
 pregnancy, pregnant
+animal, animal model, preclinical > rat, mouse, mice, murine, rabbit, sheep, ovine, goat, pig, porcine, dog, canine
+cadaver, cadaveric, cadaveric model
 socioeconomic, deprivation, social determinants
 `;

@@ -3,11 +3,11 @@ surgery, surgical, operative, operation > arthroplasty, reconstruction, repair, 
 arthroplasty, replacement, joint replacement, joint arthroplasty, TJA, prosthesis, prostheses > hemi-arthroplasty ! unicompartmental knee arthroplasty, unicompartmental knee replacement, partial knee replacement
 unicompartmental knee arthroplasty, unicompartmental knee replacement, partial knee replacement, partial knee, unicompartmental, unicondylar, UKA, UKR
 reverse shoulder arthroplasty, reverse total shoulder arthroplasty, reverse shoulder replacement, reverse total shoulder, reverse arthroplasty, rTSA, RSA
-hemi-arthroplasty, partial hip replacement
+hemi-arthroplasty, hemi, partial hip replacement
 resurfacing
 reconstruction
 repair
-fixation, osteosynthesis, internal fixation, open reduction and internal fixation, open reduction internal fixation, ORIF > plate, nail, screw
+fixation, fix, fixing, osteosynthesis, internal fixation, open reduction and internal fixation, open reduction internal fixation, ORIF > plate, nail, screw
 fusion, arthrodesis > ACDF, TLIF, PLIF, ALIF, LLIF
 ACDF, anterior cervical discectomy and fusion
 TLIF, transforaminal lumbar interbody fusion
@@ -20,14 +20,14 @@ discectomy, microdiscectomy, diskectomy
 vertebroplasty, PVP
 kyphoplasty, PKP, BKP
 vertebral augmentation, cement augmentation > vertebroplasty, kyphoplasty
-arthroscopy, arthroscopic, arthroscopic surgery, keyhole surgery
+arthroscopy, arthroscopic, arthroscopic surgery, keyhole surgery, keyhole
 meniscectomy, partial meniscectomy, APM
 osteotomy > HTO, PAO
 high tibial osteotomy, HTO
 periacetabular osteotomy, PAO
 resection, excision, removal
 amputation
-limb salvage
+limb salvage, limb-sparing, limb salvage surgery, limb-sparing surgery, limb salvage reconstruction > endoprosthesis, megaprosthesis, expandable prosthesis, biological reconstruction
 lengthening
 transfer
 transplantation
@@ -71,14 +71,14 @@ cruciate-retaining
 posterior-stabilized
 mobile-bearing
 fixed-bearing
-anterior approach, direct anterior approach, direct anterior, DAA
-posterior approach, posterolateral approach
+anterior approach, anterior-only, anterior-only approach, direct anterior approach, direct anterior, DAA
+posterior approach, posterior-only, posterior-only approach, posterolateral approach
 lateral approach, anterolateral approach
 transaxillary
 supraclavicular
 infraclavicular
 minimally invasive, MIS > percutaneous, endoscopic, thoracoscopic
-outpatient, same-day discharge, day case, day surgery, ambulatory
+outpatient, same-day discharge, same-day, day case, day surgery, ambulatory
 one-stage, single-stage, 1-stage
 two-stage, 2-stage
 spacer
@@ -131,7 +131,8 @@ aspirin, acetylsalicylic acid
 anticoagulant, blood thinner, thromboprophylaxis > heparin, warfarin, DOAC
 heparin, low-molecular-weight heparin, LMWH > enoxaparin, dalteparin
 DOAC, direct oral anticoagulant > rivaroxaban, apixaban, dabigatran
-antibiotic, antimicrobial > vancomycin, cefazolin, gentamicin, tobramycin, rifampin, fluoroquinolone
+vancomycin, vanco, vanc
+antibiotic, abx, antimicrobial > vancomycin, cefazolin, gentamicin, tobramycin, rifampin, fluoroquinolone
 fluoroquinolone, quinolone > ciprofloxacin, levofloxacin
 povidone-iodine, betadine
 chlorhexidine
@@ -177,13 +178,13 @@ glucagon-like peptide, GLP, GLP receptor agonist, GLP agonist > semaglutide, tir
 botulinum toxin, botox
 chemotherapy
 radiotherapy, radiation therapy
-non-operative, non-surgical, conservative, without surgery > cast, rehabilitation alone, exercise therapy
+non-operative, non-surgical, non-op, conservative, no surgery, without surgery > cast, rehabilitation alone, exercise therapy
 physical therapy, physiotherapy, physio, rehabilitation, rehab, PT > exercise
 exercise therapy, therapeutic exercise
 exercise, training > strengthening, loading
 resistance training, strength training, resistance exercise, strengthening
 neuromuscular training, neuromuscular exercise > prevention program
-prevention program, prevention programme, injury prevention program
+prevention program, prevention programme, injury prevention program, warm-up, warmup
 plyometric
 heavy slow resistance
 cross-education
@@ -197,21 +198,21 @@ aquatic therapy, hydrotherapy
 biofeedback
 thrombolysis
 blood flow restriction, blood flow restriction training, BFR, BFRT
-electrical stimulation, neuromuscular electrical stimulation, NMES
+electrical stimulation, neuromuscular electrical stimulation, NMES, e-stim, estim
 shockwave, shock wave, extracorporeal shockwave, extracorporeal shock wave, ESWT
 cryotherapy, ice, cold therapy
 continuous passive motion, CPM
 whole-body vibration, vibration
-tele-rehabilitation, telerehabilitation, telemedicine, telehealth
+tele-rehabilitation, telerehab, telemedicine, telehealth
 virtual reality, VR
 acupuncture
 dry needling
 laser
 taping, kinesio taping, kinesiotaping
-brace, orthosis, orthoses, orthotic, splint
+brace, boot, orthosis, orthoses, orthotic, splint
 cast, plaster
 immobilization > sling, cast
-weight bearing, weightbearing
+weight bearing, weightbearing, bear weight, put weight
 mobilization, ambulation > functional rehabilitation, weight bearing, controlled motion
 prehabilitation, prehab, pre-operative rehabilitation, pre-operative exercise
 enhanced recovery, ERAS, fast-track
@@ -221,7 +222,7 @@ Pavlik harness, Pavlik
 MRI, magnetic resonance imaging, magnetic resonance
 CT, computed tomography
 ultrasound, ultrasonography, sonography
-radiograph, X-ray, radiography
+radiograph, X-ray, xray, radiography
 artificial intelligence, AI, machine learning, deep learning > large language model, ChatGPT
 C-reactive protein, CRP
 alpha-defensin
@@ -230,7 +231,7 @@ injection, shot, jab
 
 /** Adjectives that count only next to the term that they modify. */
 export const QUALIFIERS = `
-early, immediate, accelerated
+early, earlier, immediate, accelerated
 delayed, late
 acute
 chronic
@@ -261,7 +262,7 @@ topical, topically
 intravenous, IV
 oral
 intra-articular
-eccentric
+eccentric, heel drop
 isokinetic
 home, home-based
 supervised
