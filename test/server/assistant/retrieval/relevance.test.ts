@@ -63,6 +63,18 @@ test("a site and a procedure must belong to one phrase", async () => {
   expect((await askQuestion(server, TXA_QUESTION)).pmids).toEqual([2, 1]);
 });
 
+test("a site elsewhere in the title does not localize a condition", async () => {
+  const server = await startRetrievalServer(
+    [1, 2].map((pmid) =>
+      buildTrial(pmid, {
+        title: `Tranexamic acid for fracture after hip arthroplasty: report ${pmid}`,
+      }),
+    ),
+  );
+  const question = "Does tranexamic acid reduce blood loss in hip fracture?";
+  expect((await askQuestion(server, question)).pmids).toEqual([]);
+});
+
 test("a paper is relevant if only its conclusion names the focus", async () => {
   const title = "Blood loss in total hip arthroplasty";
   const server = await startRetrievalServer([buildTrial(1), buildTrial(2, { title })]);

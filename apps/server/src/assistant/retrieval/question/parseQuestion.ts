@@ -23,6 +23,13 @@ function findCaseSetting(history: Phrase[]): Phrase[] {
   }));
 }
 
+function namesOwnSetting(phrase: Phrase): boolean {
+  const kind = getHeadKind(phrase);
+  const isLocalized = kind !== "anatomy" && listSites(phrase).length > 0;
+  if (kind === "condition") return isLocalized || phrase.role === "setting";
+  return phrase.role === "setting" && (isLocalized || kind === "procedure");
+}
+
 /** What "it" refers to in "She takes warfarin. Does it increase bleeding?". */
 function findAntecedent(history: Phrase[]): Phrase[] {
   return history
@@ -52,11 +59,7 @@ export function parseQuestion(text: string): Phrase[] {
 
   const phrases = questions.flatMap(parseClause);
   const needsFocus = filterByRole(phrases, "focus").length === 0 && PRONOUN_SUBJECT.test(text);
-  const needsSetting = phrases.every(
-    (phrase) =>
-      !(phrase.role === "setting" && getHeadKind(phrase) === "condition") &&
-      (listSites(phrase).length === 0 || getHeadKind(phrase) === "anatomy"),
-  );
+  const needsSetting = !phrases.some(namesOwnSetting);
   return removeDuplicates([
     ...phrases,
     ...(needsFocus ? findAntecedent(history) : []),

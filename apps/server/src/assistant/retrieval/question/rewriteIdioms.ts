@@ -16,6 +16,7 @@ const REWRITES: [RegExp, string][] = [
     "delayed",
   ],
   [/\b(?:likely|prone) to (?:get |have )?/i, "increase "],
+  [/\b(?:in[- ]person|face[- ]to[- ]face)\b/i, ""],
   [/\bsafe to\b/i, "to"],
   [/\b(?:when|while) (?=\w+ing\b)/gi, "during "],
   [/\bGLP-?1(?: receptor)?(?: agonists?| RAs?)?/gi, "GLP"],

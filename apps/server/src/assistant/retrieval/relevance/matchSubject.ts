@@ -11,6 +11,7 @@ import {
   mentionsAsFactor,
   mentionsConcept,
   mentionsContrast,
+  mentionsPhrase,
   mentionsPhraseInContext,
 } from "./mentions";
 
@@ -40,7 +41,17 @@ function listBodySentences(paper: AnalyzedPaper, phrase: Phrase): Sentence[] {
   return paper.sentences.filter(({ text }) => !EXCLUSION.test(text));
 }
 
+/** False for "hip fracture" in a paper on "fracture after hip arthroplasty". */
+function attachesSites({ titleStems, sentences }: AnalyzedPaper, phrase: Phrase): boolean {
+  if (!["condition", "procedure"].includes(getHeadKind(phrase))) return true;
+  const localizedHead = { ...phrase, concepts: [...listSites(phrase), phrase.concepts.at(-1)!] };
+  return [titleStems, ...sentences.map(({ stems }) => stems)].some((stems) =>
+    mentionsPhrase(stems, localizedHead),
+  );
+}
+
 function measureCoverage(paper: AnalyzedPaper, phrase: Phrase): number {
+  if (!attachesSites(paper, phrase)) return COVERAGE.none;
   const hasMention = ({ stems }: Pick<Sentence, "stems">): boolean =>
     isRiskFactor(phrase)
       ? mentionsAsFactor(stems, phrase)

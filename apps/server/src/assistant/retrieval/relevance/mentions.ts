@@ -85,24 +85,17 @@ export function mentionsPhraseWithoutSite(stems: string[], phrase: Phrase): bool
   return mentionsPhrase(stems, concepts.length > 0 ? { ...phrase, concepts } : phrase);
 }
 
-/**
- * Also accepts modifiers that are apart from the head, in `stems` or in the title: under a title on
- * the ACL, "graft failure" mentions "ACL graft failure", unless it is attached to another site.
- */
+/** Under a title on the ACL, "graft failure" mentions "ACL graft failure", unless it has another site. */
 export function mentionsPhraseInContext(
   stems: string[],
   phrase: Phrase,
   titleStems: string[],
 ): boolean {
   if (mentionsPhrase(stems, phrase)) return true;
-  const isImplied = (concept: Concept): boolean =>
-    mentionsConcept(stems, concept) ||
-    (concept.kind === "anatomy" && mentionsConcept(titleStems, concept));
   return (
-    mentionsConcept(stems, phrase.concepts.at(-1)!) &&
-    phrase.concepts.every(isImplied) &&
-    (listSites(phrase).length === 0 ||
-      [stems, titleStems].every((text) => listOtherSites(text, phrase).length === 0))
+    mentionsPhraseWithoutSite(stems, phrase) &&
+    listSites(phrase).every((site) => mentionsConcept(titleStems, site)) &&
+    [stems, titleStems].every((text) => listOtherSites(text, phrase).length === 0)
   );
 }
 

@@ -203,7 +203,7 @@ shockwave, shock wave, extracorporeal shockwave, extracorporeal shock wave, ESWT
 cryotherapy, ice, cold therapy
 continuous passive motion, CPM
 whole-body vibration, vibration
-tele-rehabilitation, telerehab, telemedicine, telehealth
+tele-rehabilitation, telerehabilitation, telerehab, telemedicine, telehealth
 virtual reality, VR
 acupuncture
 dry needling
