@@ -8,6 +8,11 @@ export const COLLECTION_NAME_MAX_LENGTH = 80;
 /** A storage bound that applies to every plan. */
 export const MAX_COLLECTIONS = 1000;
 
+export const DEFAULT_REMINDER_DAYS = 7;
+
+/** Monday at 07:00, in the device's time zone. */
+export const DEFAULT_DIGEST_SCHEDULE = { day: 1, hour: 7 };
+
 /** Keys are compared as text on both sides, so they are validated and never normalized. */
 const uuidKeySchema = z.uuid().lowercase();
 
@@ -49,6 +54,21 @@ export const RECORD_SCHEMAS = {
   },
   hidden: { key: pmidSchema, value: z.object({}) },
   favoriteJournal: { key: journalIdSchema, value: z.object({}) },
+  /** Keyed by conference id. */
+  reminder: {
+    key: z.string().regex(/^[a-z0-9-]{1,60}$/),
+    value: z.object({ daysBefore: z.int().min(0).max(365), createdAt: momentSchema }),
+  },
+  /** Day 0 is Sunday. */
+  digestSchedule: {
+    key: z.literal("account"),
+    value: z.object({ day: z.int().min(0).max(6), hour: z.int().min(0).max(23) }),
+  },
+  /** A category without a record is enabled. */
+  notificationSetting: {
+    key: z.enum(["digest", "deadlines"]),
+    value: z.object({ enabled: z.boolean() }),
+  },
 };
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;

@@ -18,5 +18,11 @@ export const queryKeys = {
   thread: ["thread", 1],
   assistantQuota: ["assistantQuota", 1],
   assistantState: ["assistantState", 1],
+  profile: ["profile", 1],
+  network: ["network", 1],
+  researcher: ["researcher", 1],
+  conferences: ["conferences", 1],
+  digest: ["digest", 1],
+  passkeys: ["passkeys", 1],
   paper: ["paper", 1],
 } as const;

@@ -9,16 +9,26 @@ import { OnboardingScreen } from "@/screens/auth/OnboardingScreen";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
 import { BriefingScreen } from "@/screens/BriefingScreen";
 import { CollectionScreen } from "@/screens/CollectionScreen";
+import { ConferencesScreen } from "@/screens/ConferencesScreen";
+import { CreditsScreen } from "@/screens/CreditsScreen";
+import { DeleteAccountScreen } from "@/screens/DeleteAccountScreen";
+import { DigestScreen } from "@/screens/DigestScreen";
 import { ExportScreen } from "@/screens/ExportScreen";
 import { FilteredFeedScreen } from "@/screens/FilteredFeedScreen";
 import { InterestsScreen } from "@/screens/InterestsScreen";
 import { LibrarySearchScreen } from "@/screens/LibrarySearchScreen";
+import { NetworkScreen } from "@/screens/NetworkScreen";
 import { NoteEditorScreen } from "@/screens/NoteEditorScreen";
 import { PaperDetailScreen } from "@/screens/PaperDetailScreen";
+import { PasskeysScreen } from "@/screens/PasskeysScreen";
 import { PaywallScreen } from "@/screens/PaywallScreen";
+import { PublicationsScreen } from "@/screens/PublicationsScreen";
+import { ResearcherScreen } from "@/screens/ResearcherScreen";
 import { SearchScreen } from "@/screens/SearchScreen";
+import { SettingsScreen } from "@/screens/SettingsScreen";
 import { ShareCollectionScreen } from "@/screens/ShareCollectionScreen";
 import { SharedListScreen } from "@/screens/SharedListScreen";
+import { SnapshotScreen } from "@/screens/SnapshotScreen";
 import { TopicEditorScreen } from "@/screens/TopicEditorScreen";
 import { TopicMatchesScreen } from "@/screens/TopicMatchesScreen";
 import { TopicsScreen } from "@/screens/TopicsScreen";
@@ -65,6 +75,16 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="ShareCollection" component={ShareCollectionScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="AssistantHistory" component={AssistantHistoryScreen} />
+            <Stack.Screen name="Publications" component={PublicationsScreen} />
+            <Stack.Screen name="Snapshot" component={SnapshotScreen} />
+            <Stack.Screen name="Network" component={NetworkScreen} />
+            <Stack.Screen name="Researcher" component={ResearcherScreen} />
+            <Stack.Screen name="Conferences" component={ConferencesScreen} />
+            <Stack.Screen name="Digest" component={DigestScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+            <Stack.Screen name="Credits" component={CreditsScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </Stack.Group>
         </>

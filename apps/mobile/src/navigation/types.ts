@@ -36,6 +36,17 @@ export type RootStackParamList = {
   Export: { collectionId?: string } | undefined;
   AssistantHistory: undefined;
   Briefing: undefined;
+  Publications: undefined;
+  Snapshot: undefined;
+  Network: undefined;
+  /** Without `orcid`, it matches by `name`. `pmid` is the paper that the name is from. */
+  Researcher: { orcid?: string; name?: string; pmid?: string };
+  Conferences: undefined;
+  Digest: undefined;
+  Settings: undefined;
+  Passkeys: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
   /** `limit` is the plan limit that the user reached. */
   Paywall: { limit?: PlanLimitName } | undefined;
 };

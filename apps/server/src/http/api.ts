@@ -8,11 +8,16 @@ import { serveAssistant } from "../assistant/assistantRoutes";
 import { serveAudio } from "../audio/audioRoutes";
 import { serveAuth } from "../auth/authRoutes";
 import { serveBilling } from "../billing/billingRoutes";
+import { serveConferences } from "../conferences/conferenceRoutes";
+import { serveDigest } from "../digest/digestRoutes";
 import { serveExports } from "../exports/exportRoutes";
 import { serveFeed } from "../feed/feedRoutes";
 import { serveJournals } from "../journals/journalRoutes";
 import { serveMatrix } from "../matrix/matrixRoutes";
+import { serveNetwork } from "../network/networkRoutes";
 import { servePapers } from "../papers/paperRoutes";
+import { servePasskeys } from "../passkeys/passkeyRoutes";
+import { serveProfile } from "../profile/profileRoutes";
 import { serveSearch } from "../search/searchRoutes";
 import type { Services } from "../services";
 import { serveShares } from "../shares/shareRoutes";
@@ -43,6 +48,11 @@ const SUBJECTS = [
   serveBilling,
   serveAssistant,
   serveAudio,
+  serveProfile,
+  serveNetwork,
+  serveConferences,
+  serveDigest,
+  servePasskeys,
 ];
 
 /** Browsers keep the token in web storage, so no script but our own may run. */

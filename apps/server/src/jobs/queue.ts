@@ -5,11 +5,15 @@ import type { Queryable } from "../db/database";
 /** Each job, with the payload it takes. */
 export interface Jobs {
   ingest: object;
+  queueDueProfiles: object;
+  queueDueResearchers: object;
   queueDueSearches: object;
   recheckPurchases: object;
   refreshPapers: object;
   runSearch: { searchId: number };
   sweep: object;
+  syncProfile: { userId: string };
+  syncResearcher: { orcid: string };
 }
 
 /** Lower runs first. */

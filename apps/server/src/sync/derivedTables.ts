@@ -1,7 +1,8 @@
-import type { RecordChange, RecordKind } from "@lamella/contract";
+import { DEFAULT_DIGEST_SCHEDULE, type RecordChange, type RecordKind } from "@lamella/contract";
 import { and, eq, inArray } from "drizzle-orm";
 
 import type { Queryable } from "../db/database";
+import { users } from "../db/schema/accounts";
 import { favoriteJournals, hiddenPapers } from "../db/schema/interests";
 import { shares } from "../db/schema/shares";
 
@@ -46,4 +47,10 @@ export async function updateDerivedTables(
     if (handler) keysByHandler.set(handler, [...(keysByHandler.get(handler) ?? []), key]);
   }
   for (const [handler, keys] of keysByHandler) await handler(tx, userId, keys);
+
+  const scheduleRecord = records.find((record) => record.kind === "digestSchedule");
+  if (scheduleRecord) {
+    const { day, hour } = scheduleRecord.value ?? DEFAULT_DIGEST_SCHEDULE;
+    await tx.update(users).set({ digestDay: day, digestHour: hour }).where(eq(users.id, userId));
+  }
 }

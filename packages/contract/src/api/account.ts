@@ -17,6 +17,9 @@ export const userSchema = z.object({
   /** The plan in force now: a lapsed Premium reads as free. */
   plan: z.enum(PLANS),
   planExpiresAt: momentSchema.nullable(),
+  /** 0 is Sunday. The `digestSchedule` record sets these two. */
+  digestDay: z.number(),
+  digestHour: z.number(),
   onboarded: z.boolean(),
   createdAt: momentSchema,
 });

@@ -1,4 +1,4 @@
-import { PLANS, ROLES } from "@lamella/contract";
+import { DEFAULT_DIGEST_SCHEDULE, PLANS, ROLES } from "@lamella/contract";
 import { boolean, index, pgTable, smallint, text, timestamp, uuid } from "drizzle-orm/pg-core";
 
 import { WITH_ZONE } from "./columns";
@@ -11,6 +11,8 @@ export const users = pgTable("users", {
   orcidId: text(),
   plan: text({ enum: PLANS }).notNull().default("free"),
   planExpiresAt: timestamp(WITH_ZONE),
+  digestDay: smallint().notNull().default(DEFAULT_DIGEST_SCHEDULE.day),
+  digestHour: smallint().notNull().default(DEFAULT_DIGEST_SCHEDULE.hour),
   onboarded: boolean().notNull().default(false),
   createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
 });
