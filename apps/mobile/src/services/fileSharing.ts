@@ -1,9 +1,14 @@
-import type { ExportFile } from "@lamella/contract";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string | Uint8Array<ArrayBuffer>;
+}
+
 export interface FileSharing {
-  shareFile(file: ExportFile): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
 }
 
 export const phoneFileSharing: FileSharing = {

@@ -5,7 +5,7 @@ import { useAppearanceStore } from "@/stores/appearanceStore";
 
 import { darkTheme, lightTheme, type Theme } from "./theme";
 
-const ThemeContext = createContext(lightTheme);
+export const ThemeContext = createContext(lightTheme);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const systemScheme = useColorScheme();

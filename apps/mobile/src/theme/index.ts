@@ -1,5 +1,6 @@
+export { createSnapshotTheme } from "./snapshotTheme";
 export type { Theme } from "./theme";
 export { themedStyles } from "./themedStyles";
-export { ThemeProvider, useTheme } from "./ThemeProvider";
+export { ThemeContext, ThemeProvider, useTheme } from "./ThemeProvider";
 export { COLOR_OF_TONE, type Tone } from "./tokens/colors";
 export type { TextVariant } from "./tokens/typography";

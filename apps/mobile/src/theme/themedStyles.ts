@@ -7,13 +7,15 @@ import { useTheme } from "./ThemeProvider";
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
-  const sheets: Partial<Record<Theme["scheme"], Styles>> = {};
+  const sheets = new WeakMap<Theme, Styles>();
   return function useStyles(): Styles {
     const theme = useTheme();
     return sheetFor(theme);
   };
 
   function sheetFor(theme: Theme): Styles {
-    return (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
+    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+    sheets.set(theme, sheet);
+    return sheet;
   }
 }

@@ -3,18 +3,16 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { TextField } from "@/components/primitives";
+import { OrcidField } from "@/components/profile/OrcidField";
 import { SectionLabel } from "@/components/shared";
 import { TopicFields } from "@/components/topic/TopicFields";
 import { TopicSuggestions } from "@/components/topic/TopicSuggestions";
 import type { OnboardingValues } from "@/features/account/onboardingSchema";
-import { useTextField } from "@/hooks/useTextField";
 import { themedStyles } from "@/theme";
 
 export function ExtrasFields(): ReactElement {
   const { t } = useTranslation("onboarding");
   const styles = useStyles();
-  const orcidField = useTextField("orcidId");
   const followedIds = useWatch<OnboardingValues, "subspecialties">({ name: "subspecialties" });
   return (
     <>
@@ -22,16 +20,7 @@ export function ExtrasFields(): ReactElement {
       <TopicFields />
       <View style={styles.orcid}>
         <SectionLabel label={t("extras.orcidSection")} />
-        <TextField
-          {...orcidField}
-          label={t("extras.orcidLabel")}
-          placeholder={t("extras.orcidPlaceholder")}
-          hint={t("extras.orcidHint")}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
+        <OrcidField />
       </View>
     </>
   );

@@ -74,6 +74,17 @@ export const darkColors: Colors = {
   noHeat: "#1C2221",
 };
 
+/** The shared image has the same colors in light and dark mode. */
+export const snapshotColors: Colors = {
+  ...darkColors,
+  surface: "#06302D",
+  fill: "#0A403C",
+  hairline: "#1F5C57",
+  text: "#FFFFFF",
+  textSecondary: "#DCEFEC",
+  textQuiet: "#A9DBD4",
+};
+
 /** The colors that text and icons may take. */
 export const COLOR_OF_TONE = {
   main: "text",

@@ -34,6 +34,9 @@ export const size = {
   icon: { sm: 16, md: 20, lg: 24, xl: 30 },
   /** A column widens with the longest word in its head, by `letter` for each letter. */
   matrix: { row: 48, names: 108, narrowColumn: 60, wideColumn: 92, letter: 6.5 },
+  chart: { height: 72, emptyBar: 2 },
+  /** The snapshot card before scaling. Long names add to its height. */
+  snapshot: { width: 416, minHeight: 520 },
   mark: { md: 28, lg: 64 },
 } as const;
 

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PremiumRow } from "@/components/premium/PremiumRow";
+import { ListGroup, ListRow } from "@/components/shared";
+import { useProfile } from "@/features/profile/useProfile";
+import { useTopicAllowance } from "@/features/topics/useTopicAllowance";
+import { formatCount } from "@/utils/numbers";
+
+export function ProfileLinks(): ReactElement {
+  const { t } = useTranslation(["you", "topics", "navigation"]);
+  const navigation = useNavigation();
+  const allowance = useTopicAllowance();
+  const paperCount = useProfile().data?.totals.paperCount;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="document-text-outline"
+        label={t("navigation:Publications")}
+        value={paperCount ? formatCount(paperCount) : undefined}
+        onPress={() => navigation.navigate("Publications")}
+      />
+      <ListRow
+        icon="pricetags-outline"
+        label={t("topics:title")}
+        value={allowance && t("topics:allowance", { ...allowance })}
+        onPress={() => navigation.navigate("Topics")}
+      />
+      <ListRow
+        icon="people-outline"
+        label={t("navigation:Network")}
+        onPress={() => navigation.navigate("Network")}
+      />
+      <ListRow
+        icon="calendar-outline"
+        label={t("navigation:Conferences")}
+        onPress={() => navigation.navigate("Conferences")}
+      />
+      <ListRow
+        icon="mail-open-outline"
+        label={t("rows.digest")}
+        onPress={() => navigation.navigate("Digest")}
+      />
+      <PremiumRow />
+    </ListGroup>
+  );
+}
