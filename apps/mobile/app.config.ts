@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 
 const APP_ID = "app.lamella";
+const ACCENT_COLOR = "#0A6E6A";
 const PAGE_COLOR = { light: "#FAFAF8", dark: "#131817" };
 const ANDROID_STORAGE_MB = 64;
 
@@ -60,13 +61,14 @@ export function describeApp(assets: string): ExpoConfig {
       package: APP_ID,
       adaptiveIcon: {
         foregroundImage: `${assets}/adaptive-icon.png`,
-        backgroundColor: "#0A6E6A",
+        backgroundColor: ACCENT_COLOR,
       },
     },
     web: { output: "single", favicon: `${assets}/favicon.png` },
     plugins: [
       ["expo-secure-store", { faceIDPermission: false }],
       "expo-localization",
+      ["expo-notifications", { icon: `${assets}/notification-icon.png`, color: ACCENT_COLOR }],
       [
         "expo-audio",
         { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

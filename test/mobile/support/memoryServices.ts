@@ -3,6 +3,7 @@ import {
   createMemoryClipStorage,
   createVoiceDouble,
 } from "./audioDoubles";
+import { createNotificationsDouble } from "./notificationsDouble";
 
 export function createMemoryStorage(capacity = Infinity) {
   const values = new Map<string, string>();
@@ -55,6 +56,7 @@ export function createMemoryServices() {
     audioOutput: createAudioOutputDouble(),
     clipStorage: createMemoryClipStorage(),
     deviceVoice: createVoiceDouble(),
+    notifications: createNotificationsDouble(),
     haptics: { tick: jest.fn() },
     fileSharing: { shareFile: jest.fn(async () => {}) },
     links: { open: jest.fn(async () => {}) },

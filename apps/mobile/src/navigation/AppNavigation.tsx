@@ -9,6 +9,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useClearNotificationsOnSignOut } from "@/features/notifications/useClearNotificationsOnSignOut";
 import { useRuntime } from "@/services/runtime";
 import { type Theme, useTheme } from "@/theme";
 
@@ -37,6 +38,7 @@ export function AppNavigation(): ReactElement {
   const { apiUrl } = services;
   const theme = useTheme();
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
+  useClearNotificationsOnSignOut();
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.page);

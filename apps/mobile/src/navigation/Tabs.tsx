@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MiniPlayer } from "@/components/briefing/MiniPlayer";
+import { NotificationController } from "@/components/notifications/NotificationController";
 import { Icon, type IconName } from "@/components/primitives";
 import { useOfflinePapers } from "@/features/papers/useOfflinePapers";
 import { usePendingPurchaseRetry } from "@/features/premium/usePendingPurchaseRetry";
@@ -68,12 +69,15 @@ export function Tabs(): ReactElement {
   }
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={({ route }) => optionsOf(route.name)}>
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Matrix" component={MatrixScreen} />
-      <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Assistant" component={AssistantScreen} />
-      <Tab.Screen name="You" component={YouScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator tabBar={renderTabBar} screenOptions={({ route }) => optionsOf(route.name)}>
+        <Tab.Screen name="Feed" component={FeedScreen} />
+        <Tab.Screen name="Matrix" component={MatrixScreen} />
+        <Tab.Screen name="Library" component={LibraryScreen} />
+        <Tab.Screen name="Assistant" component={AssistantScreen} />
+        <Tab.Screen name="You" component={YouScreen} />
+      </Tab.Navigator>
+      <NotificationController />
+    </>
   );
 }

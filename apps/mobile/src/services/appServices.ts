@@ -5,6 +5,8 @@ import type { DeviceVoice } from "./deviceVoice";
 import type { FileSharing } from "./fileSharing";
 import type { Haptics } from "./haptics";
 import type { Links } from "./links";
+import type { NotificationService } from "./notifications/types";
+import type { Passkeys } from "./passkeys";
 import type { PurchaseService } from "./purchases";
 import type { TokenStore } from "./tokenStore";
 
@@ -31,6 +33,8 @@ export interface AppServices {
   audioOutput: AudioOutput;
   clipStorage: ClipStorage;
   deviceVoice: DeviceVoice;
+  notifications: NotificationService;
+  passkeys: Passkeys;
   /** Undefined in a build without store billing. */
   purchases?: PurchaseService;
   /** A quiet line about this build, shown with the papers. */

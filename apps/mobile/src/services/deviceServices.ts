@@ -10,6 +10,9 @@ import { deviceVoice } from "./deviceVoice";
 import { browserFileSharing, phoneFileSharing } from "./fileSharing";
 import { deviceHaptics } from "./haptics";
 import { browserLinks, phoneLinks } from "./links";
+import { browserNotifications } from "./notifications/browserNotifications";
+import { createPhoneNotifications } from "./notifications/phoneNotifications";
+import { devicePasskeys } from "./passkeys";
 import { browserTokenStore, phoneTokenStore } from "./tokenStore";
 
 function readApiUrl(): string {
@@ -29,6 +32,7 @@ export function createDeviceServices(): AppServices {
           links: browserLinks,
           fileSharing: browserFileSharing,
           clipStorage: createBrowserClipStorage(),
+          notifications: browserNotifications,
         }
       : {
           tokenStore: phoneTokenStore,
@@ -36,6 +40,7 @@ export function createDeviceServices(): AppServices {
           links: phoneLinks,
           fileSharing: phoneFileSharing,
           clipStorage: phoneClipStorage,
+          notifications: createPhoneNotifications(AsyncStorage),
         };
   return {
     apiUrl: readApiUrl(),
@@ -43,6 +48,7 @@ export function createDeviceServices(): AppServices {
     haptics: deviceHaptics,
     audioOutput: createAudioOutput(),
     deviceVoice,
+    passkeys: devicePasskeys,
     ...adapters,
   };
 }

@@ -2,6 +2,8 @@ import { type DatePrecision, type IsoDate, shiftDate } from "@lamella/contract";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
+import { isSameMonth } from "date-fns/isSameMonth";
+import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
 
@@ -44,4 +46,30 @@ export function formatAgo(moment: string, t: TFunction<"common">, now = new Date
     return t("ago.hours", { count: Math.floor(minutes / MINUTES_PER_HOUR) });
   }
   return t("ago.days", { count: Math.floor(minutes / MINUTES_PER_DAY) });
+}
+
+/** The calendar date of `moment` in the device's time zone. */
+export function getLocalDate(moment: Date): IsoDate {
+  return format(moment, "yyyy-MM-dd");
+}
+
+/** "17 Jan", with the year if it differs from that of `today`. */
+export function formatShortDate(date: IsoDate, today: IsoDate): string {
+  const pattern = isSameYear(parseISO(date), parseISO(today)) ? "d MMM" : "d MMM yyyy";
+  return format(parseISO(date), pattern).replaceAll(" ", NO_BREAK_SPACE);
+}
+
+/** "Sunday, 17 Jan". */
+export function formatDateWithWeekday(date: IsoDate): string {
+  return format(parseISO(date), "EEEE, d MMM");
+}
+
+/** "9–11 Sep 2027", or "30 Jun – 2 Jul 2027". */
+export function formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
+  const start = parseISO(startDate);
+  const end = parseISO(endDate);
+  const endText = formatDate(endDate, "day");
+  if (startDate === endDate) return endText;
+  if (isSameMonth(start, end)) return format(start, "d–") + endText;
+  return format(start, isSameYear(start, end) ? "d MMM – " : "d MMM yyyy – ") + endText;
 }
