@@ -6,6 +6,7 @@ import { defineRoute } from "../route";
 export const conferenceSchema = z.object({
   id: z.string(),
   name: z.string(),
+  organizer: z.string().nullable(),
   subspecialtyIds: z.array(z.string()),
   startDate: dateSchema.nullable(),
   endDate: dateSchema.nullable(),

@@ -23,6 +23,11 @@ export const subspecialties = pgTable(
       "subspecialty_terms_are_not_null",
       sql`array_position(terms || weak_terms || excluded_terms || mesh_headings, null) is null`,
     ),
+    check(
+      "subspecialty_terms_are_not_blank",
+      sql`not (terms || weak_terms || excluded_terms || mesh_headings) && array['', ' ', '*']`,
+    ),
+    check("subspecialty_order_is_not_negative", sql`display_order >= 0`),
   ],
 );
 
