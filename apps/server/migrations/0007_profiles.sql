@@ -21,4 +21,5 @@ CREATE TABLE "publications" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "publications" ADD CONSTRAINT "publications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "profiles_due_at_index" ON "profiles" USING btree ("due_at");
+CREATE INDEX "profiles_due_at_index" ON "profiles" USING btree ("due_at");--> statement-breakpoint
+INSERT INTO "profiles" ("user_id", "due_at") SELECT "id", now() FROM "users" WHERE "orcid_id" IS NOT NULL;

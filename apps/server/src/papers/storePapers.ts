@@ -1,13 +1,13 @@
-import { inArray, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { Database } from "../db/database";
-import { researcherPapers } from "../db/schema/interests";
 import { papers } from "../db/schema/papers";
 import { journals } from "../db/schema/taxonomy";
 import { upsertRows } from "../db/upsertRows";
 import { unwrapError } from "../log";
 import type { PubmedRecord } from "../pubmed/record";
 import type { Services } from "../services";
+import { indexAuthors } from "./indexAuthors";
 import type { PaperRows, RowMaker } from "./paperRows";
 
 /** PostgreSQL's classes for a bad value, a broken constraint and a value past a limit. */
@@ -29,12 +29,7 @@ async function writeRows(db: Database, rows: PaperRows[]): Promise<void> {
       where pmid = any(${sql.param(pmids)})
       on conflict (pmid) do update set words = excluded.words
       where paper_index.words <> excluded.words`);
-    await tx.delete(researcherPapers).where(inArray(researcherPapers.pmid, pmids));
-    await tx.execute(sql`
-      insert into researcher_papers (orcid, pmid, week_start)
-      select distinct author ->> 'orcid', pmid, week_start
-      from papers, jsonb_array_elements(authors) author
-      where pmid = any(${sql.param(pmids)}) and author ->> 'orcid' is not null`);
+    await indexAuthors(tx, pmids);
   });
 }
 

@@ -1,4 +1,5 @@
-import { date, index, pgTable, primaryKey, text, timestamp } from "drizzle-orm/pg-core";
+import { RESEARCHER_SYNC_STATUSES } from "@lamella/contract";
+import { boolean, date, index, pgTable, primaryKey, text, timestamp } from "drizzle-orm/pg-core";
 
 import { ownedByUser } from "./accounts";
 import { pmid, WITH_ZONE } from "./columns";
@@ -31,21 +32,53 @@ export const follows = pgTable(
     researcherName: text().notNull(),
     createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.researcherOrcid] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.researcherOrcid] }),
+    index().on(table.researcherOrcid),
+  ],
 );
+
+/** The sync state of each followed or recently viewed researcher, shared by all users. */
+export const researchers = pgTable(
+  "researchers",
+  {
+    orcid: text().primaryKey(),
+    name: text(),
+    institutions: text().array().notNull().default([]),
+    syncStatus: text({ enum: RESEARCHER_SYNC_STATUSES }).notNull(),
+    dueAt: timestamp(WITH_ZONE).notNull(),
+  },
+  (table) => [index().on(table.dueAt)],
+);
+
+const paperReference = {
+  pmid: pmid()
+    .notNull()
+    .references(() => papers.pmid, { onDelete: "cascade" }),
+  weekStart: date().notNull(),
+};
 
 /** Who wrote what, by ORCID iD and never by name. */
 export const researcherPapers = pgTable(
   "researcher_papers",
   {
     orcid: text().notNull(),
-    pmid: pmid()
-      .notNull()
-      .references(() => papers.pmid, { onDelete: "cascade" }),
-    weekStart: date().notNull(),
+    ...paperReference,
+    /** The researcher's ORCID record lists the paper, so the link outlasts PubMed's revisions. */
+    listedInOrcid: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.pmid, table.orcid] }),
     index().on(table.orcid, table.weekStart, table.pmid),
+  ],
+);
+
+/** Indexes papers by author name, for authors without an iD. Feeds never read it. */
+export const authorPapers = pgTable(
+  "author_papers",
+  { nameKey: text().notNull(), ...paperReference },
+  (table) => [
+    primaryKey({ columns: [table.pmid, table.nameKey] }),
+    index().on(table.nameKey, table.weekStart, table.pmid),
   ],
 );
