@@ -1,42 +1,80 @@
-import type { Paper } from "@lamella/contract";
+import type { Author } from "@lamella/contract";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Text, Touchable } from "@/components/primitives";
+import { useOpenResearcher } from "@/features/network/useOpenResearcher";
 import { themedStyles } from "@/theme";
 
-const FIRST_AUTHORS = 3;
+const COLLAPSED_COUNT = 3;
 
-export function AuthorLine({ authors }: Pick<Paper, "authors">): ReactElement | null {
-  const { t } = useTranslation("paper");
+/** `lastName` is null for a group, and undefined until the paper's detail has loaded. */
+type ListedAuthor = Pick<Author, "name" | "orcid"> & Partial<Pick<Author, "lastName">>;
+
+function AuthorLink({ author, isLast }: { author: ListedAuthor; isLast: boolean }): ReactElement {
   const styles = useStyles();
-  const [isExpanded, setExpanded] = useState(false);
-  const names = authors.map(({ name }) => name);
-  const others = names.length - FIRST_AUTHORS;
+  const openResearcher = useOpenResearcher();
+  const isGroup = author.lastName === null;
+  const label = (
+    <Text variant="small" tone={isGroup ? "secondary" : "accent"}>
+      {isLast ? author.name : `${author.name},`}
+    </Text>
+  );
 
-  if (names.length === 0) return null;
-  if (others <= 1)
-    return (
-      <Text variant="small" tone="secondary">
-        {names.join(", ")}
-      </Text>
-    );
+  if (isGroup) return <View style={styles.target}>{label}</View>;
   return (
     <Touchable
-      aria-expanded={isExpanded}
-      onPress={() => setExpanded(!isExpanded)}
+      role="link"
+      aria-label={author.name}
+      onPress={() => openResearcher(author)}
       style={styles.target}
     >
-      <Text variant="small" tone="secondary">
-        {(isExpanded ? names : names.slice(0, FIRST_AUTHORS)).join(", ")}{" "}
-        <Text variant="label" tone="accent">
-          {isExpanded ? t("authors.fewer") : t("authors.more", { count: others })}
-        </Text>
-      </Text>
+      {label}
     </Touchable>
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
-  target: { marginVertical: -space.md, paddingVertical: space.md },
+export function AuthorLine({ authors }: { authors: ListedAuthor[] }): ReactElement | null {
+  const { t } = useTranslation("paper");
+  const styles = useStyles();
+  const [isExpanded, setExpanded] = useState(false);
+  const overflowCount = authors.length - COLLAPSED_COUNT;
+  const isCollapsible = overflowCount > 1;
+  const visibleAuthors = isCollapsible && !isExpanded ? authors.slice(0, COLLAPSED_COUNT) : authors;
+
+  if (authors.length === 0) return null;
+  return (
+    <View style={styles.container}>
+      {visibleAuthors.map((author, index) => (
+        <AuthorLink key={index} author={author} isLast={index === visibleAuthors.length - 1} />
+      ))}
+      {isCollapsible && (
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setExpanded(!isExpanded)}
+          style={styles.target}
+        >
+          <Text variant="label" tone="accent">
+            {isExpanded ? t("authors.fewer") : t("authors.more", { count: overflowCount })}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ size, space }) => ({
+  container: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.sm,
+    marginVertical: -space.md,
+  },
+  target: {
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: "100%",
+    justifyContent: "center",
+  },
 }));

@@ -44,7 +44,7 @@ export function PaperReader({
             <Text selectable role="heading" variant="paperTitle">
               {displayTitle(paper.title)}
             </Text>
-            <AuthorLine authors={paper.authors} />
+            <AuthorLine authors={(detail ?? paper).authors} />
           </View>
           <EvidenceBox paper={paper} />
           {detail?.abstractSections.length !== 0 && <SummaryBox summary={paper.summary} />}

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { LibrarySectionLabel } from "@/components/library/LibrarySectionLabel";
+import { Banner, EmptyState } from "@/components/shared";
+import { usePapersByName } from "@/features/network/paperQueries";
+
+import { NetworkPaperList } from "./NetworkPaperList";
+import { OrcidCandidates } from "./OrcidCandidates";
+import { ResearcherHeading } from "./ResearcherHeading";
+
+export function ResearcherByName({ name }: { name: string }): ReactElement {
+  const { t } = useTranslation("network");
+  const papers = usePapersByName(name);
+  return (
+    <NetworkPaperList
+      query={papers}
+      header={
+        <>
+          <ResearcherHeading name={name}>
+            <Banner
+              inset
+              tone="accent"
+              icon="information-circle-outline"
+              message={t("byName.notice")}
+            />
+          </ResearcherHeading>
+          <LibrarySectionLabel label={t("byName.candidates")} />
+          <OrcidCandidates name={name} />
+          <LibrarySectionLabel label={t("byName.papers")} />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          picture="papers"
+          title={t("researcher.empty")}
+          message={t("byName.emptyHint")}
+        />
+      }
+    />
+  );
+}

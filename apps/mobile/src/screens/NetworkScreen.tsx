@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { CoauthorList } from "@/components/network/CoauthorList";
+import { FollowingList } from "@/components/network/FollowingList";
+import { NetworkOfflineBanner } from "@/components/network/NetworkOfflineBanner";
+import { NewWorkList } from "@/components/network/NewWorkList";
+import { ResearcherSearchResults } from "@/components/network/ResearcherSearchResults";
+import { Header, LargeTitle, Pill, PillRow, Screen } from "@/components/shared";
+import { SearchField } from "@/components/shared/SearchField";
+import { useBack } from "@/navigation/useBack";
+import { themedStyles } from "@/theme";
+
+const SECTIONS = ["following", "newWork", "coauthors"] as const;
+
+export function NetworkScreen(): ReactElement {
+  const { t } = useTranslation("network");
+  const styles = useStyles();
+  const back = useBack();
+  const [text, setText] = useState("");
+  const [selectedSection, selectSection] = useState<(typeof SECTIONS)[number]>("following");
+  const searchText = text.trim();
+
+  function renderList(): ReactElement {
+    if (searchText) return <ResearcherSearchResults text={searchText} />;
+    if (selectedSection === "newWork") return <NewWorkList />;
+    if (selectedSection === "coauthors") return <CoauthorList />;
+    return <FollowingList onShowCoauthors={() => selectSection("coauthors")} />;
+  }
+
+  return (
+    <Screen>
+      <Header {...back} />
+      <NetworkOfflineBanner />
+      <View style={styles.controls}>
+        <LargeTitle title={t("title")} />
+        <SearchField value={text} onChangeText={setText} placeholder={t("search.placeholder")} />
+        {searchText === "" && (
+          <View role="radiogroup" aria-label={t("sections")}>
+            <PillRow>
+              {SECTIONS.map((section) => (
+                <Pill
+                  key={section}
+                  role="radio"
+                  label={t(`${section}.title`)}
+                  selected={section === selectedSection}
+                  onPress={() => selectSection(section)}
+                />
+              ))}
+            </PillRow>
+          </View>
+        )}
+      </View>
+      {renderList()}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ colors, size, space }) => ({
+  controls: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    borderBottomWidth: size.hairline,
+    borderColor: colors.hairline,
+  },
+}));
