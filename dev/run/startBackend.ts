@@ -3,6 +3,8 @@ import { readSettings } from "@lamella/server/settings";
 import { type RunningLamella, startLamella } from "@lamella/server/start";
 
 import { type CaughtMessage, type MailCatcher, startMailCatcher } from "../mail/mailCatcher";
+import { buildResearchers } from "../orcid/buildResearchers";
+import { type OrcidStandIn, startOrcidStandIn } from "../orcid/server";
 import type { PubmedStandIn } from "../pubmed/server";
 import { startStoreStandIns, type StoreStandIns } from "../stores/storeStandIns";
 import { type PaperSource, SAMPLE_SOURCE } from "./paperSource";
@@ -28,6 +30,7 @@ export interface Backend {
   services: Services;
   mail: MailCatcher;
   pubmed: PubmedStandIn | undefined;
+  orcid: OrcidStandIn | undefined;
   stores: StoreStandIns;
   stop(): Promise<void>;
 }
@@ -41,18 +44,23 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const mail = await startMailCatcher({ inboxPort: options.inboxPort, onMessage: options.onMail });
   const stores = await startStoreStandIns(now, settings.APP_ID);
   let pubmed: PubmedStandIn | undefined;
+  let orcid: OrcidStandIn | undefined;
   let lamella: RunningLamella | undefined;
 
   async function stop(): Promise<void> {
     await lamella?.stop();
-    await Promise.all([pubmed?.close(), mail.close(), stores.close()]);
+    await Promise.all([pubmed?.close(), orcid?.close(), mail.close(), stores.close()]);
   }
 
   try {
-    if (source !== "live") pubmed = await startPaperSupply(source, databaseUrl, now);
+    if (source !== "live") {
+      pubmed = await startPaperSupply(source, databaseUrl, now);
+      orcid = await startOrcidStandIn(buildResearchers(pubmed.listArticles(), now()));
+    }
     const serverSettings = readSettings({
       ...settings,
       ...stores.settings,
+      ...orcid?.settings,
       DATABASE_URL: databaseUrl,
       PROCESS_ROLE: "all",
       PORT: String(options.port ?? 0),
@@ -63,7 +71,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       ...(pubmed && { PUBMED_URL: pubmed.baseUrl, PUBMED_EMAIL: OPERATOR_ADDRESS }),
     });
     lamella = await startLamella(serverSettings, { now, callTiming: pubmed && STAND_IN_TIMING });
-    return { url: lamella.url, services: lamella.services, mail, pubmed, stores, stop };
+    return { url: lamella.url, services: lamella.services, mail, pubmed, orcid, stores, stop };
   } catch (error) {
     await stop();
     throw error;

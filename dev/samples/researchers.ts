@@ -36,7 +36,7 @@ const NILAVANAM = "Nilavanam Institute of Medical Sciences, Coimbatore, India";
 const BELRIVE = "Hôpital Belrive, Montréal, QC, Canada";
 const PROTEA = "Protea Ridge Academic Hospital, Cape Town, South Africa";
 
-/** Append only: a researcher's ORCID iD comes from their place in this list. */
+/** Append only: a researcher's ORCID iD comes from their index in this list. */
 const PROFILES: [foreName: string, lastName: string, field: ResearchField, institution: string][] =
   [
     ["Ingrid", "Solvær", "sports", FJORDVIK],
@@ -71,7 +71,7 @@ const PROFILES: [foreName: string, lastName: string, field: ResearchField, insti
     ["Sipho", "Dlangamandla", "general", PROTEA],
   ];
 
-function orcidAt(index: number): string {
+export function buildSampleOrcid(index: number): string {
   const stem = `0009-9999-0000-${String(index + 1).padStart(3, "0")}`;
   return stem + orcidCheckCharacter(stem);
 }
@@ -82,9 +82,15 @@ export const SAMPLE_RESEARCHERS: SampleResearcher[] = PROFILES.map(
     lastName,
     field,
     institution,
-    orcid: orcidAt(index),
+    orcid: buildSampleOrcid(index),
   }),
 );
+
+export function findSampleOrcid(lastName: string): string {
+  const researcher = SAMPLE_RESEARCHERS.find((candidate) => candidate.lastName === lastName);
+  if (!researcher) throw new Error(`No sample researcher has lastName "${lastName}".`);
+  return researcher.orcid;
+}
 
 const FORE_NAMES =
   "Amara Bastien Camila Dmitri Esra Farid Greta Hyun-Woo Inés Jonas Keiko Luca Maëlle Nikhil Oona Pavel Rania Stefan Tuva Umar Valentina Xavier Yasmin".split(

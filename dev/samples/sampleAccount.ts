@@ -1,8 +1,14 @@
 import type { UserChanges } from "@lamella/contract";
 
+import { findSampleOrcid } from "./researchers";
+
 export const SAMPLE_EMAIL = "surgeon@example.org";
 
-export const SAMPLE_PROFILE: UserChanges = { role: "surgeon", subspecialties: ["knee"] };
+export const SAMPLE_PROFILE: UserChanges = {
+  role: "surgeon",
+  subspecialties: ["knee"],
+  orcidId: findSampleOrcid("Solvær"),
+};
 
 /** One fewer than the free plan allows, so that both adding a topic and the Paywall can be tried. */
 export const SAMPLE_TOPICS = [

@@ -11,6 +11,7 @@ import { onTestFinished, vi } from "vitest";
 
 import { startMailCatcher } from "../../dev/mail/mailCatcher";
 import { signInCodeOf } from "../../dev/mail/signInCode";
+import { startOrcidStandIn } from "../../dev/orcid/server";
 import { startPubmedStandIn } from "../../dev/pubmed/server";
 import { startStoreStandIns } from "../../dev/stores/storeStandIns";
 import { createTestDatabase } from "./database";
@@ -29,20 +30,22 @@ function createClock(start) {
 }
 
 /**
- * The real API on its own database, with real SMTP, loopback PubMed and stores, and a clock that
- * the test moves. Jobs wait until `runJobs`. Everything stops when the test ends.
+ * The real API on its own database, with real SMTP, loopback PubMed, ORCID and stores, and a clock
+ * that the test moves. Jobs wait until `runJobs`. Everything stops when the test ends.
  */
 export async function startTestServer({
   articles = [],
+  researchers = [],
   at = TEST_NOW,
   env = {},
   callTiming = {},
 } = {}) {
   const clock = createClock(at);
-  const [database, mail, pubmed, stores] = await Promise.all([
+  const [database, mail, pubmed, orcid, stores] = await Promise.all([
     createTestDatabase(),
     startMailCatcher(),
     startPubmedStandIn({ articles, now: clock.now }),
+    startOrcidStandIn(researchers),
     startStoreStandIns(clock.now),
   ]);
   const settings = readSettings({
@@ -51,6 +54,7 @@ export async function startTestServer({
     MAIL_FROM: "Lamella <hello@lamella.test>",
     PUBMED_URL: pubmed.baseUrl,
     PUBMED_EMAIL: "operator@lamella.test",
+    ...orcid.settings,
     ...stores.settings,
     ...env,
   });
@@ -63,7 +67,7 @@ export async function startTestServer({
   await seedDatabase(services.db);
   const api = await createApi(services);
   onTestFinished(async () => {
-    await Promise.all([api.close(), mail.close(), pubmed.close(), stores.close()]);
+    await Promise.all([api.close(), mail.close(), pubmed.close(), orcid.close(), stores.close()]);
     await services.pool.end();
     await database.drop();
   });
@@ -94,6 +98,7 @@ export async function startTestServer({
     clock,
     mail,
     pubmed,
+    orcid,
     stores,
     logLines,
     tasks,

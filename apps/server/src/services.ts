@@ -5,6 +5,8 @@ import { createStoreClients, type StoreClients } from "./billing/createStoreClie
 import { openDatabase, type Database } from "./db/database";
 import { createLog } from "./log";
 import { createSmtpMailer, type Mailer } from "./mail/mailer";
+import { createOrcidClient } from "./orcid/createOrcidClient";
+import type { OrcidClient } from "./orcid/orcidClient";
 import { createEutilsClient } from "./pubmed/eutilsClient";
 import type { PubmedClient } from "./pubmed/pubmedClient";
 import type { Settings } from "./settings";
@@ -15,6 +17,7 @@ export interface Services {
   db: Database;
   pool: pg.Pool;
   pubmed: PubmedClient;
+  orcid: OrcidClient;
   mailer: Mailer;
   stores: StoreClients;
   log: Logger;
@@ -42,7 +45,15 @@ export function createServices(settings: Settings, options: ServiceOptions = {})
     pool,
     ...callTiming,
   });
+  const orcid = createOrcidClient({
+    baseUrl: settings.ORCID_URL,
+    tokenUrl: settings.ORCID_TOKEN_URL,
+    clientId: settings.ORCID_CLIENT_ID,
+    clientSecret: settings.ORCID_CLIENT_SECRET,
+    pool,
+    ...callTiming,
+  });
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const stores = createStoreClients(settings, now, callTiming?.timeoutMs);
-  return { settings, db, pool, pubmed, mailer, stores, log, now };
+  return { settings, db, pool, pubmed, orcid, mailer, stores, log, now };
 }

@@ -11,7 +11,8 @@ test("choosing subspecialties, even none, completes onboarding", async () => {
 });
 
 test("a profile is cleaned as people type it, and can't set its own plan", async () => {
-  const user = await (await startTestServer()).signIn();
+  const researchers = [{ orcid: "0000-0002-1642-628X" }];
+  const user = await (await startTestServer({ researchers })).signIn();
   const { body } = await user.patch("/me", {
     role: " Surgeon",
     subspecialties: [" Knee", "knee", "hip"],

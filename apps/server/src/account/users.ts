@@ -4,6 +4,8 @@ import { eq } from "drizzle-orm";
 import type { Queryable } from "../db/database";
 import { onlyRow } from "../db/queryRows";
 import { users } from "../db/schema/accounts";
+import { Refusal } from "../http/refusal";
+import { replaceProfile, resolveOrcidId } from "../profile/orcidLink";
 import type { Services } from "../services";
 import { requireSubspecialties } from "../taxonomy/taxonomyStore";
 
@@ -27,19 +29,30 @@ export async function findOrCreateUser({ db, now }: Services, email: string): Pr
 }
 
 export async function updateUser(
-  { db, now }: Services,
+  services: Services,
   user: User,
   changes: UserChanges,
 ): Promise<User> {
+  const { db, now } = services;
   if (Object.keys(changes).length === 0) return user;
   const subspecialties = changes.subspecialties && [...new Set(changes.subspecialties)];
   await requireSubspecialties(db, subspecialties ?? [], "subspecialties");
-  const rows = await db
-    .update(users)
-    .set({ ...changes, subspecialties, onboarded: subspecialties && true })
-    .where(eq(users.id, user.id))
-    .returning();
-  return toUser(onlyRow(rows), now());
+  const orcidId = changes.orcidId && (await resolveOrcidId(services, user, changes.orcidId));
+
+  return db.transaction(async (tx) => {
+    const isUser = eq(users.id, user.id);
+    const [previous] = await tx.select().from(users).where(isUser).for("no key update");
+    // The account can be deleted while ORCID is answering.
+    if (!previous) throw new Refusal("not_found", "This account no longer exists.");
+    const updated = await tx
+      .update(users)
+      .set({ ...changes, orcidId, subspecialties, onboarded: subspecialties && true })
+      .where(isUser)
+      .returning()
+      .then(onlyRow);
+    if (updated.orcidId !== previous.orcidId) await replaceProfile(tx, updated, now());
+    return toUser(updated, now());
+  });
 }
 
 /** Makes one user's transactions take turns, so that counts against a limit stay true. */

@@ -1,6 +1,7 @@
 import { ERROR_STATUS } from "@lamella/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
+import { ORCID_FAULT_MESSAGES, OrcidError } from "../orcid/errors";
 import { PubmedQueryError, PubmedUnavailableError } from "../pubmed/errors";
 import { Refusal } from "./refusal";
 
@@ -11,6 +12,10 @@ function toRefusal(error: unknown): Refusal {
   }
   if (error instanceof PubmedUnavailableError) {
     return new Refusal("pubmed_unavailable", "PubMed isn't answering. Try again in a minute.");
+  }
+  if (error instanceof OrcidError) {
+    const errorCode = error.fault === "unavailable" ? "orcid_unavailable" : "not_found";
+    return new Refusal(errorCode, ORCID_FAULT_MESSAGES[error.fault]);
   }
   const { statusCode = 500, code } = error as FastifyError;
   if (statusCode === 413) return new Refusal("too_large", "That request is too large.");

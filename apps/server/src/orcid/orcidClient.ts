@@ -7,6 +7,18 @@ export interface OrcidResearcher {
   name: string | null;
 }
 
+export interface OrcidPerson extends OrcidResearcher {
+  givenNames: string | null;
+  familyName: string | null;
+  /** The published name and the "also known as" names. */
+  aliases: string[];
+}
+
+export interface OrcidContributor {
+  name: string | null;
+  orcid: string | null;
+}
+
 export interface OrcidSearchResult extends OrcidResearcher {
   institutions: string[];
 }
@@ -25,8 +37,14 @@ export interface OrcidWork {
 
 /** Every method throws `OrcidError` on failure. */
 export interface OrcidClient {
-  fetchPerson(orcid: string, priority: CallPriority): Promise<OrcidResearcher>;
+  fetchPerson(orcid: string, priority: CallPriority): Promise<OrcidPerson>;
   fetchWorks(orcid: string, priority: CallPriority): Promise<OrcidWork[]>;
+  /** Keyed by put-code. Omits works that are unknown or list no contributors. */
+  fetchFirstContributors(
+    orcid: string,
+    putCodes: string[],
+    priority: CallPriority,
+  ): Promise<Map<string, OrcidContributor>>;
   /** `text` is a name as the user typed it, or a normalized iD. */
   searchResearchers(text: string, priority: CallPriority): Promise<OrcidSearchResult[]>;
 }

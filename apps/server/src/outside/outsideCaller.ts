@@ -22,6 +22,8 @@ export interface OutsideCall<Result> {
   url: URL;
   request: RequestInit;
   priority: CallPriority;
+  /** Statuses besides 2xx that are passed to `read`. */
+  expectedStatuses?: number[];
   /** Reads a 2xx reply. A `CallFailure` leads to another try; any other error ends the call. */
   read(response: Response): Promise<Result>;
 }
@@ -56,14 +58,14 @@ export function createOutsideCaller(settings: OutsideCallerSettings): OutsideCal
 }
 
 async function tryOnce<Result>(
-  { url, request, read }: OutsideCall<Result>,
+  { url, request, expectedStatuses = [], read }: OutsideCall<Result>,
   timeoutMs: number,
 ): Promise<Result | CallFailure> {
   const signal = AbortSignal.timeout(timeoutMs);
   try {
     // Following a redirect would hand the key to another address.
     const response = await fetch(url, { redirect: "manual", ...request, signal });
-    if (response.ok) return await read(response);
+    if (response.ok || expectedStatuses.includes(response.status)) return await read(response);
     await response.body?.cancel();
     return failureOfStatus(response);
   } catch (error) {
