@@ -1,15 +1,22 @@
-import type { IsoDate, User } from "@lamella/contract";
+import { shiftDate, type IsoDate, type User } from "@lamella/contract";
 import { sql, type SQL } from "drizzle-orm";
+
+import { buildPeriodFilter } from "./period";
 
 const RANKED_COLUMNS = sql.raw(
   "p.pmid, p.pub_date, p.evidence_level, p.design, p.journal_id, p.subspecialty_ids",
 );
 
 /**
- * Opens a statement with `candidates`: every paper of a week that the user could be shown, with what
- * ties it to them. Every list and every count starts here, so they can't disagree.
+ * Opens a statement with `candidates`: every paper from `startDate` through `endDate` that the user
+ * could be shown, with what ties it to them. Every list and count starts here, so they can't disagree.
  */
-export function withCandidates(user: User, week: IsoDate): SQL {
+export function withCandidates(
+  user: User,
+  startDate: IsoDate,
+  endDate: IsoDate = shiftDate(startDate, 6),
+): SQL {
+  const period = { startDate, endDate };
   return sql`
     with interests as materialized (
       select
@@ -26,24 +33,24 @@ export function withCandidates(user: User, week: IsoDate): SQL {
       from (
         select m.pmid, t.id as topic_id, null as orcid
         from topics t join search_matches m using (search_id)
-        where t.user_id = ${user.id} and m.week_start = ${week}
+        where t.user_id = ${user.id} and ${buildPeriodFilter("m", period)}
           and (t.paused_at is null or m.found_at <= t.paused_at)
         union all
         select r.pmid, null, r.orcid
         from follows f join researcher_papers r on r.orcid = f.researcher_orcid
-        where f.user_id = ${user.id} and r.week_start = ${week}
+        where f.user_id = ${user.id} and ${buildPeriodFilter("r", period)}
       ) hit
       group by pmid
     ),
     week_papers as (
       select ${RANKED_COLUMNS}, p.orthopedic, hits.topic_ids, hits.orcids,
-        p.week_start < ${week} as newly_indexed
+        p.created_on < ${startDate} as newly_indexed
       from hits join papers p using (pmid)
       where p.in_feeds
       union all
       select ${RANKED_COLUMNS}, true, null, null, false
       from papers p
-      where p.week_start = ${week} and p.orthopedic and p.in_feeds
+      where ${buildPeriodFilter("p", period)} and p.orthopedic and p.in_feeds
         and p.pmid not in (select pmid from hits)
     ),
     candidates as (

@@ -12,13 +12,12 @@ import { sql } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { onlyRow, queryRows } from "../db/queryRows";
 import { readIngestStatus } from "../ingest/ingestStatus";
-import { paperJson } from "../papers/paperJson";
 import type { Services } from "../services";
 import { withCandidates } from "./candidates";
 import { readCursor, writeCursor, type Cursor } from "./cursor";
 import { filterFor } from "./filters";
-import { reasonsJson } from "./reasons";
-import { points, POINTS_PER_SCORE, scorePartsJson } from "./score";
+import { buildItemsJson, defineScored, selectRanked } from "./ranking";
+import { POINTS_PER_SCORE } from "./score";
 
 const DEFAULT_PAGE_SIZE = 20;
 
@@ -39,24 +38,9 @@ async function rank(
     : sql`true`;
   const statement = sql`
     ${withCandidates(user, week)},
-    scored as materialized (
-      select c.*, j.impact_factor, ${points} as points
-      from (select * from candidates where ${filterFor(user.id, query)}) c
-      join journals j on j.id = c.journal_id
-    ),
-    page as (
-      select * from scored where ${isAfterCursor}
-      order by points desc, pub_date desc, pmid desc limit ${limit}
-    )
-    select (select count(*)::integer from scored) as total, to_json(array(
-      select json_build_object(
-        'paper', (select ${paperJson} from papers p where p.pmid = c.pmid),
-        'score', c.points / ${POINTS_PER_SCORE}::float8,
-        'scoreParts', ${scorePartsJson},
-        'newlyIndexed', c.newly_indexed,
-        'reasons', ${reasonsJson(user.id)})
-      from page c order by points desc, pub_date desc, pmid desc
-    )) as items`;
+    ${defineScored(filterFor(user.id, query))}
+    select (select count(*)::integer from scored) as total,
+      ${buildItemsJson(user.id, selectRanked(isAfterCursor, limit))} as items`;
   return onlyRow(await queryRows(db, statement));
 }
 
