@@ -115,6 +115,7 @@ test("sign-out stops playback and removes the clips", async ({ page, backend }) 
 
   await getButton(page, "Back to Library").click();
   await page.getByRole("tab", { name: "You" }).click();
+  await getButton(page, "Settings").click();
   await getButton(page, "Sign out").click();
   await getButton(page.getByRole("dialog"), "Sign out").click();
   await expectAudio(page, { isPlaying: false });

@@ -36,6 +36,7 @@ test("sign-out warns of unsent edits, then clears the device", async ({
   await context.setOffline(true);
   await hideButton.click();
   await page.getByRole("tab", { name: "You" }).click();
+  await getButton(page, "Settings").click();
   await getButton(page, "Sign out").click();
   await expect(page.getByRole("dialog")).toContainText("1 change hasn't synced");
   await getButton(page, "Sign out anyway").click();

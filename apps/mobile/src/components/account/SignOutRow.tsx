@@ -6,7 +6,7 @@ import { useSignOut } from "@/features/auth/authActions";
 import { useSyncEngine, useSyncStatus } from "@/sync";
 
 export function SignOutRow(): ReactElement {
-  const { t } = useTranslation(["you", "sync"]);
+  const { t } = useTranslation(["settings", "sync"]);
   const signOut = useSignOut();
   const engine = useSyncEngine();
   const { pendingCount: count } = useSyncStatus();

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { describeError } from "@/api/describeError";
 import { BuildNotice } from "@/components/paper/BuildNotice";
+import { Text } from "@/components/primitives";
 import { Banner, InlineError, LargeTitle } from "@/components/shared";
 import type { Feed } from "@/features/feed/useFeed";
 import type { FeedFiltering } from "@/features/feed/useFeedFilters";
@@ -19,9 +20,14 @@ import { FilterBar } from "./FilterBar";
 interface FeedHeadingProps {
   feed: Feed;
   filtering: FeedFiltering;
+  titleAction?: ReactElement;
 }
 
-export function FeedHeading({ feed, filtering }: FeedHeadingProps): ReactElement | null {
+export function FeedHeading({
+  feed,
+  filtering,
+  titleAction,
+}: FeedHeadingProps): ReactElement | null {
   const { t } = useTranslation("feed");
   const { t: common } = useTranslation("common");
   const styles = useStyles();
@@ -49,7 +55,15 @@ export function FeedHeading({ feed, filtering }: FeedHeadingProps): ReactElement
   return (
     <View style={styles.heading}>
       <View style={styles.title}>
-        <LargeTitle title={name || weekName} meta={facts.filter(Boolean).join(" · ")} />
+        <View style={styles.titleRow}>
+          <View style={styles.titleText}>
+            <LargeTitle title={name || weekName} />
+          </View>
+          {titleAction && <View style={styles.titleAction}>{titleAction}</View>}
+        </View>
+        <Text variant="meta" tone="quiet">
+          {facts.filter(Boolean).join(" · ")}
+        </Text>
         <BuildNotice />
       </View>
       {isOverdue && (
@@ -77,4 +91,7 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
     borderColor: colors.hairline,
   },
   title: { gap: space.xs },
+  titleRow: { flexDirection: "row", alignItems: "center" },
+  titleText: { flex: 1 },
+  titleAction: { marginVertical: -space.xs },
 }));

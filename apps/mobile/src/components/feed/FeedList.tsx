@@ -29,10 +29,20 @@ interface FeedListProps {
   week?: IsoDate;
   subject?: FeedSubject;
   filtering: FeedFiltering;
+  /** Rendered above the heading. */
+  notice?: ReactElement;
+  /** Rendered beside the title. */
+  titleAction?: ReactElement;
 }
 
 /** A week's ranked papers under their heading and filters. The current week by default. */
-export function FeedList({ week, subject, filtering }: FeedListProps): ReactElement {
+export function FeedList({
+  week,
+  subject,
+  filtering,
+  notice,
+  titleAction,
+}: FeedListProps): ReactElement {
   const { t } = useTranslation("feed");
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -80,7 +90,12 @@ export function FeedList({ week, subject, filtering }: FeedListProps): ReactElem
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
         refreshControl={<PullToRefresh refreshing={feed.isRefreshing} onRefresh={feed.refresh} />}
-        ListHeaderComponent={<FeedHeading feed={feed} filtering={filtering} />}
+        ListHeaderComponent={
+          <>
+            {notice}
+            <FeedHeading feed={feed} filtering={filtering} titleAction={titleAction} />
+          </>
+        }
         ListEmptyComponent={<FeedEmpty feed={feed} filtering={filtering} />}
         ListFooterComponent={<FeedEnd feed={feed} />}
       />

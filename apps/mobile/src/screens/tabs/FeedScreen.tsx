@@ -3,7 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TopPapersButton } from "@/components/briefing/TopPapersButton";
+import { DigestButton } from "@/components/digest/DigestButton";
 import { FeedList } from "@/components/feed/FeedList";
+import { PasskeyOffer } from "@/components/passkeys/PasskeyOffer";
 import { IconButton } from "@/components/primitives";
 import { Header, Screen, Wordmark } from "@/components/shared";
 import { useRememberedFilters } from "@/features/feed/useFeedFilters";
@@ -27,7 +29,7 @@ export function FeedScreen(): ReactElement {
         />
         <TopPapersButton />
       </Header>
-      <FeedList filtering={filtering} />
+      <FeedList filtering={filtering} notice={<PasskeyOffer />} titleAction={<DigestButton />} />
     </Screen>
   );
 }
