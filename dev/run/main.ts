@@ -62,7 +62,12 @@ async function main(): Promise<void> {
     port,
     inboxPort,
     onMail: printMail,
-    settings: { ...env, CORS_ORIGINS: [...appOrigins, env.CORS_ORIGINS].join(",") },
+    settings: {
+      ...env,
+      // WebAuthn accepts plain HTTP only on localhost, and no IP address as a relying party ID.
+      PUBLIC_URL: env.PUBLIC_URL || `http://localhost:${appPort ?? port}`,
+      CORS_ORIGINS: [...appOrigins, env.CORS_ORIGINS].join(","),
+    },
   });
   try {
     // Sample topics would keep querying the real PubMed.

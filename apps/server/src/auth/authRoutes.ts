@@ -1,8 +1,11 @@
-import { routes, SIGN_IN_CODE_MINUTES } from "@lamella/contract";
+import { routes, SIGN_IN_CODE_MINUTES, type User } from "@lamella/contract";
 
+import { deleteAccount } from "../account/deleteAccount";
 import { findOrCreateUser } from "../account/users";
 import type { Serve } from "../http/serve";
 import { spendAllowance, type RateLimit } from "../limits/rateLimit";
+import { startAuthentication, verifyAssertion } from "../passkeys/authentication";
+import { shouldOfferPasskey } from "../passkeys/passkeyStore";
 import type { Services } from "../services";
 import { MINUTE_MS } from "../time";
 import { sendCode } from "./sendCode";
@@ -16,18 +19,34 @@ const TRIES_FROM_A_CLIENT: RateLimit = {
   complaint: "Too many sign-ins were tried from this network.",
 };
 
+async function verifyCode(services: Services, email: string, code: string): Promise<User> {
+  await redeemCode(services, email, code);
+  return findOrCreateUser(services, email);
+}
+
 export function serveAuth(serve: Serve, services: Services): void {
   serve(routes.startSignIn, async ({ body, request }) => {
+    if (body.method === "passkey") {
+      const passkeyOptions = await startAuthentication(services, request.ip);
+      return { expiresInSeconds: passkeyOptions.timeout / 1000, passkeyOptions };
+    }
     await sendCode(services, body.email, request.ip);
     return { expiresInSeconds: SIGN_IN_CODE_MINUTES * 60 };
   });
 
   serve(routes.verifySignIn, async ({ body, request }) => {
     await spendAllowance(services, TRIES_FROM_A_CLIENT, request.ip);
-    await redeemCode(services, body.email, body.code);
-    const user = await findOrCreateUser(services, body.email);
-    return { token: await openSession(services, user.id), user };
+    const user =
+      body.method === "passkey"
+        ? await verifyAssertion(services, body)
+        : await verifyCode(services, body.email, body.code);
+    return {
+      token: await openSession(services, user.id),
+      user,
+      shouldOfferPasskey: await shouldOfferPasskey(services, user.id),
+    };
   });
 
   serve(routes.signOut, ({ request }) => closeSession(services, request.headers.authorization));
+  serve(routes.deleteAccount, ({ user }) => deleteAccount(services, user));
 }

@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 
 import { eq, sql } from "drizzle-orm";
 
+import type { Queryable } from "../db/database";
 import { onlyRow } from "../db/queryRows";
 import { rateCounters } from "../db/schema/bookkeeping";
 import { Refusal } from "../http/refusal";
@@ -17,8 +18,12 @@ export interface RateLimit {
 }
 
 /** Hashed, since a subject can be an email or IP address. */
-function counterKey(limit: RateLimit, subject: string): string {
-  return hash("sha256", `${limit.name}:${subject}`, "base64url");
+function buildKeyPrefix(subject: string): string {
+  return `${hash("sha256", subject, "base64url")}:`;
+}
+
+function buildCounterKey(limit: RateLimit, subject: string): string {
+  return buildKeyPrefix(subject) + limit.name;
 }
 
 function describeWait(seconds: number): string {
@@ -38,7 +43,7 @@ export async function spendAllowance(
   const counter = await services.db
     .insert(rateCounters)
     .values({
-      key: counterKey(limit, subject),
+      key: buildCounterKey(limit, subject),
       used: 1,
       resetsAt: shiftMoment(now, limit.windowMs),
     })
@@ -66,5 +71,12 @@ export async function refundAllowance(
   await db
     .update(rateCounters)
     .set({ used: sql`greatest(${rateCounters.used} - 1, 0)` })
-    .where(eq(rateCounters.key, counterKey(limit, subject)));
+    .where(eq(rateCounters.key, buildCounterKey(limit, subject)));
+}
+
+/** Deletes the counters of `subject` under every limit. */
+export async function deleteRateCounters(db: Queryable, subject: string): Promise<void> {
+  await db
+    .delete(rateCounters)
+    .where(sql`starts_with(${rateCounters.key}, ${buildKeyPrefix(subject)})`);
 }
