@@ -57,6 +57,7 @@ export function createMemoryServices() {
     clipStorage: createMemoryClipStorage(),
     deviceVoice: createVoiceDouble(),
     notifications: createNotificationsDouble(),
+    passkeys: { isSupported: () => false, createCredential: jest.fn(), getCredential: jest.fn() },
     haptics: { tick: jest.fn() },
     fileSharing: { shareFile: jest.fn(async () => {}) },
     links: { open: jest.fn(async () => {}) },

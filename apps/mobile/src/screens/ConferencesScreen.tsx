@@ -57,7 +57,7 @@ export function ConferencesScreen(): ReactElement {
     const reason = filters.isStarredOnly && reminders.size === 0 ? "noStars" : "noMatches";
     return (
       <ScrollBody>
-        <EmptyState picture="search" title={t(`${reason}.title`)} message={t(`${reason}.message`)}>
+        <EmptyState picture="filters" title={t(`${reason}.title`)} message={t(`${reason}.message`)}>
           <Button label={t("showAll")} onPress={() => setFilters(NO_FILTERS)} />
         </EmptyState>
       </ScrollBody>

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "@/components/primitives";
-import { SectionLabel, VirtualList } from "@/components/shared";
+import { PullToRefresh, SectionLabel, VirtualList } from "@/components/shared";
 import { type ConferenceSection, groupByDeadline } from "@/features/conferences/deadlines";
 import { useToday } from "@/features/conferences/useToday";
 import { themedStyles } from "@/theme";
@@ -51,8 +51,7 @@ export function ConferenceList({ conferences, onRefresh }: ConferenceListProps):
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshList} />}
       contentContainerStyle={{ paddingBottom: bottom }}
       ListFooterComponent={
         <Text variant="meta" tone="quiet" centered style={styles.footer}>

@@ -1,3 +1,5 @@
+import { addWeeks } from "date-fns/addWeeks";
+import { differenceInWeeks } from "date-fns/differenceInWeeks";
 import { z } from "zod";
 
 import {
@@ -27,12 +29,26 @@ function replaceNotice(id: string, replacements: LocalNotification[]): void {
   localStorage.setItem(STORAGE_KEY, JSON.stringify([...others, ...replacements]));
 }
 
-/** A weekly notice is removed too: the next reconciliation schedules its next occurrence. */
+function isDue({ deliverAt }: LocalNotification): boolean {
+  return deliverAt <= Date.now();
+}
+
+function getNextOccurrence(notice: LocalNotification): LocalNotification {
+  const weekCount = differenceInWeeks(Date.now(), notice.deliverAt) + 1;
+  return { ...notice, deliverAt: addWeeks(notice.deliverAt, weekCount).getTime() };
+}
+
+/** A notice that became due while the app was closed is kept until it has been displayed. */
+function scheduleNotice(notice: LocalNotification): void {
+  const existing = readNotices().find(({ id }) => id === notice.id);
+  if (!existing || !isDue(existing)) replaceNotice(notice.id, [notice]);
+}
+
 function deliverDueNotice({ onNotice }: NotificationListener): void {
   if (document.hidden) return;
-  const notice = readNotices().find(({ deliverAt }) => deliverAt <= Date.now());
+  const notice = readNotices().find(isDue);
   if (!notice) return;
-  replaceNotice(notice.id, []);
+  replaceNotice(notice.id, notice.repeatsWeekly ? [getNextOccurrence(notice)] : []);
   onNotice(notice);
 }
 
@@ -42,7 +58,7 @@ export const browserNotifications: NotificationService = {
   requestPermission: async () => "unsupported",
   openSystemSettings: () => undefined,
   listScheduled: async () => readNotices(),
-  schedule: async (notice) => replaceNotice(notice.id, [notice]),
+  schedule: async (notice) => scheduleNotice(notice),
   cancel: async (id) => replaceNotice(id, []),
   cancelAll: async () => localStorage.removeItem(STORAGE_KEY),
   subscribe(listener) {
