@@ -83,6 +83,7 @@ test("signing out revokes the token and clears the device for the next reader", 
 }) => {
   const { call } = await signInQuickly(page, backend);
   await page.getByRole("tab", { name: "You" }).click();
+  await button(page, "Settings").click();
   await button(page, "Sign out").click();
   await button(page.getByRole("dialog"), "Sign out").click();
 

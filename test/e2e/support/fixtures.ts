@@ -36,6 +36,8 @@ export const test = base.extend({
           webRoot: process.env.E2E_WEB_ROOT,
           settings: { LOG_LEVEL: "error", ...speech?.settings },
         });
+        // The port is known only after the start. WebAuthn rejects an IP address as the host.
+        backend.services.settings.PUBLIC_URL = `http://localhost:${new URL(backend.url).port}`;
         await waitForFirstIngest(backend);
         await use(backend);
       } finally {

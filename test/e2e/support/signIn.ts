@@ -28,3 +28,10 @@ export async function signInQuickly(page, backend, profile = KNEE_SURGEON) {
   await openAppAs(page, account);
   return account;
 }
+
+export async function signOutThroughScreens(page) {
+  await page.goto("/app/settings");
+  await page.getByRole("button", { name: "Sign out", exact: true }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out", exact: true }).click();
+  await page.getByRole("textbox", { name: /email/i }).waitFor();
+}

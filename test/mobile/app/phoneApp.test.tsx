@@ -20,7 +20,7 @@ test("signing in stores the token and opens onboarding", async () => {
   const user = { ...someUser, onboarded: false };
   const replies = {
     "/auth/start": { expiresInSeconds: 600 },
-    "/auth/verify": { token: "new-token", user },
+    "/auth/verify": { token: "new-token", user, shouldOfferPasskey: false },
     "/subspecialties": { items: [] },
     "/topics": { items: [] },
     "/topic-suggestions": { items: [] },

@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { routes, SIGN_IN_CODE_MINUTES, signInCodeSchema } from "@lamella/contract";
+import { codeSignInSchema, SIGN_IN_CODE_MINUTES, signInCodeSchema } from "@lamella/contract";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { showFormError } from "@/api/showFormError";
+import { PasskeySignInButton } from "@/components/passkeys/PasskeySignInButton";
 import { Button, Text, TextField } from "@/components/primitives";
 import { Banner, Header, LargeTitle, ScrollBody, Wordmark } from "@/components/shared";
 import { useSendCode, useVerifyCode } from "@/features/auth/authActions";
@@ -30,7 +31,7 @@ export function CodeStep({ email, onChangeAddress }: CodeStepProps): ReactElemen
   const sendCode = useSendCode();
   const { secondsLeft, restart } = useCountdown(RESEND_WAIT_SECONDS);
   const { control, formState, handleSubmit, reset, setError } = useForm({
-    resolver: zodResolver(routes.verifySignIn.body),
+    resolver: zodResolver(codeSignInSchema),
     defaultValues: { email, code: "" },
     reValidateMode: "onSubmit",
   });
@@ -91,6 +92,7 @@ export function CodeStep({ email, onChangeAddress }: CodeStepProps): ReactElemen
             onPress={resend}
           />
           <Button kind="plain" label={t("code.changeAddress")} onPress={onChangeAddress} />
+          <PasskeySignInButton />
         </View>
       </ScrollBody>
     </>

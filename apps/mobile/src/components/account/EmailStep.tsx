@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { routes } from "@lamella/contract";
+import { codeRequestSchema } from "@lamella/contract";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { showFormError } from "@/api/showFormError";
+import { PasskeySignInButton } from "@/components/passkeys/PasskeySignInButton";
 import { Button, Text, TextField } from "@/components/primitives";
 import { Banner, Header, LargeTitle, ScrollBody, Wordmark } from "@/components/shared";
 import { useSendCode } from "@/features/auth/authActions";
@@ -26,7 +27,7 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
   const hasLapsed = useSessionStore((state) => state.hasLapsed);
   const sendCode = useSendCode();
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(routes.startSignIn.body),
+    resolver: zodResolver(codeRequestSchema),
     defaultValues: { email },
   });
   const emailField = useTextField("email", control);
@@ -63,6 +64,7 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
         <Text variant="meta" tone="quiet" centered>
           {t("email.note")}
         </Text>
+        <PasskeySignInButton />
       </ScrollBody>
     </>
   );

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { describeError } from "@/api/describeError";
+import { PasskeyGroup } from "@/components/passkeys/PasskeyGroup";
+import { Button } from "@/components/primitives";
+import {
+  ActionBar,
+  Banner,
+  Header,
+  InlineError,
+  LargeTitle,
+  Screen,
+  ScrollBody,
+  SkeletonRows,
+} from "@/components/shared";
+import { describePasskeyError } from "@/features/passkeys/describePasskeyError";
+import { useAddPasskey, usePasskeys } from "@/features/passkeys/usePasskeys";
+import { useUnavailableReason } from "@/features/passkeys/useUnavailableReason";
+import { useBack } from "@/navigation/useBack";
+
+export function PasskeysScreen(): ReactElement {
+  const { t } = useTranslation("passkeys");
+  const back = useBack();
+  const { data, error, isPending, refetch } = usePasskeys();
+  const addPasskey = useAddPasskey();
+  const unavailableReason = useUnavailableReason();
+
+  return (
+    <Screen>
+      <Header {...back} />
+      <ScrollBody>
+        <LargeTitle title={t("title")} subtitle={t("subtitle")} />
+        {unavailableReason && (
+          <Banner
+            inset
+            icon="information-circle-outline"
+            message={t(`unavailable.${unavailableReason}`)}
+          />
+        )}
+        {error && unavailableReason !== "offline" && (
+          <InlineError message={describeError(error)} onRetry={() => void refetch()} />
+        )}
+        {isPending && <SkeletonRows count={2} />}
+        {data && <PasskeyGroup passkeys={data.items} />}
+      </ScrollBody>
+      {addPasskey.error && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={describePasskeyError(addPasskey.error)}
+        />
+      )}
+      <ActionBar>
+        <Button
+          icon="add"
+          label={t("add")}
+          disabled={unavailableReason !== null}
+          loading={addPasskey.isPending}
+          onPress={() => addPasskey.mutate()}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
