@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { buildMembershipKey, type RecordChange } from "@lamella/contract";
 import { findOrCreateUser, updateUser } from "@lamella/server/account/users";
+import { followResearcher } from "@lamella/server/network/followStore";
 import { fetchUnheldPapers } from "@lamella/server/papers/fetchPapers";
 import type { Services } from "@lamella/server/services";
 import { applyServerChanges } from "@lamella/server/sync/applyServerChanges";
@@ -10,6 +11,7 @@ import { createTopic } from "@lamella/server/topics/editTopics";
 import {
   SAMPLE_COLLECTIONS,
   SAMPLE_EMAIL,
+  SAMPLE_FOLLOWS,
   SAMPLE_PROFILE,
   SAMPLE_TOPICS,
 } from "../samples/sampleAccount";
@@ -45,4 +47,5 @@ export async function seedSampleAccount(services: Services): Promise<void> {
   await applyServerChanges(services, user, await buildLibraryChanges(services));
   await updateUser(services, user, SAMPLE_PROFILE);
   for (const topic of SAMPLE_TOPICS) await createTopic(services, user, topic);
+  for (const follow of SAMPLE_FOLLOWS) await followResearcher(services, user.id, follow);
 }

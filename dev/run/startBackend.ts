@@ -2,6 +2,7 @@ import type { Services } from "@lamella/server/services";
 import { readSettings } from "@lamella/server/settings";
 import { type RunningLamella, startLamella } from "@lamella/server/start";
 
+import { seedSampleConferences } from "../conferences/seedSampleConferences";
 import { type CaughtMessage, type MailCatcher, startMailCatcher } from "../mail/mailCatcher";
 import { buildResearchers } from "../orcid/buildResearchers";
 import { type OrcidStandIn, startOrcidStandIn } from "../orcid/server";
@@ -71,6 +72,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       ...(pubmed && { PUBMED_URL: pubmed.baseUrl, PUBMED_EMAIL: OPERATOR_ADDRESS }),
     });
     lamella = await startLamella(serverSettings, { now, callTiming: pubmed && STAND_IN_TIMING });
+    if (source !== "live") await seedSampleConferences(lamella.services.db, now());
     return { url: lamella.url, services: lamella.services, mail, pubmed, orcid, stores, stop };
   } catch (error) {
     await stop();

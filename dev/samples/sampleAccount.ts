@@ -10,6 +10,12 @@ export const SAMPLE_PROFILE: UserChanges = {
   orcidId: findSampleOrcid("Solvær"),
 };
 
+/** The second works outside the account's subspecialty, so only the follow adds her papers. */
+export const SAMPLE_FOLLOWS = [
+  { orcid: findSampleOrcid("Ashgrove"), name: "Eleanor Ashgrove" },
+  { orcid: findSampleOrcid("Mabaso"), name: "Thandiwe Mabaso" },
+];
+
 /** One fewer than the free plan allows, so that both adding a topic and the Paywall can be tried. */
 export const SAMPLE_TOPICS = [
   { name: "ACL grafts", query: '"anterior cruciate ligament"[tiab] AND graft[tiab]' },

@@ -31,6 +31,11 @@ function isAbbreviation(shortKey: string, fullKey: string): boolean {
   );
 }
 
+function findUnique(keys: string[], isMatch: (key: string) => boolean): string | undefined {
+  const matches = keys.filter(isMatch);
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
 /**
  * Maps each of `spellings` to one name for its journal: a known journal's name, else the only
  * spelling that it abbreviates, else the first equivalent spelling.
@@ -43,16 +48,21 @@ export function unifyJournalNames(
     ...knownJournals.map(({ name, abbreviation }) => [buildKey(abbreviation), name] as const),
     ...knownJournals.map(({ name }) => [buildKey(name), name] as const),
   ]);
+  const abbreviationKeys = [
+    ...new Set(knownJournals.map(({ abbreviation }) => buildKey(abbreviation))),
+  ];
   const firstSpellings = new Map(spellings.toReversed().map((name) => [buildKey(name), name]));
   const keys = [...firstSpellings.keys()];
 
+  function findKnownName(key: string): string | undefined {
+    const abbreviation = findUnique(abbreviationKeys, (other) => isAbbreviation(other, key));
+    return knownNames.get(key) ?? (abbreviation && knownNames.get(abbreviation));
+  }
+
   function chooseName(spelling: string): string {
     const key = buildKey(spelling);
-    const [expansion, ...otherExpansions] = keys.filter((other) => isAbbreviation(key, other));
-    const fullKey = expansion && otherExpansions.length === 0 ? expansion : key;
-    return (
-      knownNames.get(key) ?? knownNames.get(fullKey) ?? firstSpellings.get(fullKey) ?? spelling
-    );
+    const fullKey = findUnique(keys, (other) => isAbbreviation(key, other)) ?? key;
+    return findKnownName(key) ?? findKnownName(fullKey) ?? firstSpellings.get(fullKey) ?? spelling;
   }
 
   return new Map([...new Set(spellings)].map((spelling) => [spelling, chooseName(spelling)]));
