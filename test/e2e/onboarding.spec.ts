@@ -51,6 +51,24 @@ test("answers outlast Back and a mistyped ORCID iD", async ({ page, backend }) =
   });
 });
 
+test("an ORCID iD that the server refuses keeps the form's values", async ({ page, backend }) => {
+  const { call } = await openOnboarding(page, backend);
+  await button(page, "Skip").click();
+  await button(page, "Skip").click();
+  await field(page, "Name").fill("Grafts");
+  await field(page, "PubMed query").fill("graft");
+  await field(page, "ORCID iD").fill("0000-0000-0000-0001");
+  await button(page, "Show my feed").click();
+
+  await expect(field(page, "ORCID iD")).toHaveAttribute("aria-invalid", "true");
+  await expect(field(page, "ORCID iD")).toHaveValue("0000-0000-0000-0001");
+  await field(page, "ORCID iD").fill("0000-0002-1825-0097");
+  await button(page, "Show my feed").click();
+
+  await expect(page.getByRole("heading", { name: "This week", exact: true })).toBeVisible();
+  expect((await call("GET", "/topics")).items).toMatchObject([{ name: "Grafts" }]);
+});
+
 test("a first topic takes one tap and no typing", async ({ page, backend }) => {
   const { call } = await openOnboarding(page, backend);
   await button(page, "Skip").click();
@@ -91,7 +109,7 @@ test("a lost reply loses nothing typed, and the retry makes no second topic", as
 test("the answers can be changed later, and the feed follows", async ({ page, backend }) => {
   await signInQuickly(page, backend);
   await page.getByRole("tab", { name: "You" }).click();
-  await button(page, "Role and subspecialties").click();
+  await button(page, "Edit role and subspecialties").click();
   await page.getByRole("radio", { name: "Student" }).click();
   await page.getByRole("checkbox", { name: "Knee" }).click();
   await page.getByRole("checkbox", { name: "Spine" }).click();

@@ -18,7 +18,7 @@ export function ProfileHeader({ user, name }: { user: User; name: string | null 
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
-        <Text role="heading" aria-level={2} variant="paperTitle">
+        <Text role="heading" aria-level={2} variant="heading">
           {name ?? roleName ?? t("noRole")}
         </Text>
         <Text variant="small" tone="secondary">

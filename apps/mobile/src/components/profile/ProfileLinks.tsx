@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { PremiumRow } from "@/components/premium/PremiumRow";
 import { ListGroup, ListRow } from "@/components/shared";
+import { useFollows } from "@/features/network/useFollows";
+import { useDaysToNextDeadline } from "@/features/profile/useDaysToNextDeadline";
 import { useProfile } from "@/features/profile/useProfile";
 import { useTopicAllowance } from "@/features/topics/useTopicAllowance";
 import { formatCount } from "@/utils/numbers";
@@ -13,6 +15,8 @@ export function ProfileLinks(): ReactElement {
   const navigation = useNavigation();
   const allowance = useTopicAllowance();
   const paperCount = useProfile().data?.totals.paperCount;
+  const followCount = useFollows().data?.length;
+  const daysLeft = useDaysToNextDeadline();
   return (
     <ListGroup>
       <ListRow
@@ -30,11 +34,13 @@ export function ProfileLinks(): ReactElement {
       <ListRow
         icon="people-outline"
         label={t("navigation:Network")}
+        value={followCount ? t("rows.following", { count: followCount }) : undefined}
         onPress={() => navigation.navigate("Network")}
       />
       <ListRow
         icon="calendar-outline"
         label={t("navigation:Conferences")}
+        value={daysLeft === null ? undefined : t("rows.nextDeadline", { count: daysLeft })}
         onPress={() => navigation.navigate("Conferences")}
       />
       <ListRow
