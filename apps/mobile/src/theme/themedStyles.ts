@@ -10,10 +10,10 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const sheets = new WeakMap<Theme, Styles>();
   return function useStyles(): Styles {
     const theme = useTheme();
-    return sheetFor(theme);
+    return getSheet(theme);
   };
 
-  function sheetFor(theme: Theme): Styles {
+  function getSheet(theme: Theme): Styles {
     const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
     sheets.set(theme, sheet);
     return sheet;
