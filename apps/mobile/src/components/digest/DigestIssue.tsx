@@ -35,7 +35,7 @@ export function DigestIssue({ digest, onRefresh }: DigestIssueProps): ReactEleme
   const { hidden: hiddenPmids, hide } = useHiddenPapers();
   const [explainedItem, setExplainedItem] = useState<FeedItem | null>(null);
   const pull = usePull(onRefresh);
-  const rows = useMemo(() => buildDigestRows(digest, { t, hiddenPmids }), [digest, t, hiddenPmids]);
+  const rows = useMemo(() => buildDigestRows({ digest, t, hiddenPmids }), [digest, t, hiddenPmids]);
   const openPaper = usePaperList(useMemo(() => listPapers(rows), [rows]));
   const topPmids = rows.flatMap((row) => (row.type === "topPaper" ? row.item.paper.pmid : []));
   useMarkDigestOpened(digest);

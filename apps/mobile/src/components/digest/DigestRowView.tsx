@@ -10,6 +10,7 @@ import { themedStyles } from "@/theme";
 
 import { DigestHeading } from "./DigestHeading";
 import { DigestPaperRow } from "./DigestPaperRow";
+import { TopPaperReference } from "./TopPaperReference";
 
 interface DigestRowViewProps extends Omit<ComponentProps<typeof FeedRow>, "item"> {
   row: DigestRow;
@@ -32,6 +33,8 @@ export function DigestRowView({ row, ...handlers }: DigestRowViewProps): ReactEl
           </View>
         </View>
       );
+    case "reference":
+      return <TopPaperReference paper={row.item.paper} rank={row.rank} onOpen={handlers.onOpen} />;
     case "paper":
       return <DigestPaperRow item={row.item} onOpen={handlers.onOpen} />;
     case "conference":

@@ -7,6 +7,8 @@ import { SwitchRow } from "@/components/settings/SwitchRow";
 import { ListGroup, ListRow } from "@/components/shared";
 import { useNotificationToggle } from "@/features/settings/useNotificationToggle";
 
+const NEXT_ISSUE_PATTERN = "EEE d MMM, h\u00a0a";
+
 export function NextIssueCard({ nextIssueAt }: { nextIssueAt: string }): ReactElement {
   const { t } = useTranslation("digest");
   const navigation = useNavigation();
@@ -16,7 +18,7 @@ export function NextIssueCard({ nextIssueAt }: { nextIssueAt: string }): ReactEl
       <ListRow
         icon="calendar-outline"
         label={t("nextIssue")}
-        value={format(nextIssueAt, "EEE d MMM, p")}
+        value={format(nextIssueAt, NEXT_ISSUE_PATTERN)}
         onPress={() => navigation.navigate("Settings")}
       />
       {!toggle.disabled && (

@@ -29,7 +29,11 @@ export function NotificationSettings(): ReactElement {
         {...deadlineToggle}
       />
       {(status === "denied" || status === "unsupported") && (
-        <Banner icon="notifications-off-outline" message={t(status)} />
+        <Banner
+          tone={status === "denied" ? "warning" : "accent"}
+          icon="notifications-off-outline"
+          message={t(status)}
+        />
       )}
       {status === "denied" && (
         <ListRow

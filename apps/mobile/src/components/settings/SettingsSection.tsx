@@ -29,6 +29,6 @@ export function SettingsSection({ title, footer, children }: SettingsSectionProp
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  section: { gap: space.sm, paddingBottom: space.sm },
+  section: { gap: space.sm, paddingVertical: space.xs },
   inset: { paddingHorizontal: space.lg },
 }));

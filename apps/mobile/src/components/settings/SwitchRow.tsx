@@ -54,7 +54,7 @@ export function SwitchRow({
         <Switch
           value={value}
           trackColor={{ false: colors.outline, true: colors.accent }}
-          thumbColor={colors.surface}
+
           ios_backgroundColor={colors.outline}
         />
       </View>

@@ -1,10 +1,12 @@
-import type { Conference, Digest, DigestSection, FeedItem } from "@lamella/contract";
+import type { Conference, Digest, DigestSection, FeedItem, Reason } from "@lamella/contract";
 import { CommonActions, type NavigationAction } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 
+const MIN_SECTION_ROWS = 3;
+
 export type DigestRow = { key: string } & (
   | { type: "heading"; title: string; detail: string; label?: string }
-  | { type: "topPaper"; item: FeedItem; rank: number }
+  | { type: "topPaper" | "reference"; item: FeedItem; rank: number }
   | { type: "paper"; item: FeedItem }
   | { type: "conference"; conference: Conference }
   | { type: "link"; label: string; action: NavigationAction }
@@ -12,6 +14,7 @@ export type DigestRow = { key: string } & (
 );
 
 interface RowContext {
+  digest: Digest;
   t: TFunction<"digest">;
   hiddenPmids: ReadonlySet<string>;
 }
@@ -29,12 +32,29 @@ function formatCounts(
   return section.topCount > 0 ? `${total} · ${t("inTop", { count: section.topCount })}` : total;
 }
 
-function buildPaperRows(sectionKey: string, items: FeedItem[], context: RowContext): DigestRow[] {
-  return omitHidden(items, context).map((item) => ({
+/** A section with few papers of its own is filled with references to its top papers. */
+function buildPaperRows(
+  sectionKey: string,
+  items: FeedItem[],
+  isSectionReason: (reason: Reason) => boolean,
+  context: RowContext,
+): DigestRow[] {
+  const getKey = ({ paper }: FeedItem): string => `${sectionKey}/${paper.pmid}`;
+  const paperRows = omitHidden(items, context).map((item): DigestRow => ({
     type: "paper",
-    key: `${sectionKey}/${item.paper.pmid}`,
+    key: getKey(item),
     item,
   }));
+  const referenceRows = omitHidden(context.digest.topItems, context)
+    .map((item, index) => ({
+      type: "reference" as const,
+      key: getKey(item),
+      item,
+      rank: index + 1,
+    }))
+    .filter(({ item }) => item.reasons.some(isSectionReason))
+    .slice(0, Math.max(MIN_SECTION_ROWS - paperRows.length, 0));
+  return [...referenceRows, ...paperRows];
 }
 
 function buildTopRows(topItems: FeedItem[], context: RowContext): DigestRow[] {
@@ -60,7 +80,7 @@ function buildTopicRows(topic: Digest["topics"][number], context: RowContext): D
   const action = CommonActions.navigate("TopicMatches", { topicId: id });
   return [
     { type: "heading", key: id, label: t("topic.label"), title: name, detail },
-    ...buildPaperRows(id, topic.items, context),
+    ...buildPaperRows(id, topic.items, ({ refId }) => refId === id, context),
     { type: "link", key: `${id}/link`, label: t("topic.link", { name }), action },
   ];
 }
@@ -78,7 +98,7 @@ function buildNetworkRows(network: DigestSection, context: RowContext): DigestRo
   const action = CommonActions.navigate("Network");
   return [
     { type: "heading", key: "network", title: t("network.title"), detail },
-    ...buildPaperRows("network", network.items, context),
+    ...buildPaperRows("network", network.items, ({ type }) => type === "network", context),
     { type: "link", key: "network/link", label: t("network.link"), action },
   ];
 }
@@ -99,7 +119,8 @@ function buildDeadlineRows(deadlines: Conference[], { t }: RowContext): DigestRo
 }
 
 /** Flattens `digest` into list rows. `hiddenPmids` includes hides that have not synced yet. */
-export function buildDigestRows(digest: Digest, context: RowContext): DigestRow[] {
+export function buildDigestRows(context: RowContext): DigestRow[] {
+  const { digest } = context;
   return [
     ...buildTopRows(digest.topItems, context),
     ...digest.topics.flatMap((topic) => buildTopicRows(topic, context)),
