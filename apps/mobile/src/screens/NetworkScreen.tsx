@@ -7,19 +7,18 @@ import { FollowingList } from "@/components/network/FollowingList";
 import { NetworkOfflineBanner } from "@/components/network/NetworkOfflineBanner";
 import { NewWorkList } from "@/components/network/NewWorkList";
 import { ResearcherSearchResults } from "@/components/network/ResearcherSearchResults";
-import { Header, LargeTitle, Pill, PillRow, Screen } from "@/components/shared";
+import { type NetworkSection, SectionTabs } from "@/components/network/SectionTabs";
+import { Header, LargeTitle, Screen } from "@/components/shared";
 import { SearchField } from "@/components/shared/SearchField";
 import { useBack } from "@/navigation/useBack";
 import { themedStyles } from "@/theme";
-
-const SECTIONS = ["following", "newWork", "coauthors"] as const;
 
 export function NetworkScreen(): ReactElement {
   const { t } = useTranslation("network");
   const styles = useStyles();
   const back = useBack();
   const [text, setText] = useState("");
-  const [selectedSection, selectSection] = useState<(typeof SECTIONS)[number]>("following");
+  const [selectedSection, selectSection] = useState<NetworkSection>("following");
   const searchText = text.trim();
 
   function renderList(): ReactElement {
@@ -34,23 +33,11 @@ export function NetworkScreen(): ReactElement {
       <Header {...back} />
       <NetworkOfflineBanner />
       <View style={styles.controls}>
-        <LargeTitle title={t("title")} />
-        <SearchField value={text} onChangeText={setText} placeholder={t("search.placeholder")} />
-        {searchText === "" && (
-          <View role="radiogroup" aria-label={t("sections")}>
-            <PillRow>
-              {SECTIONS.map((section) => (
-                <Pill
-                  key={section}
-                  role="radio"
-                  label={t(`${section}.title`)}
-                  selected={section === selectedSection}
-                  onPress={() => selectSection(section)}
-                />
-              ))}
-            </PillRow>
-          </View>
-        )}
+        <View style={styles.heading}>
+          <LargeTitle title={t("title")} />
+          <SearchField value={text} onChangeText={setText} placeholder={t("search.placeholder")} />
+        </View>
+        {searchText === "" && <SectionTabs selected={selectedSection} onSelect={selectSection} />}
       </View>
       {renderList()}
     </Screen>
@@ -58,12 +45,11 @@ export function NetworkScreen(): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors, size, space }) => ({
-  controls: {
-    gap: space.sm,
+  controls: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
+  heading: {
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.xs,
     paddingBottom: space.sm,
-    borderBottomWidth: size.hairline,
-    borderColor: colors.hairline,
   },
 }));

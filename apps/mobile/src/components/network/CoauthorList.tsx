@@ -33,7 +33,7 @@ export function CoauthorList(): ReactElement {
           >
             <Button
               label={t("coauthors.link")}
-              onPress={() => navigation.navigate("Publications")}
+              onPress={() => navigation.navigate("Tabs", { screen: "You" }, { pop: true })}
             />
           </EmptyState>
         )

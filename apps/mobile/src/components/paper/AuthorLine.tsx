@@ -12,25 +12,20 @@ const COLLAPSED_COUNT = 3;
 /** `lastName` is null for a group, and undefined until the paper's detail has loaded. */
 type ListedAuthor = Pick<Author, "name" | "orcid"> & Partial<Pick<Author, "lastName">>;
 
-function AuthorLink({ author, isLast }: { author: ListedAuthor; isLast: boolean }): ReactElement {
+function AuthorLink({ author }: { author: ListedAuthor }): ReactElement {
   const styles = useStyles();
   const openResearcher = useOpenResearcher();
   const isGroup = author.lastName === null;
   const label = (
-    <Text variant="small" tone={isGroup ? "secondary" : "accent"}>
-      {isLast ? author.name : `${author.name},`}
+    <Text variant="rowName" tone={isGroup ? "secondary" : "accent"}>
+      {author.name}
     </Text>
   );
 
   if (isGroup) return <View style={styles.target}>{label}</View>;
   return (
-    <Touchable
-      role="link"
-      aria-label={author.name}
-      onPress={() => openResearcher(author)}
-      style={styles.target}
-    >
-      {label}
+    <Touchable role="link" onPress={() => openResearcher(author)} style={styles.target}>
+      <View style={styles.chip}>{label}</View>
     </Touchable>
   );
 }
@@ -47,7 +42,7 @@ export function AuthorLine({ authors }: { authors: ListedAuthor[] }): ReactEleme
   return (
     <View style={styles.container}>
       {visibleAuthors.map((author, index) => (
-        <AuthorLink key={index} author={author} isLast={index === visibleAuthors.length - 1} />
+        <AuthorLink key={index} author={author} />
       ))}
       {isCollapsible && (
         <Touchable
@@ -64,17 +59,24 @@ export function AuthorLine({ authors }: { authors: ListedAuthor[] }): ReactEleme
   );
 }
 
-const useStyles = themedStyles(({ size, space }) => ({
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   container: {
     flexDirection: "row",
     flexWrap: "wrap",
     columnGap: space.sm,
-    marginVertical: -space.md,
+    marginVertical: -space.xs,
   },
   target: {
     minHeight: size.target,
     minWidth: size.target,
     maxWidth: "100%",
     justifyContent: "center",
+  },
+  chip: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: size.hairline,
+    borderColor: colors.hairline,
+    borderRadius: radius.round,
   },
 }));
