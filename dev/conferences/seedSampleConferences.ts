@@ -4,7 +4,6 @@ import type { ConferenceSeed } from "@lamella/server/conferences/seed/conference
 import type { Queryable } from "@lamella/server/db/database";
 import { conferences } from "@lamella/server/db/schema/conferences";
 import { upsertRows } from "@lamella/server/db/upsertRows";
-import { formatISO } from "date-fns/formatISO";
 
 const DAYS_FROM_DEADLINE_TO_START = 150;
 const SAMPLES = [
@@ -39,7 +38,8 @@ function buildSample(
 
 /** Upserts invented meetings with deadlines relative to the local date of `now`. */
 export async function seedSampleConferences(db: Queryable, now: Date): Promise<void> {
-  const today = formatISO(now, { representation: "date" });
+  // The Swedish locale formats dates as ISO 8601.
+  const today = now.toLocaleDateString("sv");
   const samples = SAMPLES.map((sample) => buildSample(sample, today));
   await upsertRows(db, conferences, samples);
   await linkSubspecialties(db, samples);

@@ -23,6 +23,7 @@ export function ConferenceRow({ conference }: { conference: Conference }): React
   const { name, organizer, startDate, endDate, city, abstractDeadline, url } = conference;
   const status = getDeadlineStatus(conference, today);
   const dates = startDate && endDate ? formatDateRange(startDate, endDate) : t("row.datesUnknown");
+  const distinctOrganizer = organizer && !name.includes(organizer) ? organizer : null;
 
   function describeDeadline(): string {
     if (!abstractDeadline) {
@@ -50,8 +51,8 @@ export function ConferenceRow({ conference }: { conference: Conference }): React
         <DeadlineBadge status={status} />
         <View style={styles.details}>
           <Text variant="bodyStrong">{name}</Text>
-          <Text variant="small" tone="secondary" numberOfLines={2}>
-            {[dates, city ?? organizer].filter(Boolean).join(" · ")}
+          <Text variant="small" tone="secondary">
+            {[dates, city ?? distinctOrganizer].filter(Boolean).join(" · ")}
           </Text>
           <View style={styles.deadline}>
             <Text variant="meta" tone="quiet" style={styles.deadlineText}>
