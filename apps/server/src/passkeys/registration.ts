@@ -62,7 +62,7 @@ export async function startRegistration(
 }
 
 /** No attestation is requested, and verifying a certificate would fetch the CRL URL inside it. */
-function rejectAttestationCertificates(attestationObject: string): void {
+export function rejectAttestationCertificates(attestationObject: string): void {
   const attestation = decodeAttestationObject(isoBase64URL.toBuffer(attestationObject));
   const format = attestation.get("fmt");
   const isSelfAttestation = format === "packed" && !attestation.get("attStmt").get("x5c");
