@@ -87,7 +87,7 @@ test("each of 40 authors has a 44-point touch target", async ({ page, backend })
 
   await page.getByRole("button", { name: "+37 more" }).click();
   for (const { name } of authors) {
-    const { width, height } = await page.getByRole("link", { name, exact: true }).boundingBox();
+    const { width, height } = await page.getByRole("button", { name, exact: true }).boundingBox();
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
   }
 });
@@ -104,9 +104,9 @@ test("an author without an iD opens papers matched by name, with ORCID candidate
   ]);
   await page.goto(`/app/papers/${FORTY_AUTHOR_PMID}`);
 
-  await page.getByRole("link", { name, exact: true }).click();
+  await page.getByRole("button", { name, exact: true }).click();
   await expect(page.getByText("Matched by name.")).toBeVisible();
   await expect(page.getByRole("article").first()).toBeVisible();
   await page.getByRole("button", { name: /Harbor Clinic/ }).click();
-  await expect(page.getByRole("link", { name: "ORCID 0000-0002-1694-233X" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "ORCID 0000-0002-1694-233X" })).toBeVisible();
 });

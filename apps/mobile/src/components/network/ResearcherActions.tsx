@@ -24,7 +24,6 @@ export function ResearcherActions({ researcher }: { researcher: Researcher }): R
       />
       <Button
         kind="plain"
-        role="link"
         trailingIcon="open-outline"
         label={t("researcher.orcid", { orcid: researcher.orcid })}
         onPress={() => openLink(`https://orcid.org/${researcher.orcid}`)}

@@ -24,7 +24,7 @@ function AuthorLink({ author }: { author: ListedAuthor }): ReactElement {
 
   if (isGroup) return <View style={styles.target}>{label}</View>;
   return (
-    <Touchable role="link" onPress={() => openResearcher(author)} style={styles.target}>
+    <Touchable onPress={() => openResearcher(author)} style={styles.target}>
       <View style={styles.chip}>{label}</View>
     </Touchable>
   );
