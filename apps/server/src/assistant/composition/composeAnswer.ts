@@ -1,4 +1,5 @@
-import type { AnswerPart, DeclineReason, Retrieval } from "../answerTypes";
+import type { AnswerPart, DeclineReason } from "../answerTypes";
+import type { RelaxedRetrieval } from "../retrieval/retrieveEvidence";
 import { formatExcerpt, formatFinding } from "./formatFinding";
 
 const DECLINE_MESSAGES: Record<DeclineReason, string> = {
@@ -14,20 +15,30 @@ const DECLINE_MESSAGES: Record<DeclineReason, string> = {
 const TOO_FEW_PAPERS =
   "I found fewer than 2 relevant papers, which is not enough to answer this. Try a broader question, or another name for the treatment or outcome.";
 
+function describeOmission(omittedTerms: string[]): AnswerPart {
+  const terms = new Intl.ListFormat("en-US").format(omittedTerms.map((term) => `“${term}”`));
+  return {
+    text: `I found too few papers on your exact question, so this answer leaves out ${terms}.`,
+    startsParagraph: true,
+  };
+}
+
 /** One cited paragraph for each paper. No sentence draws a conclusion across papers. */
 export function composeAnswer({
   evidence,
   isSufficient,
   isSinglePaper,
   declineReason,
-}: Retrieval): AnswerPart[] {
+  omittedTerms = [],
+}: RelaxedRetrieval): AnswerPart[] {
   if (isSufficient || isSinglePaper) {
     const formatEvidence = isSinglePaper ? formatExcerpt : formatFinding;
-    return evidence.map((citation) => ({
+    const findings = evidence.map((citation) => ({
       text: formatEvidence(citation),
       startsParagraph: true,
       citation,
     }));
+    return omittedTerms.length > 0 ? [describeOmission(omittedTerms), ...findings] : findings;
   }
   return [
     {

@@ -2,9 +2,11 @@ import type { PaperDetail } from "@lamella/contract";
 
 import type { Services } from "../../services";
 import type { DeclineReason, Evidence, Question, Retrieval } from "../answerTypes";
+import type { Aspect } from "./question/aspects";
 import { findPaperReference, type PaperReference } from "./question/paperReference";
 import { parseTitle } from "./question/parseTitle";
 import type { Phrase } from "./question/phrase";
+import { listRelaxations } from "./question/relaxQuestion";
 import {
   asksForMore,
   hasSubject,
@@ -13,14 +15,24 @@ import {
   resolveQuestion,
 } from "./question/resolveQuestion";
 import { quotePaper } from "./quotePaper";
-import { analyzePaper } from "./relevance/analyzePaper";
+import { type AnalyzedPaper, analyzePaper, markRepeatedSentences } from "./relevance/analyzePaper";
 import { isSameStudy, MIN_SOURCES, rankEvidence } from "./relevance/rankEvidence";
 import { searchPubmed } from "./searchPubmed";
 import { selectCandidates, selectPapers } from "./selectCandidates";
 
-/** No paper has more phrases than this as its subject, and each one enlarges the index query. */
-const MAX_PHRASES = 12;
+/** No paper has more concepts than this as its subject, and each one enlarges the index query. */
+const MAX_CONCEPTS = 16;
 const MAX_PREVIOUS_QUESTIONS = 20;
+
+export interface ThreadQuestion extends Question {
+  /** The passages that the thread's last answer quoted. */
+  previousPassages?: string[];
+}
+
+export interface RelaxedRetrieval extends Retrieval {
+  /** The terms of the question that `evidence` does not cover. */
+  omittedTerms?: string[];
+}
 
 function decline(declineReason: DeclineReason): Retrieval {
   return { evidence: [], isSufficient: false, declineReason };
@@ -30,12 +42,27 @@ function toRetrieval(evidence: Evidence[]): Retrieval {
   return { evidence, isSufficient: evidence.length >= MIN_SOURCES };
 }
 
+/** Answers the whole question if `candidates` can, or else its closest relaxation. */
+function selectEvidence(
+  candidates: AnalyzedPaper[],
+  phrases: Phrase[],
+  aspect?: Aspect,
+): RelaxedRetrieval {
+  for (const relaxation of listRelaxations(phrases)) {
+    const evidence = rankEvidence(candidates, relaxation.phrases, aspect);
+    const omittedTerms = relaxation.omittedConcepts.map(({ name }) => name);
+    if (evidence.length >= MIN_SOURCES) return { ...toRetrieval(evidence), omittedTerms };
+  }
+  return toRetrieval([]);
+}
+
 async function findCandidates(
   services: Services,
   phrases: Phrase[],
   userId?: string,
 ): Promise<PaperDetail[]> {
-  if (phrases.length === 0 || phrases.length > MAX_PHRASES) return [];
+  const conceptCount = phrases.flatMap(({ concepts }) => concepts).length;
+  if (conceptCount === 0 || conceptCount > MAX_CONCEPTS) return [];
   const [indexMatches, pubmedPmids] = await Promise.all([
     selectCandidates(services.db, phrases),
     searchPubmed(services, phrases, userId),
@@ -63,7 +90,7 @@ async function retrieveForPaper(
     const phrases = resolveQuestion([text], parseTitle(paper.title));
     const candidates = await findCandidates(services, phrases, userId);
     const others = rankEvidence(
-      candidates.filter((candidate) => !isSameStudy(candidate, paper)),
+      candidates.filter((candidate) => !isSameStudy(candidate, paper)).map(analyzePaper),
       phrases,
     );
     if (asksForOtherPapers || others.length > 0) return toRetrieval([...ownEvidence, ...others]);
@@ -75,7 +102,10 @@ async function retrieveForPaper(
 }
 
 /** Finds the papers and sentences that answer `question`. See docs/assistant.md. */
-export async function retrieveEvidence(services: Services, question: Question): Promise<Retrieval> {
+export async function retrieveEvidence(
+  services: Services,
+  question: ThreadQuestion,
+): Promise<RelaxedRetrieval> {
   const reference = findPaperReference(question);
   if (reference) {
     const [stored] = await selectPapers(services.db, [reference.pmid]);
@@ -87,6 +117,14 @@ export async function retrieveEvidence(services: Services, question: Question): 
 
   const excludedPmids = asksForMore(question.text) ? question.previousCitations : [];
   const candidates = await findCandidates(services, phrases, question.userId);
-  const uncited = candidates.filter(({ pmid }) => !excludedPmids.includes(pmid));
-  return toRetrieval(rankEvidence(uncited, phrases, resolveAspect(questions)));
+  const analyzed = candidates.filter(({ pmid }) => !excludedPmids.includes(pmid)).map(analyzePaper);
+  const aspect = resolveAspect(questions);
+  const { previousPassages = [] } = question;
+  // A follow-up repeats a passage only if it could not be answered otherwise.
+  if (previousPassages.length > 0 && !isSelfContained(question.text)) {
+    const marked = analyzed.map((paper) => markRepeatedSentences(paper, previousPassages));
+    const retrieval = selectEvidence(marked, phrases, aspect);
+    if (retrieval.isSufficient) return retrieval;
+  }
+  return selectEvidence(analyzed, phrases, aspect);
 }

@@ -5,7 +5,8 @@ import type { Database } from "../../db/database";
 import { queryRows } from "../../db/queryRows";
 import { paperDetailJson } from "../../papers/paperJson";
 import { buildTsquery } from "../../search/buildTsquery";
-import { filterByRole, type Phrase } from "./question/phrase";
+import type { Phrase } from "./question/phrase";
+import { listRequiredPhrases } from "./question/relaxQuestion";
 import { listTermGroups } from "./termGroups";
 
 const MAX_INDEX_MATCHES = 5000;
@@ -44,15 +45,16 @@ async function buildIndexQuery(db: Database, termGroups: string[][]): Promise<st
   return (await buildQuery(db, smallestGroups)).replace(/<(?:-|\d+)>/g, "&");
 }
 
-/** Citable papers that contain the question's terms, those with the terms in their title first. */
+/** Citable papers that contain the required terms, those with most terms in their title first. */
 export async function selectCandidates(db: Database, phrases: Phrase[]): Promise<PaperDetail[]> {
-  const termGroups = listTermGroups(phrases);
-  const [indexQuery, fullQuery, subjectQuery, focusQuery] = await Promise.all([
-    buildIndexQuery(db, termGroups),
-    buildQuery(db, termGroups),
-    buildQuery(db, listTermGroups(filterByRole(phrases, "focus", "setting"))),
-    buildQuery(db, listTermGroups(filterByRole(phrases, "focus"))),
+  const [indexQuery, ...groupQueries] = await Promise.all([
+    buildIndexQuery(db, listTermGroups(listRequiredPhrases(phrases))),
+    ...listTermGroups(phrases).map((terms) => buildQuery(db, [terms])),
   ]);
+  const titleMatchCount = sql.join(
+    groupQueries.map((groupQuery) => sql`(title_words @@ ${groupQuery}::tsquery)::int`),
+    sql` + `,
+  );
   const query = sql`
     with newest_entries as (select * from paper_index order by pmid desc limit ${NEWEST_ENTRY_COUNT}),
     match_ids as (
@@ -67,8 +69,7 @@ export async function selectCandidates(db: Database, phrases: Phrase[]): Promise
     candidates as (
       select pmid from matches join papers p using (pmid)
       where ${IS_CITABLE}
-      order by title_words @@ ${fullQuery}::tsquery desc, title_words @@ ${subjectQuery}::tsquery desc,
-        title_words @@ ${focusQuery}::tsquery desc, p.evidence_level nulls last, pmid desc
+      order by ${titleMatchCount} desc, p.evidence_level nulls last, pmid desc
       limit ${MAX_CANDIDATES}
     )
     select ${paperDetailJson} as paper from candidates join papers p using (pmid)`;

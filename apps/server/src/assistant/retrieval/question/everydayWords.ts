@@ -1,11 +1,11 @@
 /**
- * Common words that cannot be the subject of a question. A word frequency list would not do:
+ * Common words that cannot be the subject of a question in any position. Frequency does not tell:
  * "coffee", "music" and "hair" are as common, and ignoring them would answer another question.
  */
 export const EVERYDAY_WORDS = `ability able absolute accept acceptable account accomplish act
   address advisable afraid afterward afterwards agent agree ahead aid aim almost alright although
   amongst anywhere apart apparent appreciate argue argument assume attain attention aware awful
-  basic basis beat behind besides bet beyond biggest bit book bother bottom brother brought buy call
+  basic basis behind besides bet beyond biggest bit book bother bottom brother brought buy call
   catch caught caution challenge characteristic chose chosen claim clarify client clinic complain
   component concept condition confident confirm confused connection consequence consistent
   construct context continue convince cope count couple course cover create criteria crucial dad

@@ -1,5 +1,7 @@
-import { stemWord, toStems } from "../vocabulary/tokenize";
+import { WHOLE_NUMBER } from "../../../text/numberWords";
+import { splitWords, stemWord, toStems } from "../vocabulary/tokenize";
 import { EVERYDAY_MODIFIERS, EVERYDAY_WORDS } from "./everydayWords";
+import { isOrdinaryAdverb } from "./wordFrequency";
 
 /** What a word outside the vocabulary does in a question. */
 export type WordClass =
@@ -15,7 +17,8 @@ const WORDS: Record<WordClass, string> = {
   /** The clinical setting follows. */
   preposition: `in for after following during undergoing among with without before at treat diagnose detect
     manage post cure`,
-  comparison: "versus vs v than compare comparison against instead over superior inferior between",
+  comparison:
+    "versus vs v than compare comparison against instead over superior inferior between beat outperform",
   conjunction: "and or plus",
   /** Marks the neighboring condition as an outcome: "fracture risk", "risk of fracture". */
   measure: "risk rate incidence prevalence chance odds likelihood predictor",
@@ -53,7 +56,7 @@ const WORDS: Record<WordClass, string> = {
     mg might ml month more most much must my necessary need needed new newer newest next no
     noninferior nor normal not now nowadays number observe obtain occur of off offer often ok
     okay old once one ones only opinion optimal option orthopedic other otherwise our out
-    outcome outperform overview paper particularly patient people percent percentage perform
+    outcome overview paper particularly patient people percent percentage perform
     performance person place play please point poor poorer possible potential potentially
     powder practice prefer preferable present probably problem procedure produce prognosis
     program programme prophylaxis proportion pros protocol prove proven provide published put
@@ -80,11 +83,21 @@ const CLASSES_BY_STEM = new Map(
     .flatMap(([wordClass, words]) => toStems(words).map((stem) => [stem, wordClass as WordClass])),
 );
 
-const NUMBER_OR_ADVERB = /^\d|(?:al|ous|ive|ent|ant|ed|ing|ful|less|ate|ab|ib)ly$/;
+const LISTED_WORDS = new Set(Object.values(WORDS).flatMap(splitWords));
+
+const NUMBER_OR_ADVERB = new RegExp(
+  String.raw`^\d|^(?:${WHOLE_NUMBER})$|(?:al|ous|ive|ent|ant|ed|ing|ful|less|ate|ab|ib)ly$`,
+);
 
 /** A stem listed in several classes belongs to the first. Unlisted numbers and adverbs are fillers. */
 export function classifyWord(word: string): WordClass | undefined {
   return (
-    CLASSES_BY_STEM.get(stemWord(word)) ?? (NUMBER_OR_ADVERB.test(word) ? "filler" : undefined)
+    CLASSES_BY_STEM.get(stemWord(word)) ??
+    (NUMBER_OR_ADVERB.test(word) || isOrdinaryAdverb(word) ? "filler" : undefined)
   );
+}
+
+/** False for a word that only shares its stem with a listed word. */
+export function isListedWord(word: string): boolean {
+  return LISTED_WORDS.has(word);
 }

@@ -10,6 +10,9 @@ import {
 import { readTokens, type Token } from "./readTokens";
 import { rewriteIdioms } from "./rewriteIdioms";
 
+/** "Can runners return to sport?" asks about runners, and not whether running is a risk factor. */
+const ASKS_ABOUT_GROUP = /^\W*(?:why|when|how (?:many|often|soon|long|well)|should|can \w+s)\b/i;
+
 /** "Fracture" is the outcome in "fracture risk", and the setting in "delays fracture healing". */
 function findRoleFromNeighbors(tokens: Token[], index: number, defaultRole: Role): Role {
   const [current, next] = tokens.slice(index);
@@ -53,7 +56,7 @@ function resolveOutcomeRole({ role }: Phrase, others: Phrase[]): Role {
 }
 
 /** Overrides a position's role where the kind of term decides it, as in a list of keywords. */
-function resolveRole(phrase: Phrase, phrases: Phrase[]): Role {
+function resolveRole(phrase: Phrase, phrases: Phrase[], text: string): Role {
   const kind = getHeadKind(phrase);
   const others = phrases.filter((other) => other !== phrase);
   const otherFocuses = filterByRole(others, "focus").filter(
@@ -61,6 +64,7 @@ function resolveRole(phrase: Phrase, phrases: Phrase[]): Role {
   );
   // In "walk early after repair", "early" narrows the question and is not its outcome.
   if (["qualifier", "population"].includes(kind) && phrase.role === "outcome") return "setting";
+  if (kind === "population" && ASKS_ABOUT_GROUP.test(text)) return "setting";
   if (kind === "outcome") return resolveOutcomeRole(phrase, others);
   // "What is the risk with surgery versus a cast?"
   const next = phrases[phrases.indexOf(phrase) + 1];
@@ -99,6 +103,6 @@ export function parseClause(text: string): Phrase[] {
     .flatMap((segment) => assignRolesByPosition(readTokens(segment)))
     .map((phrase, index, all) => completeQualifier(phrase, all[index + 1]));
   return removeDuplicates(
-    phrases.map((phrase) => ({ ...phrase, role: resolveRole(phrase, phrases) })),
+    phrases.map((phrase) => ({ ...phrase, role: resolveRole(phrase, phrases, text) })),
   );
 }

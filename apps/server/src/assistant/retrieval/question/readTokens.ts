@@ -1,6 +1,12 @@
-import { type Concept, createUnknownConcept, matchTerm } from "../vocabulary/concepts";
+import {
+  type Concept,
+  type ConceptKind,
+  createUnknownConcept,
+  matchTerm,
+} from "../vocabulary/concepts";
 import { splitWords, stemWord } from "../vocabulary/tokenize";
-import { classifyWord, type WordClass } from "./functionWords";
+import { classifyWord, isListedWord, type WordClass } from "./functionWords";
+import { findOptionalUse, isGerundSubject, isLinkingVerb, type WordContext } from "./unknownWords";
 
 /** A noun phrase, or the class of a function word. */
 export type Token = Concept[] | WordClass;
@@ -17,8 +23,9 @@ function isModifierOf(modifier: Concept, next: Concept): boolean {
 
 /** True for a repeated concept, and for the generic noun in "suspensory fixation" or "BFR training". */
 function isRedundant(phrase: Concept[], next: Concept): boolean {
-  const followsTreatment = ["technique", "therapy"].includes(phrase.at(-1)!.kind);
-  return phrase.includes(next) || (followsTreatment && GENERIC_TREATMENTS.includes(next.name));
+  return (
+    phrase.includes(next) || (isIntervention(phrase) && GENERIC_TREATMENTS.includes(next.name))
+  );
 }
 
 function appendConcept(tokens: Token[], concept: Concept): void {
@@ -45,16 +52,57 @@ function attachTrailingSites(tokens: Token[]): Token[] {
   return attached;
 }
 
+function findKind(words: string[], stems: string[], index: number): ConceptKind | undefined {
+  const term = matchTerm(stems, index);
+  if (term) return term.concepts[0]!.kind;
+  return index < words.length && !classifyWord(words[index]!) ? "unknown" : undefined;
+}
+
+function isIntervention(phrase: Concept[]): boolean {
+  return ["technique", "therapy"].includes(phrase.at(-1)!.kind);
+}
+
+function describeWord(
+  tokens: Token[],
+  words: string[],
+  stems: string[],
+  index: number,
+): WordContext {
+  const previous = tokens.findLast((token) => token !== "stop");
+  const previousHead = Array.isArray(previous) ? previous.at(-1) : undefined;
+  const followsRequiredWord = previousHead?.kind === "unknown" && !previousHead.optionalUse;
+  return {
+    word: words[index]!,
+    textBefore: words.slice(0, index).join(" "),
+    textAfter: words.slice(index + 1).join(" "),
+    followsNoun: previousHead !== undefined && !followsRequiredWord,
+    followsIntervention: tokens
+      .filter((token) => Array.isArray(token))
+      .some(
+        (phrase) => isIntervention(phrase) && !GENERIC_TREATMENTS.includes(phrase.at(-1)!.name),
+      ),
+    nextKind: findKind(words, stems, index + 1),
+  };
+}
+
+function readWord(context: WordContext): Concept | WordClass {
+  const { word } = context;
+  if (isGerundSubject(context) && !isListedWord(word)) return createUnknownConcept(word);
+  const wordClass = classifyWord(word);
+  if (wordClass) return wordClass;
+  return isLinkingVerb(context) ? "effect" : createUnknownConcept(word, findOptionalUse(context));
+}
+
 export function readTokens(text: string): Token[] {
   const words = splitWords(text);
   const stems = words.map(stemWord);
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
     const term = matchTerm(stems, index);
-    const wordClass = classifyWord(words[index]!);
-    if (term) term.concepts.forEach((concept) => appendConcept(tokens, concept));
-    else if (!wordClass) appendConcept(tokens, createUnknownConcept(words[index]!));
-    else if (wordClass !== "filler") tokens.push(wordClass);
+    for (const item of term?.concepts ?? [readWord(describeWord(tokens, words, stems, index))]) {
+      if (typeof item !== "string") appendConcept(tokens, item);
+      else if (item !== "filler") tokens.push(item);
+    }
     index += term?.length ?? 1;
   }
   return attachTrailingSites(tokens);

@@ -17,6 +17,7 @@ const REWRITES: [RegExp, string][] = [
   ],
   [/\b(?:likely|prone) to (?:get |have )?/i, "increase "],
   [/\b(?:in[- ]person|face[- ]to[- ]face)\b/i, ""],
+  [/\b(?:e\.g|i\.e)\./gi, ""],
   [/\bsafe to\b/i, "to"],
   [/\b(?:when|while) (?=\w+ing\b)/gi, "during "],
   [/\bGLP-?1(?: receptor)?(?: agonists?| RAs?)?/gi, "GLP"],
@@ -42,6 +43,11 @@ const REWRITES: [RegExp, string][] = [
   [/\b(organisms|bacteria|pathogens) cause\b/i, "$1 in"],
   [/\bwear(?:ing)? an? /gi, ""],
   [/\blet(?:['’]s| me| us)\b/gi, ""],
+  // After a noun, "let" is the verb and not the tenodesis.
+  [
+    /(?<=\w )(?<!\b(?:an?|the|of|with|without|plus|and|or|vs|[Dd]oes|[Ii]s|add|adding|about) )lets?\b/g,
+    "allow",
+  ],
 ];
 
 /** Rewrites idioms and elliptical pairs ("single or double bundle") in vocabulary terms. */

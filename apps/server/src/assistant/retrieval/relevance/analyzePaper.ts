@@ -22,6 +22,8 @@ export interface Sentence {
   /** With the paper's abbreviations expanded. */
   stems: string[];
   role: SectionRole;
+  /** The thread's last answer quoted it. */
+  isRepeated?: boolean;
 }
 
 export interface AnalyzedPaper {
@@ -68,4 +70,12 @@ export function analyzePaper(paper: PaperDetail): AnalyzedPaper {
     glossary,
     isProtocol: paper.studyType === "protocol" || outline.kind === "protocol",
   };
+}
+
+export function markRepeatedSentences(paper: AnalyzedPaper, passages: string[]): AnalyzedPaper {
+  const sentences = paper.sentences.map((sentence) => ({
+    ...sentence,
+    isRepeated: passages.includes(sentence.text),
+  }));
+  return { ...paper, sentences };
 }

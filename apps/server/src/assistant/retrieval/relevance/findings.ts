@@ -2,10 +2,18 @@ import { countUnexplained } from "../../../summary/abbreviations";
 import type { Cue } from "../../../summary/cue";
 import * as cues from "../../../summary/cues";
 import { trimOpening } from "../../../summary/trimSentence";
+import { filterByRole, listSites, type Phrase } from "../question/phrase";
 import type { AnalyzedPaper, Sentence } from "./analyzePaper";
+import { listOtherSites, mentionsConcept, mentionsPhraseWithoutSite } from "./mentions";
 
+const MIN_FINDING_SCORE = -2.5;
+const MENTION_WEIGHT = 2;
+const MAX_ABBREVIATION_PENALTY = 2.5;
 const MAX_SENTENCE_LENGTH = 520;
 const PREFERRED_SENTENCE_LENGTH = 260;
+
+export const COMPARISON =
+  /\b(?:than|vs|versus|compar\w+|between|favou?r\w*|superior\w*|(?:non-?)?inferior\w*|equal\w*|equivalent|differ\w*|similar|higher|lower|greater|fewer|better|worse|less)\b/i;
 
 const DISQUALIFYING_CUES: Cue[] = [
   cues.UNNAMED_GROUP,
@@ -33,7 +41,7 @@ const LACKS_FINDING: Cue = {
 };
 
 const CUE_WEIGHTS: [Cue, number][] = [
-  [cues.HAS_MAGNITUDE, 1.5],
+  [cues.HAS_MAGNITUDE, 2],
   [cues.HAS_CONTRAST, 1],
   [LACKS_FINDING, -1.5],
   [cues.SIDE_FINDING, -1.5],
@@ -65,5 +73,41 @@ export function scoreFinding({ text }: Sentence, { glossary }: AnalyzedPaper): n
     0,
   );
   const lengthPenalty = Math.max(0, text.length - PREFERRED_SENTENCE_LENGTH) / 100;
-  return cueScore - lengthPenalty - 2 * countUnexplained(text, glossary);
+  return (
+    cueScore -
+    lengthPenalty -
+    Math.min(2 * countUnexplained(text, glossary), MAX_ABBREVIATION_PENALTY)
+  );
+}
+
+export function countMentions({ stems }: Sentence, phrases: Phrase[]): number {
+  return phrases.filter((phrase) => mentionsPhraseWithoutSite(stems, phrase)).length;
+}
+
+export function scoreMentions(sentence: Sentence, phrases: Phrase[]): number {
+  return MENTION_WEIGHT * countMentions(sentence, phrases);
+}
+
+/** In a paper on "patellar and Achilles tendinopathy", a sentence may be about the other one alone. */
+function isAboutOtherSite(
+  { stems }: Sentence,
+  { titleStems }: AnalyzedPaper,
+  setting: Phrase,
+): boolean {
+  return (
+    listSites(setting).some((site) => !mentionsConcept(stems, site)) &&
+    listOtherSites(titleStems, setting).some((site) => mentionsConcept(stems, site))
+  );
+}
+
+/** The sentences that an answer on the settings in `phrases` could quote. */
+export function listFindings(paper: AnalyzedPaper, phrases: Phrase[]): Sentence[] {
+  const settings = filterByRole(phrases, "setting");
+  return paper.sentences.filter(
+    (sentence) =>
+      !sentence.isRepeated &&
+      isStandaloneFinding(sentence) &&
+      scoreFinding(sentence, paper) >= MIN_FINDING_SCORE &&
+      !settings.some((setting) => isAboutOtherSite(sentence, paper, setting)),
+  );
 }

@@ -2,22 +2,29 @@ import {
   filterByRole,
   getHeadKind,
   isRiskFactor,
+  isTreatment,
   listSites,
   type Phrase,
+  type Role,
 } from "../question/phrase";
 import type { AnalyzedPaper, Sentence } from "./analyzePaper";
 import {
+  getTitleSubject,
   listConcepts,
   mentionsAsFactor,
   mentionsConcept,
   mentionsContrast,
   mentionsPhrase,
   mentionsPhraseInContext,
+  mentionsPhraseWithoutSite,
 } from "./mentions";
 
 /** How central a phrase is to a paper, by the most prominent part that mentions it. */
 const COVERAGE = { title: 1, aimOrConclusion: 0.5, body: 0.2, none: 0 };
-const MIN_MEAN_COVERAGE = 0.5;
+/** Titles seldom name every outcome, and the quoted sentence has to report it anyway. */
+const ROLE_WEIGHTS: Record<Role, number> = { focus: 1, setting: 1, outcome: 0.6 };
+const MIN_MEAN_COVERAGE = 0.3;
+const OTHER_SUBJECT_PENALTY = 0.3;
 const UNASKED_TOPIC_PENALTY = 0.08;
 const EXCLUSION = /\bexclu[ds]/i;
 
@@ -25,16 +32,16 @@ function isAimOrConclusion({ role }: Sentence): boolean {
   return role === "aim" || role === "conclusion";
 }
 
-function isTitleAboutOtherSite({ titleStems }: AnalyzedPaper, phrase: Phrase): boolean {
+function isTitleAboutOtherSite({ titleStems }: AnalyzedPaper, phrases: Phrase[]): boolean {
   return (
-    listSites(phrase).some((site) => !mentionsConcept(titleStems, site)) &&
+    !phrases.flatMap(listSites).some((site) => mentionsConcept(titleStems, site)) &&
     listConcepts(titleStems).some(({ kind }) => kind === "anatomy")
   );
 }
 
 /** The sentences besides the aim and conclusion in which a mention of `phrase` is not incidental. */
-function listBodySentences(paper: AnalyzedPaper, phrase: Phrase): Sentence[] {
-  if (isTitleAboutOtherSite(paper, phrase)) return [];
+function listBodySentences(paper: AnalyzedPaper, phrase: Phrase, phrases: Phrase[]): Sentence[] {
+  if (listSites(phrase).length > 0 && isTitleAboutOtherSite(paper, phrases)) return [];
   if (phrase.role !== "setting") return paper.sentences.filter(({ role }) => role === "results");
   // Most abstracts count their women and men, without being about either.
   if (getHeadKind(phrase) === "population") return [];
@@ -50,7 +57,7 @@ function attachesSites({ titleStems, sentences }: AnalyzedPaper, phrase: Phrase)
   );
 }
 
-function measureCoverage(paper: AnalyzedPaper, phrase: Phrase): number {
+function measureCoverage(paper: AnalyzedPaper, phrase: Phrase, phrases: Phrase[]): number {
   if (!attachesSites(paper, phrase)) return COVERAGE.none;
   const hasMention = ({ stems }: Pick<Sentence, "stems">): boolean =>
     isRiskFactor(phrase)
@@ -58,7 +65,7 @@ function measureCoverage(paper: AnalyzedPaper, phrase: Phrase): number {
       : mentionsPhraseInContext(stems, phrase, paper.titleStems);
   if (hasMention({ stems: paper.titleStems })) return COVERAGE.title;
   if (paper.sentences.filter(isAimOrConclusion).some(hasMention)) return COVERAGE.aimOrConclusion;
-  return listBodySentences(paper, phrase).some(hasMention) ? COVERAGE.body : COVERAGE.none;
+  return listBodySentences(paper, phrase, phrases).some(hasMention) ? COVERAGE.body : COVERAGE.none;
 }
 
 /** True if `focuses` hold no comparison, or the paper contrasts two of the alternatives. */
@@ -84,17 +91,36 @@ function countUnaskedTopics({ titleStems }: AnalyzedPaper, phrases: Phrase[]): n
     .length;
 }
 
-/**
- * How central the question is to the paper, at most 1. Returns null if the paper lacks a focus or
- * a setting, or mentions the question's phrases only in passing.
- */
-export function matchSubject(paper: AnalyzedPaper, phrases: Phrase[]): number | null {
-  const coverages = phrases.map((phrase) => measureCoverage(paper, phrase));
+/** True for "PRP in ACL reconstruction", if the question is about the reconstruction itself. */
+function studiesOtherTreatment({ titleStems }: AnalyzedPaper, phrases: Phrase[]): boolean {
+  const subjectStems = getTitleSubject(titleStems);
+  return (
+    !phrases.some((phrase) => mentionsPhraseWithoutSite(subjectStems, phrase)) &&
+    listConcepts(subjectStems).some((concept) => isTreatment({ concepts: [concept] }))
+  );
+}
+
+export interface SubjectMatch {
+  /** How central the question is to the paper, at most 1. */
+  coverage: number;
+  /** `coverage`, less a penalty for what else the paper studies. */
+  score: number;
+}
+
+/** Returns null if the paper lacks a focus or a setting, or mentions the phrases only in passing. */
+export function matchSubject(paper: AnalyzedPaper, phrases: Phrase[]): SubjectMatch | null {
+  const coverages = phrases.map((phrase) => measureCoverage(paper, phrase, phrases));
   const lacksSubject = phrases.some(
     ({ role }, index) => role !== "outcome" && coverages[index] === COVERAGE.none,
   );
-  const meanCoverage = coverages.reduce((sum, coverage) => sum + coverage, 0) / phrases.length;
+  const weights = phrases.map(({ role }) => ROLE_WEIGHTS[role]);
+  const meanCoverage =
+    coverages.reduce((sum, coverage, index) => sum + coverage * weights[index]!, 0) /
+    weights.reduce((sum, weight) => sum + weight, 0);
   if (lacksSubject || meanCoverage < MIN_MEAN_COVERAGE) return null;
   if (!contrastsAlternatives(paper, filterByRole(phrases, "focus"))) return null;
-  return meanCoverage - UNASKED_TOPIC_PENALTY * countUnaskedTopics(paper, phrases);
+  const penalty =
+    UNASKED_TOPIC_PENALTY * countUnaskedTopics(paper, phrases) +
+    (studiesOtherTreatment(paper, phrases) ? OTHER_SUBJECT_PENALTY : 0);
+  return { coverage: meanCoverage, score: meanCoverage - penalty };
 }

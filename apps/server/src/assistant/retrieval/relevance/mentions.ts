@@ -152,8 +152,8 @@ export function mentionsAsFactor(stems: string[], { concepts }: Phrase): boolean
   });
 }
 
-/** In "Bracing after ACL repair", bracing is the intervention and the repair only the setting. */
-export function isStudiedIntervention(titleStems: string[], phrase: Phrase): boolean {
+/** In "Bracing after ACL repair", bracing is the subject and the repair only the setting. */
+export function getTitleSubject(titleStems: string[]): string[] {
   const settingIndex = titleStems.findIndex((stem) => SETTING_LINKS.has(stem));
-  return mentionsPhrase(settingIndex < 0 ? titleStems : titleStems.slice(0, settingIndex), phrase);
+  return settingIndex < 0 ? titleStems : titleStems.slice(0, settingIndex);
 }

@@ -1,26 +1,34 @@
 import type { PaperDetail } from "@lamella/contract";
 
+import { HAS_MAGNITUDE } from "../../../summary/cues";
 import type { Evidence } from "../../answerTypes";
 import { isLaboratoryStudy } from "../../composition/introduceStudy";
 import type { Aspect } from "../question/aspects";
 import { filterByRole, type Phrase } from "../question/phrase";
-import { analyzePaper } from "./analyzePaper";
+import type { AnalyzedPaper } from "./analyzePaper";
 import { matchSubject } from "./matchSubject";
+import { mentionsPhraseWithoutSite } from "./mentions";
 import { selectPassages } from "./selectPassages";
 
 interface Match extends Evidence {
   subjectScore: number;
+  passageScore: number;
 }
 
 export const MIN_SOURCES = 2;
 const MAX_SOURCES = 4;
 /** Beyond `MIN_SOURCES`, a paper that scores this far below the best is left out. */
 const MAX_SCORE_GAP = 5;
+/** A passage that omits a focus or outcome counts only in a paper that centers on the question. */
+const MIN_INDIRECT_COVERAGE = 0.55;
 const ASPECT_TITLE_SCORE = 0.3;
 const UNRATED_RANK = 5.5;
 const LABORATORY_RANK = 7;
 /** A title that matches the question fully outweighs this many levels of evidence. */
 const SUBJECT_WEIGHT = 7;
+/** In levels of evidence, like `SUBJECT_WEIGHT`. */
+const DIRECT_PASSAGE_SCORE = 2;
+const EFFECT_SIZE_SCORE = 0.75;
 const NULL_RESULT =
   /\b(?:no (?:\w+ ){0,3}(?:differences?|effects?|benefits?|associations?|advantages?)|(?:did|does|do|was|were|is|are) not|similar|comparable|equivalent)\b/i;
 
@@ -39,18 +47,39 @@ function compareStrength({ paper: a }: Evidence, { paper: b }: Evidence): number
   );
 }
 
-function scoreMatch({ paper, subjectScore }: Match): number {
-  return SUBJECT_WEIGHT * subjectScore - getEvidenceRank(paper);
+function scoreMatch({ paper, subjectScore, passageScore }: Match): number {
+  return SUBJECT_WEIGHT * subjectScore + passageScore - getEvidenceRank(paper);
 }
 
-function matchPaper(paper: PaperDetail, phrases: Phrase[], aspect?: Aspect): Match[] {
-  const analyzed = analyzePaper(paper);
-  const titleScore = analyzed.isProtocol ? null : matchSubject(analyzed, phrases);
-  if (titleScore === null) return [];
+function namesFocusesAndOutcome(
+  { sentences }: AnalyzedPaper,
+  passages: string[],
+  phrases: Phrase[],
+): boolean {
+  const quotedSentences = sentences.filter(({ text }) => passages.includes(text));
+  const isNamed = (phrase: Phrase): boolean =>
+    quotedSentences.some(({ stems }) => mentionsPhraseWithoutSite(stems, phrase));
+  const outcomes = filterByRole(phrases, "outcome");
+  return (
+    filterByRole(phrases, "focus").every(isNamed) &&
+    (outcomes.length === 0 || outcomes.some(isNamed))
+  );
+}
+
+function matchPaper(analyzed: AnalyzedPaper, phrases: Phrase[], aspect?: Aspect): Match[] {
+  const { paper } = analyzed;
+  const subject = analyzed.isProtocol ? null : matchSubject(analyzed, phrases);
+  if (!subject) return [];
   const passages = selectPassages(analyzed, phrases, aspect);
+  const isDirect = namesFocusesAndOutcome(analyzed, passages, phrases);
+  if (passages.length === 0 || (!isDirect && subject.coverage < MIN_INDIRECT_COVERAGE)) return [];
+
+  const hasEffectSize = passages.some((passage) => HAS_MAGNITUDE.test(passage));
+  const passageScore =
+    (isDirect ? DIRECT_PASSAGE_SCORE : 0) + (hasEffectSize ? EFFECT_SIZE_SCORE : 0);
   const subjectScore =
-    titleScore + (aspect?.titlePattern.test(paper.title) ? ASPECT_TITLE_SCORE : 0);
-  return passages.length > 0 ? [{ paper, passages, subjectScore }] : [];
+    subject.score + (aspect?.titlePattern.test(paper.title) ? ASPECT_TITLE_SCORE : 0);
+  return [{ paper, passages, subjectScore, passageScore }];
 }
 
 /** Several reports of one trial would look like independent confirmations. */
@@ -77,7 +106,7 @@ function findDissent(selected: Match[], matches: Match[]): Match[] {
 
 /** The relevant papers among `candidates` with their passages, strongest evidence first. */
 export function rankEvidence(
-  candidates: PaperDetail[],
+  candidates: AnalyzedPaper[],
   phrases: Phrase[],
   aspect?: Aspect,
 ): Evidence[] {

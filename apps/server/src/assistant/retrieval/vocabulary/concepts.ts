@@ -22,6 +22,9 @@ const TABLES = {
 
 export type ConceptKind = keyof typeof TABLES | "unknown";
 
+/** A modifier narrows a term: "a snapped Achilles". An aside does not: "is PRP worth the hassle". */
+export type OptionalUse = "modifier" | "aside";
+
 export interface Concept {
   name: string;
   kind: ConceptKind;
@@ -30,6 +33,8 @@ export interface Concept {
   /** The stems of each of `terms`. */
   patterns: string[][];
   excludedPatterns: string[][];
+  /** Set for an unknown word that an answer may leave out. */
+  optionalUse?: OptionalUse;
 }
 
 interface Entry {
@@ -135,13 +140,14 @@ export function matchTerm(
   return null;
 }
 
-/** A word outside the vocabulary. Papers must still mention it, but it is never sent to PubMed. */
-export function createUnknownConcept(word: string): Concept {
+/** A word outside the vocabulary. It is never sent to PubMed. */
+export function createUnknownConcept(word: string, optionalUse?: OptionalUse): Concept {
   return {
     name: word,
     kind: "unknown",
     terms: [word],
     patterns: [toStems(word)],
     excludedPatterns: [],
+    optionalUse,
   };
 }

@@ -9,7 +9,7 @@ const MAX_ABBREVIATION_LENGTH = 3;
 
 /** Words whose Porter2 stem is that of an unrelated word: "lateral" would match "later". */
 const UNSTEMMED_WORDS = new Set(
-  "accelerated ases delayed eras lateral ligamentization operative positive stabilization tendonitis topical".split(
+  "accelerated ases cupping delayed eras lateral ligamentization operative positive stabilization tendonitis topical".split(
     " ",
   ),
 );
