@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 
 import { z } from "zod";
 
-import { buildPrivateKeySchema, checkStoreCredentials } from "./billing/billingSettings";
+import { buildPrivateKeySchema } from "./billing/privateKeySchema";
 
 export const DEFAULT_APP_ID = "app.lamella";
 
@@ -67,6 +67,21 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 type Environment = Record<string, string | undefined>;
 
+/** A service is configured by all of its credentials or by none. */
+const CREDENTIAL_GROUPS: (keyof Settings)[][] = [
+  ["APP_STORE_ISSUER_ID", "APP_STORE_KEY_ID", "APP_STORE_PRIVATE_KEY"],
+  ["GOOGLE_PLAY_CLIENT_EMAIL", "GOOGLE_PLAY_PRIVATE_KEY"],
+  ["ORCID_CLIENT_ID", "ORCID_CLIENT_SECRET"],
+];
+
+function checkCredentialGroups(settings: Settings, context: z.RefinementCtx): void {
+  for (const names of CREDENTIAL_GROUPS) {
+    const missingNames = names.filter((name) => settings[name] === undefined);
+    if (missingNames.length === names.length) continue;
+    for (const name of missingNames) context.addIssue({ code: "custom", path: [name] });
+  }
+}
+
 function readEnvironment<Shape>(schema: z.ZodType<Shape>, env: Environment): Shape {
   // A line such as `PORT=` in a .env file means "not set".
   const given = Object.fromEntries(
@@ -82,7 +97,7 @@ function readEnvironment<Shape>(schema: z.ZodType<Shape>, env: Environment): Sha
 }
 
 export function readSettings(env: Environment): Settings {
-  return readEnvironment(settingsSchema.superRefine(checkStoreCredentials), env);
+  return readEnvironment(settingsSchema.superRefine(checkCredentialGroups), env);
 }
 
 /** For commands that need nothing but the database. */

@@ -39,8 +39,8 @@ export type RootStackParamList = {
   Publications: undefined;
   Snapshot: undefined;
   Network: undefined;
-  /** Without `orcid`, it matches by `name`. `pmid` is the paper that the name is from. */
-  Researcher: { orcid?: string; name?: string; pmid?: string };
+  /** Without `orcid`, it matches by `name`. */
+  Researcher: { orcid?: string; name?: string };
   Conferences: undefined;
   Digest: undefined;
   Settings: undefined;

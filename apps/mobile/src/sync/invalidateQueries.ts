@@ -14,6 +14,10 @@ export function invalidateDerivedQueries(
     void queryClient.invalidateQueries({ queryKey: queryKeys.shares });
   }
 
+  if (changes.some(({ kind }) => kind === "digestSchedule")) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.digest });
+  }
+
   const feedChanges = changes.filter(({ kind }) => kind === "hidden" || kind === "favoriteJournal");
   if (feedChanges.length === 0) return;
 

@@ -2,7 +2,7 @@ import type { User } from "@lamella/contract";
 import { eq } from "drizzle-orm";
 
 import { signInCodes, users } from "../db/schema/accounts";
-import { removeJobs } from "../jobs/removeJobs";
+import { removeJobs } from "../jobs/queue";
 import { deleteUntrackedSearches } from "../jobs/sweep";
 import { deleteRateCounters } from "../limits/rateLimit";
 import type { Services } from "../services";

@@ -25,6 +25,7 @@ function addHistory(
     userId,
     previousQuestions: questions.map((message) => message.text),
     previousCitations: answers.at(-1)?.citations ?? [],
+    previousPassages: answers.at(-1)?.sources.flatMap(({ passages }) => passages),
   };
 }
 

@@ -6,6 +6,8 @@ export interface Question {
   previousQuestions: string[];
   /** The PMIDs that the thread's last answer cited, in citation order. */
   previousCitations: string[];
+  /** The passages that the thread's last answer quoted. */
+  previousPassages?: string[];
   contextPmid: string | null;
   /** The user whose PubMed rate limit the search counts against. Omitted by command-line callers. */
   userId?: string;
@@ -27,6 +29,8 @@ export interface Retrieval {
   evidence: Evidence[];
   /** At least two papers are relevant. */
   isSufficient: boolean;
+  /** The terms of the question that `evidence` does not cover. */
+  omittedTerms?: string[];
   /** The question is about one paper, and `evidence` holds only that paper. */
   isSinglePaper?: boolean;
   declineReason?: DeclineReason;

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 
 import type { Queryable } from "../db/database";
 
@@ -19,6 +19,11 @@ export interface Jobs {
 /** Lower runs first. */
 export const PRIORITY = { someoneWaits: -10, schedule: -5, routine: 0 };
 
+/** The key of job `name` for a row named `payload`. */
+function buildJobKey(name: keyof Jobs): SQL {
+  return sql`${name}::text || payload::text`;
+}
+
 /** Queues one job a payload, inside the caller's transaction. The same job never waits twice. */
 export async function queueJobs<Name extends keyof Jobs>(
   db: Queryable,
@@ -28,6 +33,17 @@ export async function queueJobs<Name extends keyof Jobs>(
 ): Promise<void> {
   await db.execute(sql`
     select count(graphile_worker.add_job(
-      ${name}, payload, job_key => ${name}::text || payload::text, priority => ${priority}))
+      ${name}, payload, job_key => ${buildJobKey(name)}, priority => ${priority}))
+    from json_array_elements(${JSON.stringify(payloads)}) payload`);
+}
+
+/** A job that is already running finishes and is not retried. */
+export async function removeJobs<Name extends keyof Jobs>(
+  db: Queryable,
+  name: Name,
+  payloads: Jobs[Name][],
+): Promise<void> {
+  await db.execute(sql`
+    select count(graphile_worker.remove_job(${buildJobKey(name)}))
     from json_array_elements(${JSON.stringify(payloads)}) payload`);
 }

@@ -11,7 +11,7 @@ import { processedEdits } from "../db/schema/sync";
 import { searches, topics } from "../db/schema/topics";
 import type { Services } from "../services";
 import { shiftMoment } from "../time";
-import { removeJobs } from "./removeJobs";
+import { removeJobs } from "./queue";
 
 /** An edit that is replayed even later still loses to every newer edit, by its timestamp. */
 const PROCESSED_EDIT_RETENTION_MS = 180 * DAY_MS;

@@ -1,5 +1,4 @@
-import type { AnswerPart, DeclineReason } from "../answerTypes";
-import type { RelaxedRetrieval } from "../retrieval/retrieveEvidence";
+import type { AnswerPart, DeclineReason, Retrieval } from "../answerTypes";
 import { formatExcerpt, formatFinding } from "./formatFinding";
 
 const DECLINE_MESSAGES: Record<DeclineReason, string> = {
@@ -30,7 +29,7 @@ export function composeAnswer({
   isSinglePaper,
   declineReason,
   omittedTerms = [],
-}: RelaxedRetrieval): AnswerPart[] {
+}: Retrieval): AnswerPart[] {
   if (isSufficient || isSinglePaper) {
     const formatEvidence = isSinglePaper ? formatExcerpt : formatFinding;
     const findings = evidence.map((citation) => ({

@@ -24,16 +24,6 @@ import { selectCandidates, selectPapers } from "./selectCandidates";
 const MAX_CONCEPTS = 16;
 const MAX_PREVIOUS_QUESTIONS = 20;
 
-export interface ThreadQuestion extends Question {
-  /** The passages that the thread's last answer quoted. */
-  previousPassages?: string[];
-}
-
-export interface RelaxedRetrieval extends Retrieval {
-  /** The terms of the question that `evidence` does not cover. */
-  omittedTerms?: string[];
-}
-
 function decline(declineReason: DeclineReason): Retrieval {
   return { evidence: [], isSufficient: false, declineReason };
 }
@@ -47,7 +37,7 @@ function selectEvidence(
   candidates: AnalyzedPaper[],
   phrases: Phrase[],
   aspect?: Aspect,
-): RelaxedRetrieval {
+): Retrieval {
   for (const relaxation of listRelaxations(phrases)) {
     const evidence = rankEvidence(candidates, relaxation.phrases, aspect);
     const omittedTerms = relaxation.omittedConcepts.map(({ name }) => name);
@@ -102,10 +92,7 @@ async function retrieveForPaper(
 }
 
 /** Finds the papers and sentences that answer `question`. See docs/assistant.md. */
-export async function retrieveEvidence(
-  services: Services,
-  question: ThreadQuestion,
-): Promise<RelaxedRetrieval> {
+export async function retrieveEvidence(services: Services, question: Question): Promise<Retrieval> {
   const reference = findPaperReference(question);
   if (reference) {
     const [stored] = await selectPapers(services.db, [reference.pmid]);
