@@ -65,6 +65,27 @@ test("papers under a name ignore case, accents and hyphens", async () => {
   expect(await listPmids(user, "/authors/papers?name=JOSE+garcia+ruiz")).toEqual([1]);
 });
 
+test.each([
+  ["Marcus T. Delacroix", [4, 2, 1]],
+  ["Marcus J R Delacroix", [4, 3, 1]],
+  ["Marcus Delacroix", [4, 3, 2, 1]],
+])("papers under %s exclude only conflicting middle initials", async (name, expectedPmids) => {
+  const buildAuthors = (...foreNames) =>
+    foreNames.map((foreName) => ({ foreName, lastName: "Delacroix" }));
+  const { user, services } = await startNetworkServer({
+    papers: [
+      { pmid: 1, authors: buildAuthors("Marcus") },
+      { pmid: 2, authors: buildAuthors("Marcus T") },
+      { pmid: 3, authors: buildAuthors("Marcus J R") },
+      { pmid: 4, authors: buildAuthors("Marcus", "Marcus T") },
+    ],
+  });
+  await fetchPapers(services, ["1", "2", "3", "4"], "background");
+  expect(await listPmids(user, `/authors/papers?name=${encodeURIComponent(name)}`)).toEqual(
+    expectedPmids,
+  );
+});
+
 test("papers under a name are paginated, newest first", async () => {
   const pmids = Array.from({ length: 22 }, (_, index) => String(index + 1));
   const { user, services } = await startNetworkServer({

@@ -55,13 +55,16 @@ export function listPapersByOrcid(
   return listLinkedPapers(db, links, offset);
 }
 
+/** Middle initials must be equal only if both `name` and the author have them. */
 export function listPapersByName(
   db: Database,
   name: string,
   offset: number,
 ): Promise<AuthorPaperPage> {
   const links = sql`
-    select pmid, week_start from author_papers where name_key = author_name_key(${name})`;
+    select distinct pmid, week_start from author_papers
+    where base_name_key = strip_middle_initials(author_name_key(${name}))
+      and (name_key = base_name_key or author_name_key(${name}) in (name_key, base_name_key))`;
   return listLinkedPapers(db, links, offset);
 }
 

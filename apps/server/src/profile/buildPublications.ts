@@ -9,6 +9,7 @@ import type { CallPriority } from "../outside/callSlots";
 import type { Services } from "../services";
 import { loadTaxonomy } from "../taxonomy/taxonomyStore";
 import { isFirstAuthor } from "./firstAuthorship";
+import { getPublicationKind } from "./getPublicationKind";
 import { type KnownJournal, unifyJournalNames } from "./journalNames";
 
 export type PublicationRow = Omit<Publication, "isStored">;
@@ -62,6 +63,7 @@ export async function buildPublications(
     const contributor = firstContributors.get(putCode);
     return {
       putCode,
+      kind: getPublicationKind(work),
       title,
       journal: paper?.journal.name ?? (journal && journalNames.get(journal)) ?? null,
       year: year ?? (paper ? Number(paper.pubDate.slice(0, 4)) : null),

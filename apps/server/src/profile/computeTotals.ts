@@ -28,12 +28,13 @@ function listTopJournals(publications: Publication[]): PublicationTotals["topJou
 }
 
 export function computeTotals(publications: Publication[]): PublicationTotals {
-  const countsByYear = countByYear(publications);
+  const papers = publications.filter(({ kind }) => kind === "paper");
+  const countsByYear = countByYear(papers);
   return {
-    paperCount: publications.length,
-    firstAuthorCount: publications.filter(({ firstAuthor }) => firstAuthor).length,
+    paperCount: papers.length,
+    firstAuthorCount: papers.filter(({ firstAuthor }) => firstAuthor).length,
     yearsActive: countsByYear.length,
-    topJournals: listTopJournals(publications),
+    topJournals: listTopJournals(papers),
     countsByYear,
   };
 }

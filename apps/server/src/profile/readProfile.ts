@@ -23,7 +23,7 @@ export async function readProfile(db: Database, userId: string): Promise<Profile
           select coalesce(json_agg(json_build_object(
             'putCode', w.put_code, 'title', w.title, 'journal', w.journal, 'year', w.year,
             'doi', w.doi, 'pmid', w.pmid::text, 'firstAuthor', w.first_author,
-            'isStored', p.pmid is not null
+            'kind', w.kind, 'isStored', p.pmid is not null
           ) order by w.year desc nulls last, p.pub_date desc nulls last, w.title, w.put_code), '[]')
           from publications w left join papers p on p.pmid = w.pmid
           where w.user_id = u.id

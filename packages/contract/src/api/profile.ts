@@ -3,8 +3,21 @@ import { z } from "zod";
 import { momentSchema } from "../fields";
 import { defineRoute } from "../route";
 
+export const PUBLICATION_KINDS = [
+  "paper",
+  "preprint",
+  "abstract",
+  "chapter",
+  "book",
+  "dataSet",
+  "other",
+] as const;
+export type PublicationKind = (typeof PUBLICATION_KINDS)[number];
+
 export const publicationSchema = z.object({
   putCode: z.string(),
+  /** Only "paper" counts in the totals. */
+  kind: z.enum(PUBLICATION_KINDS),
   title: z.string(),
   journal: z.string().nullable(),
   year: z.number().nullable(),

@@ -14,7 +14,7 @@ export function ProfileLinks(): ReactElement {
   const { t } = useTranslation(["you", "topics", "navigation"]);
   const navigation = useNavigation();
   const allowance = useTopicAllowance();
-  const paperCount = useProfile().data?.totals.paperCount;
+  const publicationCount = useProfile().data?.publications.length;
   const followCount = useFollows().data?.length;
   const daysLeft = useDaysToNextDeadline();
   return (
@@ -22,7 +22,7 @@ export function ProfileLinks(): ReactElement {
       <ListRow
         icon="document-text-outline"
         label={t("navigation:Publications")}
-        value={paperCount ? formatCount(paperCount) : undefined}
+        value={publicationCount ? formatCount(publicationCount) : undefined}
         onPress={() => navigation.navigate("Publications")}
       />
       <ListRow

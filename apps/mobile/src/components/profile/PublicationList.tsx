@@ -27,8 +27,8 @@ export function PublicationList({ publications }: { publications: Publication[] 
     [publications, deferredQuery],
   );
 
-  function formatPaperCount(count: number): string {
-    return t("paperCount", { count, formattedCount: formatCount(count) });
+  function formatWorkCount(count: number): string {
+    return t("workCount", { count, formattedCount: formatCount(count) });
   }
 
   function renderItem({ item }: { item: PublicationItem }): ReactElement {
@@ -37,7 +37,7 @@ export function PublicationList({ publications }: { publications: Publication[] 
       <View style={styles.year}>
         <SectionLabel
           label={item.year?.toString() ?? t("publications.undated")}
-          detail={formatPaperCount(item.count)}
+          detail={formatWorkCount(item.count)}
         />
       </View>
     );
@@ -48,7 +48,7 @@ export function PublicationList({ publications }: { publications: Publication[] 
       <View style={styles.header}>
         <LargeTitle
           title={t("publications.title")}
-          meta={t("publications.meta", { papers: formatPaperCount(publications.length) })}
+          meta={t("publications.meta", { works: formatWorkCount(publications.length) })}
         />
         <SearchField value={query} onChangeText={setQuery} placeholder={t("publications.search")} />
       </View>

@@ -15,13 +15,14 @@ export function PublicationRow({ publication }: { publication: Publication }): R
   const styles = useStyles();
   const navigation = useNavigation();
   const openLink = useOpenLink();
-  const { title, journal, firstAuthor, isStored, pmid } = publication;
+  const { kind, title, journal, firstAuthor, isStored, pmid } = publication;
   const externalUrl = getExternalUrl(publication);
 
   const description = (
     <View style={styles.description}>
       <Text variant="bodyStrong">{title}</Text>
       <View style={styles.metadata}>
+        {kind !== "paper" && <Chip label={t(`publications.kinds.${kind}`)} />}
         {firstAuthor && <Chip tone="accent" label={t("publications.firstAuthor")} />}
         {journal !== null && (
           <Text variant="meta" tone="quiet" style={styles.journal}>

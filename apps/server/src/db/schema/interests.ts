@@ -1,4 +1,5 @@
 import { RESEARCHER_SYNC_STATUSES } from "@lamella/contract";
+import { sql } from "drizzle-orm";
 import { boolean, date, index, pgTable, primaryKey, text, timestamp } from "drizzle-orm/pg-core";
 
 import { ownedByUser } from "./accounts";
@@ -76,9 +77,15 @@ export const researcherPapers = pgTable(
 /** Indexes papers by author name, for authors without an iD. Feeds never read it. */
 export const authorPapers = pgTable(
   "author_papers",
-  { nameKey: text().notNull(), ...paperReference },
+  {
+    nameKey: text().notNull(),
+    baseNameKey: text()
+      .notNull()
+      .generatedAlwaysAs(sql`strip_middle_initials(name_key)`),
+    ...paperReference,
+  },
   (table) => [
     primaryKey({ columns: [table.pmid, table.nameKey] }),
-    index().on(table.nameKey, table.weekStart, table.pmid),
+    index().on(table.baseNameKey, table.weekStart, table.pmid),
   ],
 );

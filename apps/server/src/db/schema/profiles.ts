@@ -1,4 +1,4 @@
-import { ORCID_FAULTS } from "@lamella/contract";
+import { ORCID_FAULTS, PUBLICATION_KINDS } from "@lamella/contract";
 import {
   boolean,
   index,
@@ -30,6 +30,7 @@ export const publications = pgTable(
   {
     ...ownedByUser,
     putCode: text().notNull(),
+    kind: text({ enum: PUBLICATION_KINDS }).notNull().default("paper"),
     title: text().notNull(),
     journal: text(),
     year: smallint(),
