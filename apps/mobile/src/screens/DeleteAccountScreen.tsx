@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeError } from "@/api/describeError";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { DeletedDataList } from "@/components/deletion/DeletedDataList";
 import { SubscriptionWarning } from "@/components/deletion/SubscriptionWarning";
 import { Button } from "@/components/primitives";
@@ -37,13 +38,13 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Screen>
       <Header {...back} />
+      <OfflineBanner message={t("offline")} />
       <ScrollBody>
         <LargeTitle title={t("title")} subtitle={t("subtitle")} meta={user?.email} />
         <SubscriptionWarning />
         <SectionLabel label={t("data.heading")} />
         <DeletedDataList />
       </ScrollBody>
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t("offline")} />}
       {isOnline && deleteAccount.error && (
         <Banner
           tone="error"

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { describeError } from "@/api/describeError";
 import { RolePicker } from "@/components/account/RolePicker";
 import { SubspecialtyPicker } from "@/components/account/SubspecialtyPicker";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { Button } from "@/components/primitives";
 import {
   ActionBar,
@@ -38,6 +39,7 @@ export function InterestsScreen(): ReactElement {
   return (
     <Screen>
       <Header {...back} />
+      <OfflineBanner message={t("interests.offline")} />
       <FormProvider {...form}>
         <ScrollBody>
           <LargeTitle title={t("interests.title")} />

@@ -1,21 +1,18 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
+import { SearchHeading } from "@/components/list/SearchHeading";
 import { CoauthorList } from "@/components/network/CoauthorList";
 import { FollowingList } from "@/components/network/FollowingList";
-import { NetworkOfflineBanner } from "@/components/network/NetworkOfflineBanner";
 import { NewWorkList } from "@/components/network/NewWorkList";
 import { ResearcherSearchResults } from "@/components/network/ResearcherSearchResults";
 import { type NetworkSection, SectionTabs } from "@/components/network/SectionTabs";
-import { Header, LargeTitle, Screen } from "@/components/shared";
-import { SearchField } from "@/components/shared/SearchField";
+import { Header, Screen } from "@/components/shared";
 import { useBack } from "@/navigation/useBack";
-import { themedStyles } from "@/theme";
 
 export function NetworkScreen(): ReactElement {
   const { t } = useTranslation("network");
-  const styles = useStyles();
   const back = useBack();
   const [text, setText] = useState("");
   const [selectedSection, selectSection] = useState<NetworkSection>("following");
@@ -31,25 +28,16 @@ export function NetworkScreen(): ReactElement {
   return (
     <Screen>
       <Header {...back} />
-      <NetworkOfflineBanner />
-      <View style={styles.controls}>
-        <View style={styles.heading}>
-          <LargeTitle title={t("title")} />
-          <SearchField value={text} onChangeText={setText} placeholder={t("search.placeholder")} />
-        </View>
+      <OfflineBanner message={t("offline")} />
+      <SearchHeading
+        title={t("title")}
+        placeholder={t("search.placeholder")}
+        value={text}
+        onChangeText={setText}
+      >
         {searchText === "" && <SectionTabs selected={selectedSection} onSelect={selectSection} />}
-      </View>
+      </SearchHeading>
       {renderList()}
     </Screen>
   );
 }
-
-const useStyles = themedStyles(({ colors, size, space }) => ({
-  controls: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
-  heading: {
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-  },
-}));

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeError } from "@/api/describeError";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { PasskeyGroup } from "@/components/passkeys/PasskeyGroup";
 import { Button } from "@/components/primitives";
 import {
@@ -10,9 +11,9 @@ import {
   Header,
   InlineError,
   LargeTitle,
+  PendingList,
   Screen,
   ScrollBody,
-  SkeletonRows,
 } from "@/components/shared";
 import { describePasskeyError } from "@/features/passkeys/describePasskeyError";
 import { useAddPasskey, usePasskeys } from "@/features/passkeys/usePasskeys";
@@ -22,16 +23,18 @@ import { useBack } from "@/navigation/useBack";
 export function PasskeysScreen(): ReactElement {
   const { t } = useTranslation("passkeys");
   const back = useBack();
-  const { data, error, isPending, refetch } = usePasskeys();
+  const passkeysQuery = usePasskeys();
+  const { data, error, isPending, refetch } = passkeysQuery;
   const addPasskey = useAddPasskey();
   const unavailableReason = useUnavailableReason();
 
   return (
     <Screen>
       <Header {...back} />
+      <OfflineBanner message={t("unavailable.offline")} />
       <ScrollBody>
         <LargeTitle title={t("title")} subtitle={t("subtitle")} />
-        {unavailableReason && (
+        {unavailableReason && unavailableReason !== "offline" && (
           <Banner
             inset
             icon="information-circle-outline"
@@ -41,7 +44,7 @@ export function PasskeysScreen(): ReactElement {
         {error && unavailableReason !== "offline" && (
           <InlineError message={describeError(error)} onRetry={() => void refetch()} />
         )}
-        {isPending && <SkeletonRows count={2} />}
+        {isPending && <PendingList query={passkeysQuery} />}
         {data && <PasskeyGroup passkeys={data.items} />}
       </ScrollBody>
       {addPasskey.error && (

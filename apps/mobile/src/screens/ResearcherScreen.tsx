@@ -2,7 +2,7 @@ import { orcidSchema } from "@lamella/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NetworkOfflineBanner } from "@/components/network/NetworkOfflineBanner";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { ResearcherByName } from "@/components/network/ResearcherByName";
 import { ResearcherByOrcid } from "@/components/network/ResearcherByOrcid";
 import { Button } from "@/components/primitives";
@@ -33,7 +33,7 @@ export function ResearcherScreen({
   return (
     <Screen>
       <Header {...back} />
-      <NetworkOfflineBanner />
+      <OfflineBanner message={t("offline")} />
       {renderContent()}
     </Screen>
   );

@@ -3,33 +3,24 @@ import { useTranslation } from "react-i18next";
 
 import { AppearanceRow } from "@/components/account/AppearanceRow";
 import { SignOutRow } from "@/components/account/SignOutRow";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { AppVersion } from "@/components/settings/AppVersion";
 import { DigestSettings } from "@/components/settings/DigestSettings";
 import { NotificationSettings } from "@/components/settings/NotificationSettings";
 import { SettingsSection } from "@/components/settings/SettingsSection";
-import {
-  Banner,
-  Header,
-  LargeTitle,
-  ListGroup,
-  ListRow,
-  Screen,
-  ScrollBody,
-} from "@/components/shared";
+import { Header, LargeTitle, ListGroup, ListRow, Screen, ScrollBody } from "@/components/shared";
 import { useMe } from "@/features/account/useMe";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import type { RootScreenProps } from "@/navigation/types";
 import { useBack } from "@/navigation/useBack";
 
 export function SettingsScreen({ navigation }: RootScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation("settings");
   const back = useBack();
-  const isOnline = useIsOnline();
   const user = useMe().data;
   return (
     <Screen>
       <Header {...back} />
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t("offline")} />}
+      <OfflineBanner message={t("offline")} />
       <ScrollBody>
         <LargeTitle title={t("title")} />
         <DigestSettings />

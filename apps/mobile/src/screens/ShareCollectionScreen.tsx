@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import {
-  Banner,
   EmptyState,
   Header,
   LargeTitle,
@@ -54,7 +54,7 @@ export function ShareCollectionScreen({ route }: RootScreenProps<"ShareCollectio
   return (
     <Screen>
       <Header {...back} />
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t("offline")} />}
+      <OfflineBanner message={t("offline")} />
       {renderContent()}
     </Screen>
   );

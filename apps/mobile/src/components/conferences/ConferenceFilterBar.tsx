@@ -1,6 +1,7 @@
 import type { Conference } from "@lamella/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { FilterPill } from "@/components/feed/FilterPill";
 import { type Option, Pill, PillRow } from "@/components/shared";
@@ -8,9 +9,9 @@ import { useSubspecialties } from "@/features/account/useSubspecialties";
 import {
   type ConferenceFilters,
   listUpcomingMonths,
-  NO_FILTERS,
 } from "@/features/conferences/conferenceFilters";
 import { useToday } from "@/features/conferences/useToday";
+import { themedStyles } from "@/theme";
 import { formatDate } from "@/utils/dates";
 
 interface ConferenceFilterBarProps {
@@ -25,9 +26,10 @@ export function ConferenceFilterBar({
   onChange,
 }: ConferenceFilterBarProps): ReactElement {
   const { t } = useTranslation("conferences");
+  const styles = useStyles();
   const today = useToday();
   const subspecialties = useSubspecialties().data ?? [];
-  const { subspecialtyIds, months, isStarredOnly, searchText } = filters;
+  const { subspecialtyIds, months, isStarredOnly } = filters;
   const subspecialtyOptions = subspecialties.map(({ id, name }) => ({ value: id, label: name }));
   const monthOptions = listUpcomingMonths(conferences, today).map((month) => ({
     value: month,
@@ -42,35 +44,35 @@ export function ConferenceFilterBar({
   }
 
   return (
-    <PillRow>
-      <Pill
-        role="checkbox"
-        label={t("filters.all")}
-        selected={subspecialtyIds.length === 0 && months.length === 0 && !isStarredOnly}
-        onPress={() => onChange({ ...NO_FILTERS, searchText })}
-      />
-      <FilterPill
-        label={describeSelection(subspecialtyOptions, subspecialtyIds) ?? t("filters.subspecialty")}
-        title={t("filters.subspecialty")}
-        options={subspecialtyOptions}
-        selected={subspecialtyIds}
-        onChange={(selected) => onChange({ ...filters, subspecialtyIds: selected })}
-        total={undefined}
-      />
-      <FilterPill
-        label={describeSelection(monthOptions, months) ?? t("filters.month")}
-        title={t("filters.monthTitle")}
-        options={monthOptions}
-        selected={months}
-        onChange={(selected) => onChange({ ...filters, months: selected })}
-        total={undefined}
-      />
-      <Pill
-        role="checkbox"
-        label={t("filters.starred")}
-        selected={isStarredOnly}
-        onPress={() => onChange({ ...filters, isStarredOnly: !isStarredOnly })}
-      />
-    </PillRow>
+    <View style={styles.bar}>
+      <PillRow>
+        <FilterPill
+          label={
+            describeSelection(subspecialtyOptions, subspecialtyIds) ?? t("filters.subspecialty")
+          }
+          title={t("filters.subspecialty")}
+          options={subspecialtyOptions}
+          selected={subspecialtyIds}
+          onChange={(selected) => onChange({ ...filters, subspecialtyIds: selected })}
+          total={undefined}
+        />
+        <FilterPill
+          label={describeSelection(monthOptions, months) ?? t("filters.month")}
+          title={t("filters.monthTitle")}
+          options={monthOptions}
+          selected={months}
+          onChange={(selected) => onChange({ ...filters, months: selected })}
+          total={undefined}
+        />
+        <Pill
+          role="checkbox"
+          label={t("filters.starred")}
+          selected={isStarredOnly}
+          onPress={() => onChange({ ...filters, isStarredOnly: !isStarredOnly })}
+        />
+      </PillRow>
+    </View>
   );
 }
+
+const useStyles = themedStyles(({ space }) => ({ bar: { paddingVertical: space.xs } }));

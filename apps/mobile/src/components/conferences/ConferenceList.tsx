@@ -1,13 +1,14 @@
 import type { Conference } from "@lamella/contract";
-import { type ReactElement, useState } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ListSectionLabel } from "@/components/list/ListSectionLabel";
 import { Text } from "@/components/primitives";
-import { PullToRefresh, SectionLabel, VirtualList } from "@/components/shared";
+import { PullToRefresh, VirtualList } from "@/components/shared";
 import { type ConferenceSection, groupByDeadline } from "@/features/conferences/deadlines";
 import { useToday } from "@/features/conferences/useToday";
+import { usePull } from "@/features/matrix/usePull";
 import { themedStyles } from "@/theme";
 
 import { ConferenceRow } from "./ConferenceRow";
@@ -22,23 +23,19 @@ export function ConferenceList({ conferences, onRefresh }: ConferenceListProps):
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const today = useToday();
-  const [isRefreshing, setRefreshing] = useState(false);
+  const refreshProps = usePull(onRefresh);
   const items = groupByDeadline(conferences, today).flatMap((section) => [
     section,
     ...section.conferences,
   ]);
 
-  function refreshList(): void {
-    setRefreshing(true);
-    void onRefresh().finally(() => setRefreshing(false));
-  }
-
   function renderItem({ item }: { item: ConferenceSection | Conference }): ReactElement {
     if ("id" in item) return <ConferenceRow conference={item} />;
     return (
-      <View style={styles.section}>
-        <SectionLabel label={t(`sections.${item.kind}`)} detail={String(item.conferences.length)} />
-      </View>
+      <ListSectionLabel
+        label={t(`sections.${item.kind}`)}
+        detail={String(item.conferences.length)}
+      />
     );
   }
 
@@ -51,7 +48,7 @@ export function ConferenceList({ conferences, onRefresh }: ConferenceListProps):
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshList} />}
+      refreshControl={<PullToRefresh {...refreshProps} />}
       contentContainerStyle={{ paddingBottom: bottom }}
       ListFooterComponent={
         <Text variant="meta" tone="quiet" centered style={styles.footer}>
@@ -63,6 +60,5 @@ export function ConferenceList({ conferences, onRefresh }: ConferenceListProps):
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  section: { paddingTop: space.xl, paddingBottom: space.xs, paddingHorizontal: space.lg },
   footer: { padding: space.xxl },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { describeError } from "@/api/describeError";
 import { isRefusal } from "@/api/errors";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { Button, Text } from "@/components/primitives";
 import {
   ActionBar,
@@ -49,7 +50,7 @@ export function ExportForm({ collectionId, listName, paperCount }: ExportFormPro
 
   return (
     <>
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t("offline")} />}
+      <OfflineBanner message={t("offline")} />
       <ScrollBody>
         <LargeTitle
           title={t("title")}

@@ -3,12 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ListSectionLabel } from "@/components/list/ListSectionLabel";
 import { useMe } from "@/features/account/useMe";
 import { useIsLibraryLoading } from "@/features/library/useLibrary";
 import { useRecords } from "@/sync";
 
 import { LibraryRow } from "./LibraryRow";
-import { LibrarySectionLabel } from "./LibrarySectionLabel";
 
 export function LibraryListHeader(): ReactElement {
   const { t } = useTranslation(["library", "common"]);
@@ -27,7 +27,7 @@ export function LibraryListHeader(): ReactElement {
         subtitle={isLoading ? t("common:loading") : t("paperCount", { count: savedCount })}
         onPress={() => navigation.navigate("Collection")}
       />
-      <LibrarySectionLabel
+      <ListSectionLabel
         label={t("collections")}
         detail={showsUsage ? t("collectionUsage", { usedCount, limit }) : undefined}
       />

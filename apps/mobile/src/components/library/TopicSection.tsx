@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { PendingList } from "@/components/shared";
+import { ListPlaceholder } from "@/components/list/ListPlaceholder";
+import { ListSectionLabel } from "@/components/list/ListSectionLabel";
 import { useTopics } from "@/features/topics/useTopics";
 import { themedStyles } from "@/theme";
 
 import { LibraryRow } from "./LibraryRow";
-import { LibrarySectionLabel } from "./LibrarySectionLabel";
 
 export function TopicSection(): ReactElement {
   const { t } = useTranslation("library");
@@ -25,12 +25,8 @@ export function TopicSection(): ReactElement {
 
   return (
     <View style={styles.section}>
-      <LibrarySectionLabel label={t("topics.title")} />
-      {!topics.data && (
-        <View style={styles.pending}>
-          <PendingList query={topics} />
-        </View>
-      )}
+      <ListSectionLabel label={t("topics.title")} />
+      {!topics.data && <ListPlaceholder query={topics} />}
       {topics.data?.map((topic) => (
         <LibraryRow
           key={topic.id}
@@ -54,5 +50,4 @@ export function TopicSection(): ReactElement {
 
 const useStyles = themedStyles(({ space }) => ({
   section: { paddingBottom: space.xxl },
-  pending: { paddingHorizontal: space.lg, paddingTop: space.sm },
 }));

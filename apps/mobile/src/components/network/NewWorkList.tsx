@@ -2,19 +2,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PagedPaperList } from "@/components/list/PagedPaperList";
 import { Icon, Text } from "@/components/primitives";
 import { EmptyState } from "@/components/shared";
 import { useNewWork } from "@/features/network/paperQueries";
 import { themedStyles } from "@/theme";
-
-import { NetworkPaperList } from "./NetworkPaperList";
 
 export function NewWorkList(): ReactElement {
   const { t } = useTranslation("network");
   const styles = useStyles();
   const newWork = useNewWork();
   return (
-    <NetworkPaperList
+    <PagedPaperList
       query={newWork}
       emptyState={
         <EmptyState picture="waiting" title={t("newWork.empty")} message={t("newWork.emptyHint")} />

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { LibrarySectionLabel } from "@/components/library/LibrarySectionLabel";
+import { ListSectionLabel } from "@/components/list/ListSectionLabel";
+import { PagedPaperList } from "@/components/list/PagedPaperList";
 import { Banner, EmptyState } from "@/components/shared";
 import { usePapersByName } from "@/features/network/paperQueries";
 
-import { NetworkPaperList } from "./NetworkPaperList";
 import { OrcidCandidates } from "./OrcidCandidates";
 import { ResearcherHeading } from "./ResearcherHeading";
 
@@ -13,7 +13,7 @@ export function ResearcherByName({ name }: { name: string }): ReactElement {
   const { t } = useTranslation("network");
   const papers = usePapersByName(name);
   return (
-    <NetworkPaperList
+    <PagedPaperList
       query={papers}
       header={
         <>
@@ -25,9 +25,9 @@ export function ResearcherByName({ name }: { name: string }): ReactElement {
               message={t("byName.notice")}
             />
           </ResearcherHeading>
-          <LibrarySectionLabel label={t("byName.candidates")} />
+          <ListSectionLabel label={t("byName.candidates")} />
           <OrcidCandidates name={name} />
-          <LibrarySectionLabel label={t("byName.papers")} />
+          <ListSectionLabel label={t("byName.papers")} />
         </>
       }
       emptyState={

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RefusalError } from "@/api/errors";
-import { LibrarySectionLabel } from "@/components/library/LibrarySectionLabel";
+import { ListSectionLabel } from "@/components/list/ListSectionLabel";
+import { PagedPaperList } from "@/components/list/PagedPaperList";
 import { Banner, EmptyState, InlineError, SkeletonRows } from "@/components/shared";
 import { usePapersByOrcid } from "@/features/network/paperQueries";
 import { useResearcher } from "@/features/network/researcherQueries";
 
-import { NetworkPaperList } from "./NetworkPaperList";
 import { ResearcherActions } from "./ResearcherActions";
 import { ResearcherHeading } from "./ResearcherHeading";
 
@@ -27,7 +27,7 @@ export function ResearcherByOrcid({ orcid, fallbackName }: ResearcherByOrcidProp
   const isSyncing = syncStatus === "pending" && !error;
 
   return (
-    <NetworkPaperList
+    <PagedPaperList
       query={papers}
       header={
         <>
@@ -40,7 +40,7 @@ export function ResearcherByOrcid({ orcid, fallbackName }: ResearcherByOrcidProp
               <Banner inset icon="warning-outline" message={t(`researcher.${syncStatus}`)} />
             )}
           </ResearcherHeading>
-          <LibrarySectionLabel
+          <ListSectionLabel
             label={t("researcher.papers")}
             detail={isSyncing ? t("following.status.pending") : undefined}
           />

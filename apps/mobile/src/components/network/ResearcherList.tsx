@@ -3,10 +3,10 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ListPlaceholder } from "@/components/list/ListPlaceholder";
 import { VirtualList } from "@/components/shared";
 import { useTheme } from "@/theme";
 
-import { ListPlaceholder } from "./ListPlaceholder";
 import { ResearcherRow } from "./ResearcherRow";
 
 interface ResearcherListProps<Item> {

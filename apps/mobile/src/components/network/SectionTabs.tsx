@@ -36,7 +36,7 @@ export function SectionTabs({ selected, onSelect }: SectionTabsProps): ReactElem
 }
 
 const useStyles = themedStyles(({ colors, size, space }) => ({
-  container: { flexDirection: "row", paddingHorizontal: space.lg },
+  container: { flexDirection: "row" },
   tab: {
     flex: 1,
     justifyContent: "center",

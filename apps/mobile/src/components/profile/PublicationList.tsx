@@ -1,24 +1,22 @@
 import type { Publication } from "@lamella/contract";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { EmptyState, LargeTitle, SectionLabel, VirtualList } from "@/components/shared";
-import { SearchField } from "@/components/shared/SearchField";
+import { ListSectionLabel } from "@/components/list/ListSectionLabel";
+import { SearchHeading } from "@/components/list/SearchHeading";
+import { EmptyState, VirtualList } from "@/components/shared";
 import {
   filterPublications,
   groupByYear,
   type PublicationItem,
 } from "@/features/profile/publicationItems";
-import { themedStyles } from "@/theme";
 import { formatCount } from "@/utils/numbers";
 
 import { PublicationRow } from "./PublicationRow";
 
 export function PublicationList({ publications }: { publications: Publication[] }): ReactElement {
   const { t } = useTranslation("profile");
-  const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
@@ -34,24 +32,22 @@ export function PublicationList({ publications }: { publications: Publication[] 
   function renderItem({ item }: { item: PublicationItem }): ReactElement {
     if (item.kind === "publication") return <PublicationRow publication={item.publication} />;
     return (
-      <View style={styles.year}>
-        <SectionLabel
-          label={item.year?.toString() ?? t("publications.undated")}
-          detail={formatWorkCount(item.count)}
-        />
-      </View>
+      <ListSectionLabel
+        label={item.year?.toString() ?? t("publications.undated")}
+        detail={formatWorkCount(item.count)}
+      />
     );
   }
 
   return (
     <>
-      <View style={styles.header}>
-        <LargeTitle
-          title={t("publications.title")}
-          meta={t("publications.meta", { works: formatWorkCount(publications.length) })}
-        />
-        <SearchField value={query} onChangeText={setQuery} placeholder={t("publications.search")} />
-      </View>
+      <SearchHeading
+        title={t("publications.title")}
+        meta={t("publications.meta", { works: formatWorkCount(publications.length) })}
+        placeholder={t("publications.search")}
+        value={query}
+        onChangeText={setQuery}
+      />
       {/* The key resets the scroll offset for each query. */}
       <VirtualList
         key={deferredQuery}
@@ -60,6 +56,7 @@ export function PublicationList({ publications }: { publications: Publication[] 
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom }}
         ListEmptyComponent={
           <EmptyState
@@ -72,13 +69,3 @@ export function PublicationList({ publications }: { publications: Publication[] 
     </>
   );
 }
-
-const useStyles = themedStyles(({ space }) => ({
-  header: {
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-  },
-  year: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
-}));

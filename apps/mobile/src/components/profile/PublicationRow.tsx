@@ -72,7 +72,7 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderTopWidth: size.hairline,
+    borderBottomWidth: size.hairline,
     borderColor: colors.hairline,
   },
   description: { flex: 1, gap: space.xs },

@@ -1,21 +1,18 @@
 import type { Publication } from "@lamella/contract";
 
 import { doiUrl, pubmedUrl } from "@/features/papers/citation";
+import { foldText } from "@/utils/text";
 
 export type PublicationItem =
   | { kind: "year"; key: string; year: number | null; count: number }
   | { kind: "publication"; key: string; publication: Publication };
 
-function normalizeText(text: string): string {
-  return text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
-}
-
 /** Keeps the publications whose title, journal and year together contain every word of `query`. */
 export function filterPublications(publications: Publication[], query: string): Publication[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = foldText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return publications;
   return publications.filter(({ title, journal, year }) => {
-    const text = normalizeText([title, journal, year].join(" "));
+    const text = foldText([title, journal, year].join(" "));
     return words.every((word) => text.includes(word));
   });
 }

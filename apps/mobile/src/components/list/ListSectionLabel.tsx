@@ -4,7 +4,8 @@ import { View } from "react-native";
 import { SectionLabel } from "@/components/shared";
 import { themedStyles } from "@/theme";
 
-export function LibrarySectionLabel(props: ComponentProps<typeof SectionLabel>): ReactElement {
+/** A `SectionLabel` for a list that runs from edge to edge. */
+export function ListSectionLabel(props: ComponentProps<typeof SectionLabel>): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.container}>

@@ -1,4 +1,5 @@
 import type { Paper } from "@lamella/contract";
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useMemo } from "react";
 
 import { SaveButton } from "@/components/library/SaveButton";
@@ -7,24 +8,23 @@ import { PaperRow } from "@/components/paper/PaperRow";
 import { PullToRefresh, VirtualList } from "@/components/shared";
 import { PaginationFooter } from "@/components/shared/PaginationFooter";
 import { usePull } from "@/features/matrix/usePull";
-import type { PaperPages } from "@/features/network/paperQueries";
 import { usePaperList } from "@/features/papers/paperLists";
 
 import { ListPlaceholder } from "./ListPlaceholder";
 
-interface NetworkPaperListProps<Item> {
-  query: PaperPages<{ items: Item[] }>;
+interface PagedPaperListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
   header?: ReactElement;
   emptyState: ReactElement;
   renderReason?: (paper: Item) => ReactElement;
 }
 
-export function NetworkPaperList<Item extends Paper>({
+export function PagedPaperList<Item extends Paper>({
   query,
   header,
   emptyState,
   renderReason,
-}: NetworkPaperListProps<Item>): ReactElement {
+}: PagedPaperListProps<Item>): ReactElement {
   const papers = useMemo(() => listUniquePapers(query.data?.pages ?? []), [query.data]);
   const openPaper = usePaperList(papers);
   const refreshProps = usePull(query.refetch);
