@@ -29,7 +29,10 @@ const sessionLookup = oncePerDatabase((db) =>
     .prepare("session"),
 );
 
-export async function openSession({ db, now }: Services, userId: string): Promise<string> {
+export async function openSession(
+  { db, now }: Pick<Services, "db" | "now">,
+  userId: string,
+): Promise<string> {
   const token = randomBytes(32).toString("base64url");
   await db.insert(sessions).values({ tokenHash: hashToken(token), userId, lastUsedAt: now() });
   return token;
