@@ -1,6 +1,7 @@
 import { WEB_BUILD_FOLDER } from "./folders";
 import { explainError } from "./log";
 import { loadEnvironment, readSettings } from "./settings";
+import { stopOnSignal } from "./shutdown";
 import { startLamella } from "./start";
 
 try {
@@ -9,8 +10,7 @@ try {
     ...settings,
     WEB_ROOT: settings.WEB_ROOT ?? WEB_BUILD_FOLDER,
   });
-  await new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
-  await lamella.stop();
+  await stopOnSignal(lamella);
 } catch (error) {
   console.error(`Lamella can't run. ${explainError(error)}`);
   process.exitCode = 1;

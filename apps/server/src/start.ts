@@ -34,7 +34,7 @@ export async function startLamella(
       parts.push({ stop: () => api.close() });
       url = await api.listen({ host: settings.HOST, port: settings.PORT });
     }
-    if (settings.PROCESS_ROLE !== "api") parts.push(await startWorker(services));
+    if (settings.PROCESS_ROLE !== "api") parts.push(startWorker(services));
   } catch (error) {
     await stop();
     throw error;

@@ -8,6 +8,7 @@ import { syncProfile } from "../profile/syncProfile";
 import type { Services } from "../services";
 import { runSearch } from "../topics/runSearch";
 import { queueDueSearches } from "../topics/searchSchedule";
+import { deleteSupersededJobs } from "./orphanedJobs";
 import type { Jobs } from "./queue";
 import { sweep } from "./sweep";
 
@@ -33,7 +34,10 @@ export function tasksFor(services: Services): Tasks {
     recheckPurchases: () => recheckPurchases(services),
     refreshPapers: () => refreshPapers(services),
     runSearch: ({ searchId }) => runSearch(services, searchId),
-    sweep: () => sweep(services),
+    async sweep() {
+      await sweep(services);
+      await deleteSupersededJobs(services.db);
+    },
     syncProfile: ({ userId }) => syncProfile(services, userId),
     syncResearcher: ({ orcid }) => syncResearcher(services, orcid),
   };
