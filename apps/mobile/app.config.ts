@@ -1,10 +1,18 @@
 import type { ExpoConfig } from "expo/config";
-import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
+import { AndroidConfig, withEntitlementsPlist, withGradleProperties } from "expo/config-plugins";
 
 const APP_ID = "app.lamella";
 const ACCENT_COLOR = "#0A6E6A";
 const PAGE_COLOR = { light: "#FAFAF8", dark: "#131817" };
 const ANDROID_STORAGE_MB = 64;
+
+/** Declared by Expo's template and libraries, for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "com.google.android.c2dm.permission.RECEIVE",
+];
 
 /** Android caps AsyncStorage at 6 MB, too little for a cache and a library. */
 function withLargerStorage(config: ExpoConfig): ExpoConfig {
@@ -15,6 +23,14 @@ function withLargerStorage(config: ExpoConfig): ExpoConfig {
       String(ANDROID_STORAGE_MB),
     );
     return gradle;
+  });
+}
+
+/** expo-notifications always adds the push entitlement, but every notification here is local. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
   });
 }
 
@@ -59,6 +75,7 @@ export function describeApp(assets: string): ExpoConfig {
     },
     android: {
       package: APP_ID,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: `${assets}/adaptive-icon.png`,
         backgroundColor: ACCENT_COLOR,
@@ -66,8 +83,13 @@ export function describeApp(assets: string): ExpoConfig {
     },
     web: { output: "single", favicon: `${assets}/favicon.png` },
     plugins: [
-      ["expo-secure-store", { faceIDPermission: false }],
-      "expo-localization",
+      // react-native-passkeys checks for biometrics, and Face ID requires this usage description.
+      [
+        "expo-secure-store",
+        { faceIDPermission: "Lamella uses Face ID to sign you in with a passkey." },
+      ],
+      // The app is in English only, so a right-to-left system language must not mirror it.
+      ["expo-localization", { supportsRTL: false }],
       ["expo-notifications", { icon: `${assets}/notification-icon.png`, color: ACCENT_COLOR }],
       [
         "expo-audio",
@@ -85,7 +107,7 @@ export function describeApp(assets: string): ExpoConfig {
     ],
     extra: { apiUrl },
   });
-  return withAppLinks(config, apiUrl);
+  return withAppLinks(withoutPushEntitlement(config), apiUrl);
 }
 
 export default (): ExpoConfig => describeApp("./assets");
