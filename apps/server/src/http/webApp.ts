@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 
+import fastifyCompress from "@fastify/compress";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
@@ -10,6 +11,8 @@ const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 /** Serves the web build, where there is one. Its page answers every address that the API lacks. */
 export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
   if (root) {
+    // Applies only to routes registered after it. API replies hold secrets and stay uncompressed.
+    await app.register(fastifyCompress, { encodings: ["br", "gzip"], globalDecompression: false });
     await app.register(fastifyStatic, {
       root: resolve(root),
       cacheControl: false,
