@@ -2,15 +2,20 @@ import { hash } from "node:crypto";
 
 import type { SQL } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
+import type pg from "pg";
 
 import type { Database } from "./database";
 
 const dialect = new PgDialect({ casing: "snake_case" });
 
+export function buildPreparedQuery(query: SQL): pg.QueryConfig {
+  const { sql: text, params: values } = dialect.sqlToQuery(query);
+  return { name: hash("sha1", text), text, values };
+}
+
 /** Runs SQL as a prepared statement, since planning the feed costs as much as running it. */
 export async function queryRows<Row extends object>(db: Database, query: SQL): Promise<Row[]> {
-  const { sql: text, params: values } = dialect.sqlToQuery(query);
-  const result = await db.$client.query<Row>({ name: hash("sha1", text), text, values });
+  const result = await db.$client.query<Row>(buildPreparedQuery(query));
   return result.rows;
 }
 

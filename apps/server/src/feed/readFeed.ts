@@ -7,7 +7,7 @@ import {
   type IsoDate,
   type User,
 } from "@lamella/contract";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 
 import type { Database } from "../db/database";
 import { onlyRow, queryRows } from "../db/queryRows";
@@ -19,7 +19,7 @@ import { filterFor } from "./filters";
 import { buildItemsJson, defineScored, selectRanked } from "./ranking";
 import { POINTS_PER_SCORE } from "./score";
 
-const DEFAULT_PAGE_SIZE = 20;
+export const DEFAULT_PAGE_SIZE = 20;
 
 interface FeedList {
   user: User;
@@ -27,21 +27,20 @@ interface FeedList {
   query: FeedQuery;
 }
 
-async function rank(
-  db: Database,
+/** Selects one row: the `total` of the list, and its first `limit` `items` past `after`. */
+export function buildFeedPageSql(
   { user, week, query }: FeedList,
   after: Cursor | undefined,
   limit: number,
-): Promise<{ items: FeedItem[]; total: number }> {
+): SQL {
   const isAfterCursor = after
     ? sql`(points, pub_date, pmid) < (${after.points}, ${after.pubDate}, ${after.pmid})`
     : sql`true`;
-  const statement = sql`
+  return sql`
     ${withCandidates(user, week)},
     ${defineScored(filterFor(user.id, query))}
     select (select count(*)::integer from scored) as total,
       ${buildItemsJson(user.id, selectRanked(isAfterCursor, limit))} as items`;
-  return onlyRow(await queryRows(db, statement));
 }
 
 async function count(db: Database, { user, week, query }: FeedList): Promise<number> {
@@ -66,8 +65,9 @@ export async function readFeed(
   const { limit = DEFAULT_PAGE_SIZE } = query;
   const after = query.cursor ? readCursor(query.cursor) : undefined;
   const week = weekStartOf(after?.week ?? query.week ?? now());
+  const pageSql = buildFeedPageSql({ user, week, query }, after, limit + 1);
   const [{ items, total }, ingestStatus] = await Promise.all([
-    rank(db, { user, week, query }, after, limit + 1),
+    queryRows<Pick<FeedPage, "items" | "total">>(db, pageSql).then(onlyRow),
     readIngestStatus(services, week),
   ]);
   const lastBeforeMore = items.length > limit ? items[limit - 1] : undefined;

@@ -5,7 +5,7 @@ import {
   type MatrixRow,
   type User,
 } from "@lamella/contract";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 
 import type { Database } from "../db/database";
 import { onlyRow, queryRows } from "../db/queryRows";
@@ -21,8 +21,9 @@ interface MatrixParts {
   counts: Record<string, number> | null;
 }
 
-export async function readMatrix(db: Database, user: User, weekStart: IsoDate): Promise<Matrix> {
-  const statement = sql`
+/** Selects one row of `MatrixParts`. */
+export function buildMatrixSql(user: User, weekStart: IsoDate): SQL {
+  return sql`
     ${withCandidates(user, weekStart)}
     select
       to_json(array(
@@ -37,6 +38,10 @@ export async function readMatrix(db: Database, user: User, weekStart: IsoDate): 
         select json_object_agg(concat(row_id, '/', topic_id), count)
         from (select row_id, topic_id, count(*) from ${cellsOf(user.id)} group by 1, 2) counted
       ) as counts`;
+}
+
+export async function readMatrix(db: Database, user: User, weekStart: IsoDate): Promise<Matrix> {
+  const statement = buildMatrixSql(user, weekStart);
   const { topics, heads, counts } = onlyRow(await queryRows<MatrixParts>(db, statement));
 
   function rowOf(head: RowHead): MatrixRow {
