@@ -36,3 +36,7 @@ export type RouteReply<R extends Route> = R extends { response: z.ZodType }
 export function defineRoute<const R extends Route>(route: R): R {
   return route;
 }
+
+export function getSuccessStatus(route: Route): number {
+  return route.status ?? (route.response || route.contentType ? 200 : 204);
+}
