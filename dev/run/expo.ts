@@ -13,6 +13,8 @@ export interface AppSettings {
   /** Empty makes the web app call its own origin. */
   apiUrl: string;
   hasRealPapers: boolean;
+  /** The host that phones load the bundle from. Undefined serves this computer only. */
+  lanHost?: string;
 }
 
 /** Metro's cache, in the temporary folder, keeps old settings. So each set has its own folder. */
@@ -42,6 +44,7 @@ export function runExpo(args: string[], settings: AppSettings, stdio: StdioOptio
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_NO_TYPESCRIPT_SETUP: "1",
+      REACT_NATIVE_PACKAGER_HOSTNAME: settings.lanHost,
       LAMELLA_API_URL: settings.apiUrl,
       EXPO_PUBLIC_REAL_PAPERS: settings.hasRealPapers ? "1" : "0",
     },

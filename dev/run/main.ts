@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { existsSync } from "node:fs";
+import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 
 import { unwrapError } from "@lamella/server/log";
@@ -10,6 +11,7 @@ import { SAMPLE_EMAIL } from "../samples/sampleAccount";
 import { ensureDatabase } from "./devDatabase";
 import { planDevRun } from "./devPlan";
 import { type AppSettings, runExpo } from "./expo";
+import { findLanHost } from "./lanHost";
 import { SAMPLE_SOURCE } from "./paperSource";
 import { readFreePort } from "./ports";
 import { seedSampleAccount } from "./seedSampleAccount";
@@ -35,8 +37,8 @@ function printAddresses(rows: Record<string, string | undefined>): void {
 
 /** Expo's exit ends the run just as a signal does. */
 async function serveApp(port: number, settings: AppSettings): Promise<void> {
-  const reach = process.env.HOST ? "--lan" : "--localhost";
-  const expo = runExpo(["start", "--web", reach, "--port", String(port)], settings, "inherit");
+  const hostFlag = settings.lanHost ? "--lan" : "--localhost";
+  const expo = runExpo(["start", "--web", hostFlag, "--port", String(port)], settings, "inherit");
   void stopRequested.then(() => expo.kill());
   const [exitCode] = await once(expo, "exit");
   if (!expo.killed) process.exitCode = exitCode;
@@ -52,7 +54,8 @@ async function main(): Promise<void> {
   const port = await readFreePort("PORT", 4000);
   const inboxPort = await readFreePort("INBOX_PORT", 4025);
   const appPort = flags["no-app"] ? undefined : await readFreePort("APP_PORT", 8081);
-  const appHosts = appPort ? ["localhost", env.HOST || "127.0.0.1"] : [];
+  const lanHost = findLanHost(env.HOST, networkInterfaces());
+  const appHosts = appPort ? ["localhost", lanHost ?? "127.0.0.1"] : [];
   const appOrigins = appHosts.map((host) => `http://${host}:${appPort}`);
 
   await ensureDatabase(databaseUrl);
@@ -73,9 +76,11 @@ async function main(): Promise<void> {
     // Sample topics would keep querying the real PubMed.
     const hasSampleAccount = source !== "live";
     if (hasSampleAccount) await seedSampleAccount(backend.services);
+    const apiUrl = lanHost ? `http://${lanHost}:${port}` : backend.url;
     printAddresses({
       "App": appOrigins[0],
-      "API": backend.url,
+      "Expo Go": lanHost && appPort ? `exp://${lanHost}:${appPort}` : undefined,
+      "API": apiUrl,
       "Mail inbox": backend.mail.inboxUrl,
       "Sample account": hasSampleAccount ? SAMPLE_EMAIL : undefined,
       "PubMed stand-in": backend.pubmed?.baseUrl,
@@ -83,8 +88,9 @@ async function main(): Promise<void> {
       "Database": new URL(databaseUrl).pathname.slice(1),
     });
     const app = {
-      apiUrl: env.LAMELLA_API_URL || backend.url,
+      apiUrl: env.LAMELLA_API_URL || apiUrl,
       hasRealPapers: source !== SAMPLE_SOURCE,
+      lanHost,
     };
     await (appPort ? serveApp(appPort, app) : stopRequested);
   } finally {
