@@ -53,7 +53,7 @@ export function withCandidates(
       where ${buildPeriodFilter("p", period)} and p.orthopedic and p.in_feeds
         and p.pmid not in (select pmid from hits)
     ),
-    candidates as (
+    candidates as not materialized (
       select p.*,
         p.subspecialty_ids && (select subspecialty_ids from interests) as in_subspecialty,
         array[p.journal_id] <@ (select journal_ids from interests) as in_favorite

@@ -11,7 +11,7 @@ export function defineScored(condition: SQL): SQL {
   return sql`scored as materialized (
     select c.*, j.impact_factor, ${points} as points
     from (select * from candidates where ${condition}) c
-    join journals j on j.id = c.journal_id
+    left join journals j on j.id = c.journal_id and j.impact_factor is not null
   )`;
 }
 

@@ -81,7 +81,7 @@ export async function listNewWork(
         from follows f
         join researcher_papers r on r.orcid = f.researcher_orcid
         where f.user_id = ${userId} and r.week_start >= ${oldestWeekStart(now())}
-          and (select in_feeds from papers where pmid = r.pmid)
+          and not exists (select from papers where pmid = r.pmid and not in_feeds)
           and r.pmid not in (select pmid from hidden_papers where user_id = ${userId})
         group by r.week_start, r.pmid
         order by r.week_start desc, r.pmid desc offset ${offset} limit ${ROW_LIMIT}

@@ -20,8 +20,9 @@ export async function listTopicMatches(
       with topic as (select * from topics where id = ${topicId} and user_id = ${user.id}),
       matches as materialized (
         select m.pmid, m.week_start
-        from topic t join search_matches m using (search_id) join papers p using (pmid)
-        where p.in_feeds and (t.paused_at is null or m.found_at <= t.paused_at)
+        from topic t join search_matches m using (search_id)
+        where (t.paused_at is null or m.found_at <= t.paused_at)
+          and not exists (select from papers where pmid = m.pmid and not in_feeds)
           and m.pmid not in (select pmid from hidden_papers where user_id = ${user.id})
       ),
       page as (

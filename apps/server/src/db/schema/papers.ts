@@ -76,11 +76,17 @@ export const papers = pgTable(
   (table) => [
     index().on(table.weekStart),
     index("papers_doi_index").on(sql`lower(doi)`),
+    index("papers_pmc_id_index").on(sql`lower(pmc_id)`),
+    // Lets a count of matches exclude these few papers without reading the rows of the others.
+    index("papers_not_in_feeds_index")
+      .on(table.pmid)
+      .where(sql`not in_feeds`),
     // Holds every column that ranking reads, so a week is ranked without touching the wide rows.
     index("papers_ranking_index")
       .on(
         table.weekStart,
         table.pmid,
+        table.createdOn,
         table.pubDate,
         table.evidenceLevel,
         table.design,

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, integer, numeric, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, check, index, integer, numeric, pgTable, text } from "drizzle-orm/pg-core";
 
 export const subspecialties = pgTable(
   "subspecialties",
@@ -44,7 +44,10 @@ export const journals = pgTable(
     historical: boolean().notNull().default(false),
     impactFactor: numeric({ precision: 6, scale: 3, mode: "number" }),
   },
-  () => [
+  (table) => [
+    index()
+      .on(table.id, table.impactFactor)
+      .where(sql`impact_factor is not null`),
     check("journal_scope_is_known", sql`scope in ('core', 'adjacent', 'general')`),
     check("impact_factor_is_in_range", sql`impact_factor between 0 and 999`),
   ],
