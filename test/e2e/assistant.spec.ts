@@ -73,6 +73,7 @@ test("a dropped stream keeps its text, and Retry resends the same message id", a
   await sendQuestion(page);
   await expect(page.getByRole("alert")).toContainText("The answer was interrupted.");
   await expect(getCitation(page, 1)).toBeVisible();
+  await expect(getButton(page, "Retry")).toBeInViewport();
 
   const retryRequest = page.waitForRequest(MESSAGES_URL);
   await getButton(page, "Retry").click();
@@ -132,4 +133,23 @@ test("every example question gets a cited answer", async ({ page, backend }) => 
     await expect(getCitation(page, 2)).toBeVisible();
     await getButton(page, "New thread").click();
   }
+});
+
+test("the composer grows only when its text wraps", async ({ page, backend }) => {
+  await openAssistant(page, backend);
+  const readHeight = async () => (await getComposer(page).boundingBox()).height;
+  const emptyHeight = await readHeight();
+
+  await getComposer(page).fill("Does");
+  expect(await readHeight()).toBe(emptyHeight);
+  await getComposer(page).fill(QUESTION);
+  expect(await readHeight()).toBeGreaterThan(emptyHeight);
+});
+
+test("Enter sends the question", async ({ page, backend }) => {
+  await openAssistant(page, backend);
+  await getComposer(page).fill(QUESTION);
+  await getComposer(page).press("Enter");
+  await expect(getCitation(page, 1)).toBeVisible();
+  await expect(getComposer(page)).toHaveValue("");
 });

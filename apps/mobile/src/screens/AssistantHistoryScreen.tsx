@@ -12,6 +12,7 @@ import {
   ConfirmDialog,
   EmptyState,
   Header,
+  OfflineState,
   PendingList,
   Screen,
   showToast,
@@ -80,7 +81,7 @@ export function AssistantHistoryScreen({
             </EmptyState>
           ) : (
             <View style={styles.pending}>
-              <PendingList query={history} />
+              {isOnline ? <PendingList query={history} /> : <OfflineState />}
             </View>
           )
         }

@@ -5,6 +5,7 @@ import {
   ActionBar,
   Header,
   LargeTitle,
+  OfflineState,
   PendingList,
   Screen,
   ScrollBody,
@@ -13,19 +14,21 @@ import { AddTopicButton } from "@/components/topic/AddTopicButton";
 import { TopicList } from "@/components/topic/TopicList";
 import { TopicsOfflineBanner } from "@/components/topic/TopicsOfflineBanner";
 import { useTopics } from "@/features/topics/useTopics";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useBack } from "@/navigation/useBack";
 
 export function TopicsScreen(): ReactElement {
   const { t } = useTranslation("topics");
   const back = useBack();
   const topics = useTopics();
+  const placeholder = useIsOnline() ? <PendingList query={topics} /> : <OfflineState />;
   return (
     <Screen>
       <Header {...back} />
       <TopicsOfflineBanner />
       <ScrollBody>
         <LargeTitle title={t("title")} subtitle={t("subtitle")} />
-        {topics.data ? <TopicList topics={topics.data} /> : <PendingList query={topics} />}
+        {topics.data ? <TopicList topics={topics.data} /> : placeholder}
       </ScrollBody>
       <ActionBar>
         <AddTopicButton />

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, TextInput, View } from "react-native";
+import { Keyboard, Platform, TextInput, View } from "react-native";
 
 import { Icon, Spinner, Text, Touchable } from "@/components/primitives";
 import type { QuestionForm } from "@/features/assistant/useQuestionForm";
@@ -47,6 +47,8 @@ export function Composer({ form, placeholder, canAsk }: ComposerProps): ReactEle
           numberOfLines={form.draft === "" ? 1 : MAX_VISIBLE_LINES}
           enterKeyHint="send"
           submitBehavior="submit"
+          // react-native-web reads only this prop; on phones `submitBehavior` overrides it.
+          blurOnSubmit
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textQuiet}
           cursorColor={colors.accent}
@@ -76,7 +78,13 @@ export function Composer({ form, placeholder, canAsk }: ComposerProps): ReactEle
 }
 
 const useStyles = themedStyles(({ colors, opacity, radius, size, space, typography }) => ({
-  composer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  composer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: size.hairline,
+    borderColor: colors.hairline,
+  },
   field: {
     flexDirection: "row",
     alignItems: "flex-end",
@@ -100,6 +108,13 @@ const useStyles = themedStyles(({ colors, opacity, radius, size, space, typograp
     // `field` draws the focus ring.
     outlineStyle: "solid",
     outlineWidth: 0,
+    // A native input grows up to `numberOfLines`, whereas a textarea starts at that height.
+    ...Platform.select({
+      web: {
+        fieldSizing: "content",
+        maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINES + space.md * 2,
+      },
+    }),
   },
   sendTarget: {
     width: size.control,

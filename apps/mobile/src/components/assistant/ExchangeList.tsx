@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
 
-import { ScrollBody } from "@/components/shared";
+import { InlineError, ScrollBody } from "@/components/shared";
 import type { Exchange } from "@/features/assistant/exchanges";
 import { useAnswerRequest } from "@/features/assistant/useAnswerRequest";
 import { themedStyles } from "@/theme";
@@ -19,6 +20,7 @@ interface ExchangeListProps {
 /**
  * Scrolls the latest follow-up to the top, so that its answer streams in without moving the text.
  * The last exchange is at least as tall as the viewport, which makes that offset reachable.
+ * Its error is pinned below the list, so that Retry stays visible under a long partial answer.
  */
 export function ExchangeList({
   threadId,
@@ -26,6 +28,7 @@ export function ExchangeList({
   exchanges,
   canRetry,
 }: ExchangeListProps): ReactElement {
+  const { t } = useTranslation("assistant");
   const styles = useStyles();
   const { requestAnswer, streamingIds } = useAnswerRequest();
   const scrollRef = useRef<ScrollView>(null);
@@ -45,30 +48,46 @@ export function ExchangeList({
     if (layout.height > 0) setFollowUpOffset(layout.y);
   }
 
+  function renderError(exchange: Exchange | undefined): ReactElement | null {
+    if (!exchange || exchange.isComplete || streamingIds.includes(exchange.id)) return null;
+    return (
+      <InlineError
+        message={exchange.errorMessage ?? t("answer.interrupted")}
+        onRetry={canRetry ? () => requestAnswer({ threadId, exchange }) : undefined}
+      />
+    );
+  }
+
+  const latestError = renderError(exchanges.at(-1));
   return (
-    <ScrollBody ref={scrollRef} onLayout={measureViewport} contentContainerStyle={styles.content}>
-      {contextPmid && <ContextPaperCard pmid={contextPmid} />}
-      {exchanges.map((exchange, index) => {
-        const isLatestFollowUp = index > 0 && index === exchanges.length - 1;
-        return (
-          <View
-            key={exchange.id}
-            onLayout={isLatestFollowUp ? measureFollowUp : undefined}
-            style={[styles.item, isLatestFollowUp && { minHeight: viewportHeight }]}
-          >
-            <ExchangeView
-              exchange={exchange}
-              isStreaming={streamingIds.includes(exchange.id)}
-              onRetry={canRetry ? () => requestAnswer({ threadId, exchange }) : undefined}
-            />
-          </View>
-        );
-      })}
-    </ScrollBody>
+    <>
+      <ScrollBody ref={scrollRef} onLayout={measureViewport} contentContainerStyle={styles.content}>
+        {contextPmid && <ContextPaperCard pmid={contextPmid} />}
+        {exchanges.map((exchange, index) => {
+          const isLatest = index === exchanges.length - 1;
+          const isLatestFollowUp = isLatest && index > 0;
+          return (
+            <View
+              key={exchange.id}
+              onLayout={isLatestFollowUp ? measureFollowUp : undefined}
+              style={[styles.item, isLatestFollowUp && { minHeight: viewportHeight }]}
+            >
+              <ExchangeView
+                exchange={exchange}
+                isStreaming={streamingIds.includes(exchange.id)}
+                notice={!isLatest && renderError(exchange)}
+              />
+            </View>
+          );
+        })}
+      </ScrollBody>
+      {latestError && <View style={styles.pinnedError}>{latestError}</View>}
+    </>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
   content: { gap: space.sm, paddingBottom: 0 },
+  pinnedError: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   item: { paddingTop: space.sm, paddingBottom: space.lg },
 }));

@@ -1,9 +1,8 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Spinner, Text } from "@/components/primitives";
-import { InlineError } from "@/components/shared";
 import type { Exchange } from "@/features/assistant/exchanges";
 import { themedStyles } from "@/theme";
 
@@ -13,13 +12,14 @@ import { SourceList } from "./SourceList";
 interface ExchangeViewProps {
   exchange: Exchange;
   isStreaming: boolean;
-  onRetry?: () => void;
+  /** Shown between the answer and its sources. */
+  notice: ReactNode;
 }
 
-export function ExchangeView({ exchange, isStreaming, onRetry }: ExchangeViewProps): ReactElement {
+export function ExchangeView({ exchange, isStreaming, notice }: ExchangeViewProps): ReactElement {
   const { t } = useTranslation("assistant");
   const styles = useStyles();
-  const { question, answer, isComplete, errorMessage } = exchange;
+  const { question, answer } = exchange;
   return (
     <View style={styles.exchange}>
       <View style={styles.question}>
@@ -36,9 +36,7 @@ export function ExchangeView({ exchange, isStreaming, onRetry }: ExchangeViewPro
           )}
         </View>
       )}
-      {!isStreaming && !isComplete && (
-        <InlineError message={errorMessage ?? t("answer.interrupted")} onRetry={onRetry} />
-      )}
+      {notice}
       {!isStreaming && answer && <SourceList sources={answer.sources} />}
     </View>
   );

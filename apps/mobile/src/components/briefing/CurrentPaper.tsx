@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { displayTitle } from "@/components/paper/displayTitle";
 import { EvidenceChips } from "@/components/paper/EvidenceChips";
 import { FlagChips } from "@/components/paper/FlagChips";
+import { PaperTitle } from "@/components/paper/PaperTitle";
 import { SourceLine } from "@/components/paper/SourceLine";
 import { Button, Text } from "@/components/primitives";
 import { themedStyles } from "@/theme";
@@ -19,9 +19,7 @@ export function CurrentPaper({ paper }: { paper: Paper }): ReactElement {
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
-        <Text role="heading" aria-level={1} variant="heading">
-          {displayTitle(paper.title)}
-        </Text>
+        <PaperTitle title={paper.title} />
         <SourceLine paper={paper} />
       </View>
       <EvidenceChips paper={paper}>

@@ -52,6 +52,7 @@ export function PlayerControls({ paper }: { paper: Paper }): ReactElement {
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   panel: {
+    gap: space.sm,
     padding: space.lg,
     backgroundColor: colors.surface,
     borderTopWidth: size.hairline,

@@ -38,7 +38,7 @@ export function FeedHeading({
 
   function describeLength(count: number): string {
     if (filtering.isActive) return t("filtered", { count });
-    return subject ? t("papers", { count }) : t("forYou", { count, screened });
+    return subject || screened === 0 ? t("papers", { count }) : t("forYou", { count, screened });
   }
 
   const age = weekAge(weekStart);
@@ -91,7 +91,7 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
     borderColor: colors.hairline,
   },
   title: { gap: space.xs },
-  titleRow: { flexDirection: "row", alignItems: "center" },
+  titleRow: { flexDirection: "row", alignItems: "center", marginBottom: space.xs },
   titleText: { flex: 1 },
   titleAction: { marginVertical: -space.xs },
 }));

@@ -28,7 +28,7 @@ export function ReasonTag({ reason, onPress }: ReasonTagProps): ReactElement {
         size="sm"
         tone="accent"
       />
-      <Text variant="label" tone="accent" style={styles.words}>
+      <Text variant="label" tone="accent" numberOfLines={1} style={styles.words}>
         {words}
       </Text>
     </Touchable>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PaperLibraryCard } from "@/components/library/PaperLibraryCard";
-import { Text } from "@/components/primitives";
 import { Banner, ScrollBody } from "@/components/shared";
 import { flagsOf } from "@/features/papers/flags";
 import type { PaperReading } from "@/features/papers/usePaper";
@@ -12,13 +11,13 @@ import { themedStyles } from "@/theme";
 import { Abstract } from "./Abstract";
 import { AuthorLine } from "./AuthorLine";
 import { BuildNotice } from "./BuildNotice";
-import { displayTitle } from "./displayTitle";
 import { EvidenceBox } from "./EvidenceBox";
 import { MeshTerms } from "./MeshTerms";
 import { PaperCredit } from "./PaperCredit";
 import { PaperFacts } from "./PaperFacts";
 import { PaperLinks } from "./PaperLinks";
 import { PaperPending } from "./PaperPending";
+import { PaperTitle } from "./PaperTitle";
 import { SourceLine } from "./SourceLine";
 import { SummaryBox } from "./SummaryBox";
 import { UpNext } from "./UpNext";
@@ -41,9 +40,7 @@ export function PaperReader({
           ))}
           <View style={styles.heading}>
             <SourceLine paper={paper} />
-            <Text selectable role="heading" variant="paperTitle">
-              {displayTitle(paper.title)}
-            </Text>
+            <PaperTitle title={paper.title} />
             <AuthorLine authors={(detail ?? paper).authors} />
           </View>
           <EvidenceBox paper={paper} />
@@ -62,7 +59,7 @@ export function PaperReader({
           <PaperCredit />
         </>
       ) : (
-        <PaperPending error={error} retry={retry} />
+        <PaperPending paper={paper} error={error} retry={retry} />
       )}
     </ScrollBody>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { Switch, View } from "react-native";
+import { View } from "react-native";
 
-import { Icon, type IconName, Text, Touchable } from "@/components/primitives";
+import { Icon, type IconName, SwitchIndicator, Text, Touchable } from "@/components/primitives";
 import { useServices } from "@/hooks/useServices";
-import { themedStyles, useTheme } from "@/theme";
+import { themedStyles } from "@/theme";
 
 interface SwitchRowProps {
   icon: IconName;
@@ -24,7 +24,6 @@ export function SwitchRow({
   onValueChange,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { haptics } = useServices();
 
   function toggleValue(): void {
@@ -51,12 +50,7 @@ export function SwitchRow({
         )}
       </View>
       <View aria-hidden style={[styles.indicator, disabled && styles.disabled]}>
-        <Switch
-          value={value}
-          trackColor={{ false: colors.outline, true: colors.accent }}
-
-          ios_backgroundColor={colors.outline}
-        />
+        <SwitchIndicator value={value} />
       </View>
     </Touchable>
   );

@@ -9,10 +9,16 @@ import { dismissToast, useToastStore } from "./toast";
 
 const SHOWN_MS = 7000;
 
+interface ToastHostProps {
+  edge: "top" | "bottom";
+  /** The distance from the safe area's `edge`. */
+  offset: number;
+}
+
 /** Mounted once, after the navigator. */
-export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement {
+export function ToastHost({ edge, offset }: ToastHostProps): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -29,7 +35,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   }
 
   return (
-    <View aria-live="polite" style={[styles.host, { marginBottom: bottom + bottomOffset }]}>
+    <View aria-live="polite" style={[styles.host, { [edge]: insets[edge] + offset }]}>
       {toast && (
         <View style={styles.toast}>
           <Text variant="small" tone="onInverse" style={styles.message}>
@@ -53,7 +59,6 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     position: "absolute",
     left: space.lg,
     right: space.lg,
-    bottom: size.bottomBar,
     alignItems: "center",
     pointerEvents: "box-none",
   },

@@ -12,6 +12,7 @@ export { LargeTitle } from "./LargeTitle";
 export { ListGroup } from "./ListGroup";
 export { ListRow } from "./ListRow";
 export { type Option, OptionList } from "./OptionList";
+export { OfflineState } from "./OfflineState";
 export { PendingList } from "./PendingList";
 export { Pill } from "./Pill";
 export { PillRow } from "./PillRow";

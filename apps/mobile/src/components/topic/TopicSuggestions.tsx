@@ -9,6 +9,7 @@ import { Banner, SectionLabel, showToast, Skeleton, SkeletonLine } from "@/compo
 import { useSubspecialties } from "@/features/account/useSubspecialties";
 import { groupSuggestions, shortlistSuggestions } from "@/features/topics/suggestionGroups";
 import { useTopicSuggestions } from "@/features/topics/useTopicSuggestions";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { themedStyles } from "@/theme";
 
 import { SuggestionPills } from "./SuggestionPills";
@@ -21,10 +22,14 @@ interface TopicSuggestionsProps {
 }
 
 /** Ready-made topics, each of which fills the form around it. */
-export function TopicSuggestions({ followedIds, wrap }: TopicSuggestionsProps): ReactElement {
+export function TopicSuggestions({
+  followedIds,
+  wrap,
+}: TopicSuggestionsProps): ReactElement | null {
   const { t } = useTranslation("topics");
   const { t: tCommon } = useTranslation("common");
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const form = useFormContext<TopicDraft>();
   const query = useWatch({ control: form.control, name: "query" });
   const suggestions = useTopicSuggestions();
@@ -54,6 +59,7 @@ export function TopicSuggestions({ followedIds, wrap }: TopicSuggestionsProps): 
   }
 
   if (missing.some(({ isError }) => isError)) {
+    if (!isOnline) return null;
     const onPress = (): void => missing.forEach(({ refetch }) => void refetch());
     return (
       <Banner

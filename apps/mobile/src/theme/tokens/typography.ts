@@ -16,6 +16,7 @@ export const typography = {
   screenTitle: face("Literata_700Bold", 28, 34),
   paperTitle: face("Literata_700Bold", 24, 31),
   heading: face("Literata_700Bold", 21, 28),
+  longTitle: face("Literata_700Bold", 18, 25),
   reading: face("Literata_400Regular", 17, 27),
   figure: face("Inter_600SemiBold", 24, 30),
   cardTitle: { ...face("Inter_600SemiBold", 17, 23), letterSpacing: -0.2 },
