@@ -110,3 +110,20 @@ test("an author without an iD opens papers matched by name, with ORCID candidate
   await page.getByRole("button", { name: /Harbor Clinic/ }).click();
   await expect(page.getByRole("button", { name: "ORCID 0000-0002-1694-233X" })).toBeVisible();
 });
+
+test("a search made offline runs when the connection returns", async ({
+  page,
+  context,
+  backend,
+}) => {
+  await signInQuickly(page, backend);
+  await page.goto("/app/network");
+  await page.getByRole("heading", { name: "Follow a researcher" }).waitFor();
+
+  await context.setOffline(true);
+  await page.getByRole("searchbox").fill("zeynep karagoz");
+  await expect(page.getByRole("heading", { name: "You're offline" })).toBeVisible();
+  await context.setOffline(false);
+
+  await expect(getFollowButton(page)).toBeVisible();
+});

@@ -14,7 +14,6 @@ import {
   LargeTitle,
   Screen,
   ScrollBody,
-  SectionLabel,
 } from "@/components/shared";
 import { useMe } from "@/features/account/useMe";
 import { useDeleteAccount } from "@/features/deletion/useDeleteAccount";
@@ -39,10 +38,9 @@ export function DeleteAccountScreen(): ReactElement {
     <Screen>
       <Header {...back} />
       <OfflineBanner message={t("offline")} />
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         <LargeTitle title={t("title")} subtitle={t("subtitle")} meta={user?.email} />
         <SubscriptionWarning />
-        <SectionLabel label={t("data.heading")} />
         <DeletedDataList />
       </ScrollBody>
       {isOnline && deleteAccount.error && (

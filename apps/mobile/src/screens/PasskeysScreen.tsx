@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { describeError } from "@/api/describeError";
 import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { PasskeyGroup } from "@/components/passkeys/PasskeyGroup";
 import { Button } from "@/components/primitives";
@@ -9,7 +8,6 @@ import {
   ActionBar,
   Banner,
   Header,
-  InlineError,
   LargeTitle,
   PendingList,
   Screen,
@@ -24,9 +22,9 @@ export function PasskeysScreen(): ReactElement {
   const { t } = useTranslation("passkeys");
   const back = useBack();
   const passkeysQuery = usePasskeys();
-  const { data, error, isPending, refetch } = passkeysQuery;
   const addPasskey = useAddPasskey();
   const unavailableReason = useUnavailableReason();
+  const isOffline = unavailableReason === "offline";
 
   return (
     <Screen>
@@ -34,18 +32,15 @@ export function PasskeysScreen(): ReactElement {
       <OfflineBanner message={t("unavailable.offline")} />
       <ScrollBody>
         <LargeTitle title={t("title")} subtitle={t("subtitle")} />
-        {unavailableReason && unavailableReason !== "offline" && (
+        {unavailableReason && !isOffline && (
           <Banner
             inset
             icon="information-circle-outline"
             message={t(`unavailable.${unavailableReason}`)}
           />
         )}
-        {error && unavailableReason !== "offline" && (
-          <InlineError message={describeError(error)} onRetry={() => void refetch()} />
-        )}
-        {isPending && <PendingList query={passkeysQuery} />}
-        {data && <PasskeyGroup passkeys={data.items} />}
+        {passkeysQuery.data && <PasskeyGroup passkeys={passkeysQuery.data.items} />}
+        {!passkeysQuery.data && !isOffline && <PendingList query={passkeysQuery} />}
       </ScrollBody>
       {addPasskey.error && (
         <Banner

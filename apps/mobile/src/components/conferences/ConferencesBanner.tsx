@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/shared";
+import { HeaderBanner } from "@/components/connection/HeaderBanner";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { useNotificationStore } from "@/features/notifications/notificationStore";
 import { useNotificationPermission } from "@/features/notifications/useNotificationPermission";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -30,15 +31,21 @@ export function ConferencesBanner({
   if (hasStars && isDisabled) {
     const action = { label: t("banner.turnOn"), onPress: enableReminders };
     return (
-      <Banner icon="notifications-off-outline" message={t("banner.disabled")} action={action} />
+      <HeaderBanner
+        icon="notifications-off-outline"
+        message={t("banner.disabled")}
+        action={action}
+      />
     );
   }
   if (hasStars && status === "denied") {
     const action = { label: t("banner.openSettings"), onPress: openSystemSettings };
-    return <Banner icon="notifications-off-outline" message={t("banner.denied")} action={action} />;
+    return (
+      <HeaderBanner icon="notifications-off-outline" message={t("banner.denied")} action={action} />
+    );
   }
   if (hasStars && hasUpdateFailed)
-    return <Banner tone="error" message={t("banner.schedulingFailed")} />;
-  if (!isOnline) return <Banner icon="cloud-offline-outline" message={t("banner.offline")} />;
-  return hasRefreshFailed ? <Banner message={t("banner.refreshFailed")} /> : null;
+    return <HeaderBanner tone="error" message={t("banner.schedulingFailed")} />;
+  if (!isOnline) return <OfflineBanner message={t("banner.offline")} />;
+  return hasRefreshFailed ? <HeaderBanner message={t("banner.refreshFailed")} /> : null;
 }

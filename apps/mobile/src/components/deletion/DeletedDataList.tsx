@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, Text } from "@/components/primitives";
-import { ListGroup } from "@/components/shared";
+import { SettingsSection } from "@/components/settings/SettingsSection";
 import { themedStyles } from "@/theme";
 
 const DATA_CATEGORIES = [
@@ -18,7 +18,7 @@ export function DeletedDataList(): ReactElement {
   const { t } = useTranslation("deletion");
   const styles = useStyles();
   return (
-    <ListGroup>
+    <SettingsSection title={t("data.heading")}>
       {DATA_CATEGORIES.map(({ key, icon }) => (
         <View key={key} style={styles.row}>
           <Icon name={icon} tone="quiet" />
@@ -30,7 +30,7 @@ export function DeletedDataList(): ReactElement {
           </View>
         </View>
       ))}
-    </ListGroup>
+    </SettingsSection>
   );
 }
 

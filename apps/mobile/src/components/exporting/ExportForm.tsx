@@ -6,22 +6,13 @@ import { useTranslation } from "react-i18next";
 import { describeError } from "@/api/describeError";
 import { isRefusal } from "@/api/errors";
 import { OfflineBanner } from "@/components/connection/OfflineBanner";
+import { OptionCard } from "@/components/list/OptionCard";
 import { Button, Text } from "@/components/primitives";
-import {
-  ActionBar,
-  Banner,
-  Card,
-  LargeTitle,
-  OptionList,
-  ScrollBody,
-  SectionLabel,
-  showToast,
-} from "@/components/shared";
+import { ActionBar, Banner, LargeTitle, ScrollBody, showToast } from "@/components/shared";
 import { useMe } from "@/features/account/useMe";
 import { useExportPapers } from "@/features/exporting/useExportPapers";
 import { usePlanGate, usePlanRefusalHandler } from "@/features/premium/usePlanGate";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { themedStyles } from "@/theme";
 
 interface ExportFormProps {
   collectionId: string | undefined;
@@ -31,7 +22,6 @@ interface ExportFormProps {
 
 export function ExportForm({ collectionId, listName, paperCount }: ExportFormProps): ReactElement {
   const { t } = useTranslation("exporting");
-  const styles = useStyles();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const plan = useMe().data?.plan;
@@ -68,18 +58,16 @@ export function ExportForm({ collectionId, listName, paperCount }: ExportFormPro
             }}
           />
         )}
-        <Card style={styles.formats}>
-          <SectionLabel label={t("format")} />
-          <OptionList
-            options={EXPORT_FORMATS.map((value) => ({
-              value,
-              label: t(`formats.${value}.name`),
-              description: t(`formats.${value}.description`),
-            }))}
-            selected={[format]}
-            onSelect={setFormat}
-          />
-        </Card>
+        <OptionCard
+          label={t("format")}
+          options={EXPORT_FORMATS.map((value) => ({
+            value,
+            label: t(`formats.${value}.name`),
+            description: t(`formats.${value}.description`),
+          }))}
+          value={format}
+          onChange={setFormat}
+        />
         <Text variant="small" tone="secondary">
           {t("contents")}
         </Text>
@@ -102,5 +90,3 @@ export function ExportForm({ collectionId, listName, paperCount }: ExportFormPro
     </>
   );
 }
-
-const useStyles = themedStyles(({ space }) => ({ formats: { paddingBottom: space.sm } }));

@@ -4,8 +4,9 @@ import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { HeaderBanner } from "@/components/connection/HeaderBanner";
 import { Button, TextField } from "@/components/primitives";
-import { ActionBar, Banner, LargeTitle, ScrollBody } from "@/components/shared";
+import { ActionBar, LargeTitle, ScrollBody } from "@/components/shared";
 import { usePaperActions } from "@/features/library/usePaperActions";
 import { useTextField } from "@/hooks/useTextField";
 import { EditorExit } from "@/navigation/EditorExit";
@@ -46,7 +47,7 @@ export function NoteForm({ pmid }: { pmid: string }): ReactElement {
   return (
     <>
       {hasRemoteEdit && (
-        <Banner
+        <HeaderBanner
           icon="documents-outline"
           message={t("note.remoteEdit")}
           action={{ label: t("conflict.keepBoth"), onPress: appendRemoteText }}

@@ -20,6 +20,7 @@ export function TopicSection(): ReactElement {
   function describeTopic({ searching, status, weekMatchCount }: Topic): string {
     if (searching) return t("topics.searching");
     if (status === "paused") return t("topics.paused");
+    if (status === "error") return t("topics.failed", { count: weekMatchCount });
     return t("topics.weekCount", { count: weekMatchCount });
   }
 

@@ -22,7 +22,7 @@ export function FollowingList({ onShowCoauthors }: { onShowCoauthors: () => void
           title={t("following.empty")}
           message={t("following.emptyHint")}
         >
-          <Button kind="secondary" label={t("following.showCoauthors")} onPress={onShowCoauthors} />
+          <Button label={t("following.showCoauthors")} onPress={onShowCoauthors} />
         </EmptyState>
       }
     />

@@ -1,6 +1,6 @@
 import type { Researcher } from "@lamella/contract";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Text, Touchable } from "@/components/primitives";
 import { Pill } from "@/components/shared";
@@ -10,6 +10,9 @@ import { themedStyles } from "@/theme";
 
 import { Avatar } from "./Avatar";
 
+/** In a narrower window, the avatar would make the ORCID iD wrap. */
+const MIN_WIDTH_WITH_AVATAR = 360;
+
 interface ResearcherRowProps {
   researcher: Researcher;
   /** A line below the institutions. */
@@ -18,6 +21,7 @@ interface ResearcherRowProps {
 
 export function ResearcherRow({ researcher, caption }: ResearcherRowProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const openResearcher = useOpenResearcher();
   const { isFollowing, label, accessibilityLabel, toggleFollow } = useFollowToggle(researcher);
   const { orcid, name, institutions } = researcher;
@@ -26,7 +30,7 @@ export function ResearcherRow({ researcher, caption }: ResearcherRowProps): Reac
   return (
     <View role="listitem" style={styles.row}>
       <Touchable style={styles.body} onPress={() => openResearcher(researcher)}>
-        <Avatar name={name} />
+        {width / fontScale >= MIN_WIDTH_WITH_AVATAR && <Avatar name={name} />}
         <View style={styles.labels}>
           <Text variant="bodyStrong">{name ?? orcid}</Text>
           {hasInstitutions && (

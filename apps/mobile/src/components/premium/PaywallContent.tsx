@@ -33,7 +33,7 @@ export function PaywallContent({ user, limit, onClose }: PaywallContentProps): R
 
   return (
     <>
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         <PaywallHero {...buildPaywallHeading(t, user, reachedLimit)} />
         <PlanComparison reachedLimit={reachedLimit} />
         <Text variant="meta" tone="quiet" centered>

@@ -25,7 +25,6 @@ export function NoPublications({ title }: { title: string }): ReactElement {
         >
           {profile.orcidId !== null && <SyncNotice profile={profile} />}
           <Button
-            kind="secondary"
             label={t("empty.action")}
             onPress={() => navigation.navigate("Tabs", { screen: "You" }, { pop: true })}
           />

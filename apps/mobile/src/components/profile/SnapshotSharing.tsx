@@ -51,8 +51,14 @@ export function SnapshotSharing({ profile }: { profile: Profile }): ReactElement
   );
 }
 
-const useStyles = themedStyles(({ radius }) => ({
+const useStyles = themedStyles(({ radius, size }) => ({
   hidden: { height: 0, overflow: "hidden" },
   capture: { position: "absolute" },
-  preview: { borderRadius: radius.lg, overflow: "hidden" },
+  preview: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: size.snapshot.width,
+    borderRadius: radius.lg,
+    overflow: "hidden",
+  },
 }));

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Button, Text } from "@/components/primitives";
 import { ActionBar, ScrollBody } from "@/components/shared";
 import { useUpdateShareMode } from "@/features/sharing/shareMutations";
-import { useLinkSharing } from "@/hooks/useLinkSharing";
 import { useShareUrl } from "@/features/sharing/useShareUrl";
+import { useLinkSharing } from "@/hooks/useLinkSharing";
 
 import { RevokeShareButton } from "./RevokeShareButton";
 import { ShareLinkCard } from "./ShareLinkCard";
@@ -32,10 +32,10 @@ export function ActiveShare({ share, collectionName, heading }: ActiveShareProps
           mode={updateMode.isPending ? updateMode.variables : share.mode}
           onChange={(mode) => updateMode.mutate(mode)}
         />
+        <RevokeShareButton share={share} />
         <Text variant="meta" tone="quiet">
           {t("privacy")}
         </Text>
-        <RevokeShareButton share={share} />
       </ScrollBody>
       <ActionBar>
         <Button kind="secondary" label={t("copyLink")} onPress={() => void copyLink(url)} />

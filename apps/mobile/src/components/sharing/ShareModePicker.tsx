@@ -1,9 +1,8 @@
 import { SHARE_MODES, type ShareMode } from "@lamella/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { OptionList, SectionLabel } from "@/components/shared";
+import { OptionCard } from "@/components/list/OptionCard";
 
 interface ShareModePickerProps {
   mode: ShareMode;
@@ -17,10 +16,5 @@ export function ShareModePicker({ mode, onChange }: ShareModePickerProps): React
     label: t(`mode.${value}.label`),
     description: t(`mode.${value}.description`),
   }));
-  return (
-    <View>
-      <SectionLabel label={t("permission")} />
-      <OptionList options={options} selected={[mode]} onSelect={onChange} />
-    </View>
-  );
+  return <OptionCard label={t("permission")} options={options} value={mode} onChange={onChange} />;
 }

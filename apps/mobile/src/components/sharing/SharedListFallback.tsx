@@ -21,7 +21,7 @@ export function SharedListFallback({ query }: { query: SharedListQuery }): React
           title={t("list.revoked.title")}
           message={t("list.revoked.message")}
         >
-          <Button kind="secondary" label={t("list.revoked.action")} onPress={enterApp} />
+          <Button label={t("list.revoked.action")} onPress={enterApp} />
         </EmptyState>
       ) : (
         <EmptyState

@@ -1,13 +1,13 @@
 import type { Paper } from "@lamella/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { ListTitle } from "@/components/library/ListTitle";
 import { SaveButton } from "@/components/library/SaveButton";
 import { BuildNotice } from "@/components/paper/BuildNotice";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { Text } from "@/components/primitives";
-import { EmptyState, LargeTitle, VirtualList } from "@/components/shared";
+import { EmptyState, VirtualList } from "@/components/shared";
 import { pubmedUrl } from "@/features/papers/citation";
 import { usePaperList } from "@/features/papers/paperLists";
 import { useOpenLink } from "@/features/papers/useOpenLink";
@@ -46,13 +46,14 @@ export function SharedPaperList({ list, query }: SharedPaperListProps): ReactEle
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={2}
       ListHeaderComponent={
-        <View style={styles.heading}>
-          <Text variant="section" tone="quiet">
+        <>
+          <Text variant="section" tone="quiet" style={styles.label}>
             {t("list.label")}
           </Text>
-          <LargeTitle title={list.name} meta={t(`list.meta.${list.mode}`, { paperCount })} />
-          <BuildNotice />
-        </View>
+          <ListTitle title={list.name} meta={t(`list.meta.${list.mode}`, { paperCount })}>
+            <BuildNotice />
+          </ListTitle>
+        </>
       }
       ListEmptyComponent={
         <EmptyState
@@ -66,11 +67,6 @@ export function SharedPaperList({ list, query }: SharedPaperListProps): ReactEle
   );
 }
 
-const useStyles = themedStyles(({ colors, size, space }) => ({
-  heading: {
-    gap: space.xs,
-    padding: space.lg,
-    borderBottomWidth: size.hairline,
-    borderColor: colors.hairline,
-  },
+const useStyles = themedStyles(({ space }) => ({
+  label: { paddingHorizontal: space.lg, paddingTop: space.sm },
 }));

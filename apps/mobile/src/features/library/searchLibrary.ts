@@ -1,5 +1,7 @@
 import type { Paper } from "@lamella/contract";
 
+import { foldText } from "@/utils/text";
+
 import type { RecordMap } from "./libraryRecords";
 
 /** Letters that Unicode normalization does not decompose. */
@@ -24,10 +26,7 @@ export interface SearchableLibrary {
 
 /** Each token starts with a space, so that a substring match is a word-prefix match. */
 function tokenizeText(text: string): string[] {
-  return text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/\p{M}/gu, "")
+  return foldText(text)
     .replace(/[^ -~]/g, (character) => TRANSLITERATIONS[character] ?? character)
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean)
