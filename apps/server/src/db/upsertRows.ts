@@ -26,7 +26,7 @@ export async function upsertRows<Table extends PgTable>(
   // Writers that take rows in the same order can't deadlock.
   await db.execute(sql`
     insert into ${table} (${sql.raw(names)})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as given(${sql.raw(shape)})
+    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as given(${sql.raw(shape)})
     ${sql.raw(`order by "${primary?.key}" on conflict (${primary?.name})`)}
     do update set ${sql.raw(changes.join())}`);
 }

@@ -34,7 +34,7 @@ async function ingestWeek(
   const checkedAt = services.now();
   const found: string[][] = [];
   for (const source of sources) found.push(await searchSource(services, source, window));
-  await fetchUnheldPapers(services, found.flat(), "background");
+  await fetchUnheldPapers(services, [...new Set(found.flat())], "background");
   const screened = await services.db.$count(papers, eq(papers.weekStart, weekStart));
   await services.db
     .insert(ingestedWeeks)

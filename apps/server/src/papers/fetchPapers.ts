@@ -2,15 +2,19 @@ import { sql } from "drizzle-orm";
 
 import type { Database } from "../db/database";
 import { queryRows } from "../db/queryRows";
+import { splitIntoBatches } from "../outside/splitIntoBatches";
 import { FETCH_BATCH_SIZE, type CallPriority } from "../pubmed/pubmedClient";
 import type { Services } from "../services";
-import { loadRowMaker } from "./paperRows";
-import { storePapers } from "./storePapers";
+import { loadRowMaker, type PaperRows } from "./paperRows";
+import { classifyRecords, storeRows } from "./storePapers";
 
-export function inFetchBatches(pmids: string[]): string[][] {
-  return Array.from({ length: Math.ceil(pmids.length / FETCH_BATCH_SIZE) }, (_, index) =>
-    pmids.slice(index * FETCH_BATCH_SIZE, (index + 1) * FETCH_BATCH_SIZE),
-  );
+/** Full-text indexing costs more than classifying, so two connections share each batch. */
+const ROWS_PER_WRITE = FETCH_BATCH_SIZE / 2;
+
+/** Rejects only after all `operations` have settled, so that none outlives the caller's lock. */
+async function waitForAll(operations: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(operations);
+  await Promise.all(operations);
 }
 
 async function unheldNewestFirst(db: Database, pmids: string[]): Promise<string[]> {
@@ -22,7 +26,10 @@ async function unheldNewestFirst(db: Database, pmids: string[]): Promise<string[
   return rows.map((row) => String(row.pmid));
 }
 
-/** Fetches, classifies and stores the papers. Gives the PMIDs that PubMed did not send. */
+/**
+ * Fetches, classifies and stores the papers, and returns the PMIDs that PubMed did not send.
+ * PostgreSQL writes each batch while this process fetches and classifies the next.
+ */
 export async function fetchPapers(
   services: Services,
   pmids: string[],
@@ -30,14 +37,24 @@ export async function fetchPapers(
 ): Promise<string[]> {
   if (pmids.length === 0) return [];
   const makeRows = await loadRowMaker(services);
-  const unsent: string[] = [];
-  for (const batch of inFetchBatches(pmids)) {
+  const missingPmids: string[] = [];
+
+  async function fetchRows(batch: string[]): Promise<PaperRows[]> {
     const { records, unreadable, missing } = await services.pubmed.fetchRecords(batch, priority);
     if (unreadable.length > 0) services.log.warn({ pmids: unreadable }, "Could not read records");
-    await storePapers(services, makeRows, records);
-    unsent.push(...missing);
+    missingPmids.push(...missing);
+    return classifyRecords(services, makeRows, records);
   }
-  return unsent;
+
+  let writes: Promise<void>[] = [];
+  for (const batch of splitIntoBatches(pmids, FETCH_BATCH_SIZE)) {
+    const pendingRows = fetchRows(batch);
+    await waitForAll([pendingRows, ...writes]);
+    const rows = await pendingRows;
+    writes = splitIntoBatches(rows, ROWS_PER_WRITE).map((part) => storeRows(services, part));
+  }
+  await waitForAll(writes);
+  return missingPmids;
 }
 
 export async function fetchUnheldPapers(

@@ -36,9 +36,9 @@ export async function loadRowMaker({ db, now }: Pick<Services, "db" | "now">): P
     const journal = findJournal(named) ?? unlistedJournal(named);
     const createdOn = record.createdOn ?? record.pubDate ?? utcDateOf(now());
     const paper = {
+      journalId: journal.id,
       ...fields,
       ...assessPaper(record, tagger),
-      journalId: journal.id,
       removed: false,
       createdOn,
       weekStart: weekStartOf(createdOn),

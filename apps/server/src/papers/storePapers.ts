@@ -2,9 +2,9 @@ import { sql } from "drizzle-orm";
 
 import type { Database } from "../db/database";
 import { papers } from "../db/schema/papers";
-import { journals } from "../db/schema/taxonomy";
 import { upsertRows } from "../db/upsertRows";
 import { unwrapError } from "../log";
+import { iterateCooperatively } from "../pubmed/iterateCooperatively";
 import type { PubmedRecord } from "../pubmed/record";
 import type { Services } from "../services";
 import { indexAuthors } from "./indexAuthors";
@@ -13,13 +13,19 @@ import type { PaperRows, RowMaker } from "./paperRows";
 /** PostgreSQL's classes for a bad value, a broken constraint and a value past a limit. */
 const RECORD_FAULT_CLASS = /^(22|23|54)/;
 
+/** Inserts in id order, so that concurrent writers can't deadlock. */
+async function insertNewJournals(db: Database, rows: PaperRows[]): Promise<void> {
+  const journals = JSON.stringify(rows.map(({ journal }) => journal));
+  await db.execute(sql`
+    insert into journals (id, name, abbreviation, issns)
+    select distinct on (id) *
+    from jsonb_to_recordset(${journals}) as given(id text, name text, abbreviation text, issns text[])
+    order by id on conflict do nothing`);
+}
+
 async function writeRows(db: Database, rows: PaperRows[]): Promise<void> {
   const pmids = rows.map(({ paper }) => paper.pmid);
-  const distinctJournals = [...new Map(rows.map(({ journal }) => [journal.id, journal])).values()];
-  await db
-    .insert(journals)
-    .values(distinctJournals.toSorted((a, b) => a.id.localeCompare(b.id)))
-    .onConflictDoNothing();
+  await insertNewJournals(db, rows);
   await db.transaction(async (tx) => {
     // A paper keeps its week, so a revision never brings it back into a feed.
     const paperRows = rows.map(({ paper }) => paper);
@@ -34,7 +40,7 @@ async function writeRows(db: Database, rows: PaperRows[]): Promise<void> {
 }
 
 /** Halves a refused batch until the record at fault stands alone, and leaves only that one out. */
-async function writeAroundFaults(services: Services, rows: PaperRows[]): Promise<void> {
+export async function storeRows(services: Services, rows: PaperRows[]): Promise<void> {
   if (rows.length === 0) return;
   try {
     await writeRows(services.db, rows);
@@ -45,9 +51,26 @@ async function writeAroundFaults(services: Services, rows: PaperRows[]): Promise
       services.log.error({ err, pmid: rows[0]?.paper.pmid }, "Could not store a record");
       return;
     }
-    await writeAroundFaults(services, rows.slice(0, rows.length / 2));
-    await writeAroundFaults(services, rows.slice(rows.length / 2));
+    await storeRows(services, rows.slice(0, rows.length / 2));
+    await storeRows(services, rows.slice(rows.length / 2));
   }
+}
+
+/** Returns one set of rows for each PMID. A record that a classifier fails on is logged and skipped. */
+export async function classifyRecords(
+  services: Services,
+  makeRows: RowMaker,
+  records: PubmedRecord[],
+): Promise<PaperRows[]> {
+  const rows = new Map<string, PaperRows>();
+  for await (const record of iterateCooperatively(records)) {
+    try {
+      rows.set(record.pmid, makeRows(record));
+    } catch (err) {
+      services.log.error({ err, pmid: record.pmid }, "Could not classify a record");
+    }
+  }
+  return [...rows.values()];
 }
 
 /** Classifies and stores records. Safe to repeat. */
@@ -56,13 +79,5 @@ export async function storePapers(
   makeRows: RowMaker,
   records: PubmedRecord[],
 ): Promise<void> {
-  const rows = new Map<string, PaperRows>();
-  for (const record of records) {
-    try {
-      rows.set(record.pmid, makeRows(record));
-    } catch (err) {
-      services.log.error({ err, pmid: record.pmid }, "Could not classify a record");
-    }
-  }
-  await writeAroundFaults(services, [...rows.values()]);
+  await storeRows(services, await classifyRecords(services, makeRows, records));
 }

@@ -9,7 +9,7 @@ import { readSearchReply } from "./searchReply";
 import { searchTerm } from "./searchTerm";
 
 /** NCBI allows 3 calls a second, or 10 with a key, and has refused calls spaced right at that. */
-const SPACING_MS = { withoutKey: 350, withKey: 130 };
+export const SPACING_MS = { withoutKey: 350, withKey: 130 };
 
 export interface EutilsSettings {
   /** The folder that holds `esearch.fcgi`. */

@@ -1,5 +1,6 @@
 import { CallFailure } from "../outside/callFailure";
 import { PubmedDocumentError } from "./errors";
+import { iterateCooperatively } from "./iterateCooperatively";
 import { parseRecords } from "./parseRecords";
 import type { FetchResult } from "./pubmedClient";
 
@@ -12,7 +13,7 @@ export async function readFetchReply(
   const awaited = new Set(pmids);
   let hasNamelessRecord = false;
   try {
-    for await (const entry of parseRecords(chunks)) {
+    for await (const entry of iterateCooperatively(parseRecords(chunks))) {
       if (entry.kind === "record") {
         if (awaited.delete(entry.record.pmid)) result.records.push(entry.record);
       } else if (entry.kind === "unreadable") {

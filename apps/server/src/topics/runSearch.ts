@@ -8,8 +8,9 @@ import {
 import { eq } from "drizzle-orm";
 
 import { searches } from "../db/schema/topics";
-import { inFetchBatches } from "../papers/fetchPapers";
+import { splitIntoBatches } from "../outside/splitIntoBatches";
 import { PubmedQueryError, PubmedUnavailableError } from "../pubmed/errors";
+import { FETCH_BATCH_SIZE } from "../pubmed/pubmedClient";
 import { resumeDate } from "../pubmed/searchTerm";
 import type { Services } from "../services";
 import { shiftMoment } from "../time";
@@ -40,7 +41,7 @@ async function collectMatches(services: Services, search: Search, now: Date): Pr
 
   const lastDayCovered = lastRunAt ? utcDateOf(lastRunAt) : shiftDate(oldest, -1);
   const passedOverUntil = watchesIndexing ? lastDayCovered : null;
-  for (const pmids of inFetchBatches(found)) {
+  for (const pmids of splitIntoBatches(found, FETCH_BATCH_SIZE)) {
     await storeMatches(services, { searchId: search.id, pmids, passedOverUntil });
   }
 }

@@ -40,13 +40,13 @@ const OPERATORS = new Map<string, Operator>([
 function readPiece(span: Span): Token {
   const { typed } = span;
   const operator = OPERATORS.get(typed);
-  if (operator) return { ...span, kind: "operator", operator };
-  if (typed === "(") return { ...span, kind: "open" };
-  if (typed === ")") return { ...span, kind: "close" };
-  if (['"', "[", "]"].includes(typed)) return { ...span, kind: "unpaired" };
-  if (typed.startsWith("[")) return { ...span, kind: "looseTag" };
+  if (operator) return { kind: "operator", ...span, operator };
+  if (typed === "(") return { kind: "open", ...span };
+  if (typed === ")") return { kind: "close", ...span };
+  if (['"', "[", "]"].includes(typed)) return { kind: "unpaired", ...span };
+  if (typed.startsWith("[")) return { kind: "looseTag", ...span };
   const quoted = typed.startsWith('"');
-  return { ...span, kind: "term", quoted, text: typed.replaceAll('"', "").trim() };
+  return { kind: "term", ...span, quoted, text: typed.replaceAll('"', "").trim() };
 }
 
 function readTag(typed: string): Tag {
