@@ -86,6 +86,12 @@ export const authorPapers = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.pmid, table.nameKey] }),
-    index().on(table.baseNameKey, table.weekStart, table.pmid),
+    // With `nameKey`, a page of a common name is read in order from the index alone.
+    index("author_papers_name_index").on(
+      table.baseNameKey,
+      table.weekStart,
+      table.pmid,
+      table.nameKey,
+    ),
   ],
 );

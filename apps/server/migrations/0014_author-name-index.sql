@@ -1,0 +1,2 @@
+DROP INDEX "author_papers_base_name_key_week_start_pmid_index";--> statement-breakpoint
+CREATE INDEX "author_papers_name_index" ON "author_papers" USING btree ("base_name_key","week_start","pmid","name_key");
