@@ -16,9 +16,13 @@ function createDateOf(pmid: string, now: Date): IsoDate {
   return shiftDate(utcDateOf(now), -((today - dayInCycle) % SPAN_DAYS));
 }
 
-function redate(xml: string, now: Date): string {
-  const pmid = /<PMID[^>]*>\s*(\d+)/.exec(xml)?.[1] ?? "";
-  const [year, month, day] = createDateOf(pmid, now).split("-");
+function readPmid(xml: string): string {
+  return /<PMID[^>]*>\s*(\d+)/.exec(xml)?.[1] ?? "";
+}
+
+/** Sets the create, indexing and publication dates of the article `xml` to `createDate`. */
+export function setArticleDates(xml: string, createDate: IsoDate): string {
+  const [year, month, day] = createDate.split("-");
   const date = `<Year>${year}</Year><Month>${month}</Month><Day>${day}</Day>`;
   const history = ["entrez", "pubmed", "medline"]
     .map((status) => `<PubMedPubDate PubStatus="${status}">${date}</PubMedPubDate>`)
@@ -51,5 +55,5 @@ export async function corpusArticles(folder: string, now: Date): Promise<string[
   if (names.length === 0) throw new Error(`${folder} holds no .xml or .xml.gz file.`);
 
   const files = await Promise.all(names.map((name) => readArticleFile(join(folder, name))));
-  return files.flat().map((xml) => redate(xml, now));
+  return files.flat().map((xml) => setArticleDates(xml, createDateOf(readPmid(xml), now)));
 }
