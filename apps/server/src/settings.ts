@@ -8,6 +8,12 @@ export const DEFAULT_APP_ID = "app.lamella";
 
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const webAddressSchema = z.url({ protocol: /^https?$/, error: "must be an http(s) address" });
+/** Browsers send an origin in lowercase and without a trailing slash. */
+const originSchema = webAddressSchema.transform((address) => new URL(address).origin);
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  "must be IP addresses or CIDR ranges",
+);
 const fingerprintSchema = z
   .string()
   .toUpperCase()
@@ -33,8 +39,8 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PUBLIC_URL: webAddressSchema.optional(),
   WEB_ROOT: z.string().optional(),
-  CORS_ORIGINS: listSchema.default([]),
-  TRUSTED_PROXIES: listSchema.default([]),
+  CORS_ORIGINS: listSchema.pipe(z.array(originSchema)).default([]),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).default([]),
   APP_ID: z.string().default(DEFAULT_APP_ID),
   APPLE_TEAM_ID: z
     .string()
@@ -97,7 +103,9 @@ function readEnvironment<Shape>(schema: z.ZodType<Shape>, env: Environment): Sha
 }
 
 export function readSettings(env: Environment): Settings {
-  return readEnvironment(settingsSchema.superRefine(checkCredentialGroups), env);
+  // Without `when`, Zod skips the check as soon as another setting is missing.
+  const schema = settingsSchema.superRefine(checkCredentialGroups, { when: () => true });
+  return readEnvironment(schema, env);
 }
 
 /** For commands that need nothing but the database. */

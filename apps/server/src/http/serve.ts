@@ -1,11 +1,18 @@
 import type { Readable } from "node:stream";
 
-import type { ParsedRouteInput, Route, RouteReply, User } from "@lamella/contract";
+import {
+  getSuccessStatus,
+  type ParsedRouteInput,
+  type Route,
+  type RouteReply,
+  type User,
+} from "@lamella/contract";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
 
 import { authenticate } from "../auth/sessions";
 import type { Services } from "../services";
+import { describeIssue } from "./describeIssue";
 import { Refusal } from "./refusal";
 import type { TaskTracker } from "./taskTracker";
 
@@ -25,7 +32,7 @@ export type Serve = <R extends Route>(
 ) => void;
 
 function parsePart(schema: z.ZodType | undefined, value: unknown): unknown {
-  const result = schema?.safeParse(value ?? {});
+  const result = schema?.safeParse(value ?? {}, { error: describeIssue });
   const issue = result?.error?.issues[0];
   if (!issue) return result?.data;
   throw new Refusal("invalid_input", issue.message, { field: issue.path.join(".") || undefined });
@@ -39,7 +46,8 @@ export function createServe(app: FastifyInstance, services: Services, tasks: Tas
       url: route.path,
       bodyLimit: route.bodyLimitBytes,
       // Before the body is read, so a stranger can't make the server parse one.
-      onRequest: async (request) => {
+      onRequest: async (request, reply) => {
+        reply.header("cache-control", "no-store");
         if (route.isPublic) return;
         const user = await tasks.trackTask(authenticate(services, request.headers.authorization));
         request.setDecorator("user", user);
@@ -53,8 +61,7 @@ export function createServe(app: FastifyInstance, services: Services, tasks: Tas
           query: parsePart(route.query, request.query),
           body: parsePart(route.body, request.body),
         };
-        reply.status(route.status ?? (route.response || route.contentType ? 200 : 204));
-        reply.header("cache-control", "no-store");
+        reply.status(getSuccessStatus(route));
         const result = await tasks.trackTask(handler(call as Call<typeof route>));
         if (route.contentType) reply.type(route.contentType);
         return reply.send(result);

@@ -41,9 +41,11 @@ export const feedQuerySchema = z
   .object({
     /** Any day of the week to read. The current week by default. */
     week: dateSchema,
-    levels: commaListSchema(levelSchema),
-    designs: commaListSchema(z.string().pipe(z.enum(DESIGNS))),
-    favoritesOnly: z.stringbool(),
+    levels: commaListSchema(levelSchema).describe("Comma-separated levels, from 1 to 5"),
+    designs: commaListSchema(z.string().pipe(z.enum(DESIGNS))).describe(
+      `Comma-separated designs: ${DESIGNS.join(", ")}`,
+    ),
+    favoritesOnly: z.stringbool().describe("true or false"),
     /** These three list a matrix cell, a topic or a journal in place of the user's own feed. */
     subspecialty: subspecialtyIdSchema,
     topic: idSchema,

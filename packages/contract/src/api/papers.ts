@@ -19,7 +19,12 @@ export const authorSchema = z.object({
 });
 export type Author = z.infer<typeof authorSchema>;
 
-export const abstractSectionSchema = z.object({ label: z.string().nullable(), text: z.string() });
+export const abstractSectionSchema = z.object({
+  label: z.string().nullable(),
+  /** NLM's standard name for the section, such as METHODS. */
+  category: z.string().nullish(),
+  text: z.string(),
+});
 export type AbstractSection = z.infer<typeof abstractSectionSchema>;
 
 export const journalSchema = z.object({

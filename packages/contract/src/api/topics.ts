@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idSchema, lineSchema, momentSchema, subspecialtyIdSchema } from "../fields";
+import { idSchema, lineSchema, momentSchema, subspecialtyIdSchema, tidyLine } from "../fields";
 import { isPubmedLink, queryOfPubmedLink } from "../pubmedLink";
 import { defineRoute } from "../route";
 import { paperSchema } from "./papers";
@@ -19,6 +19,7 @@ function straightenSyntax(query: string): string {
 
 export const topicQuerySchema = z
   .string("Enter a query.")
+  .overwrite(tidyLine)
   .overwrite((text) => queryOfPubmedLink(text) ?? text)
   .refine(
     (text) => !isPubmedLink(text),
