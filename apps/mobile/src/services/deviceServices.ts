@@ -11,7 +11,7 @@ import { browserFileSharing, phoneFileSharing } from "./fileSharing";
 import { deviceHaptics } from "./haptics";
 import { browserLinks, phoneLinks } from "./links";
 import { browserNotifications } from "./notifications/browserNotifications";
-import { createPhoneNotifications } from "./notifications/phoneNotifications";
+import type * as PhoneNotifications from "./notifications/phoneNotifications";
 import { devicePasskeys } from "./passkeys";
 import { browserTokenStore, phoneTokenStore } from "./tokenStore";
 
@@ -21,6 +21,11 @@ function readApiUrl(): string {
     throw new Error("Set LAMELLA_API_URL to the server's address when building for a phone.");
   }
   return apiUrl.trim().replace(/\/+$/, "");
+}
+
+function loadPhoneNotifications(): typeof PhoneNotifications {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- expo-notifications logs a warning on import in a browser
+  return require("./notifications/phoneNotifications");
 }
 
 export function createDeviceServices(): AppServices {
@@ -40,7 +45,7 @@ export function createDeviceServices(): AppServices {
           links: phoneLinks,
           fileSharing: phoneFileSharing,
           clipStorage: phoneClipStorage,
-          notifications: createPhoneNotifications(AsyncStorage),
+          notifications: loadPhoneNotifications().createPhoneNotifications(AsyncStorage),
         };
   return {
     apiUrl: readApiUrl(),

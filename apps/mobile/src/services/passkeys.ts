@@ -4,7 +4,8 @@ import type {
   PasskeyRegistration,
   PasskeyRequestOptions,
 } from "@lamella/contract";
-import { create, get, isSupported } from "react-native-passkeys";
+import { isRunningInExpoGo } from "expo";
+import type * as PasskeyLibrary from "react-native-passkeys";
 
 import { PasskeyError, toPasskeyError } from "./passkeyError";
 
@@ -13,6 +14,11 @@ export interface Passkeys {
   isSupported(): boolean;
   createCredential(options: PasskeyCreationOptions): Promise<PasskeyRegistration["credential"]>;
   getCredential(options: PasskeyRequestOptions): Promise<PasskeyAssertion["credential"]>;
+}
+
+function loadLibrary(): typeof PasskeyLibrary {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws on import in Expo Go, which lacks its native module
+  return require("react-native-passkeys");
 }
 
 async function requireCredential<Result>(request: Promise<Result | null>): Promise<Result> {
@@ -24,7 +30,7 @@ async function requireCredential<Result>(request: Promise<Result | null>): Promi
 }
 
 export const devicePasskeys: Passkeys = {
-  isSupported,
-  createCredential: (options) => requireCredential(create(options)),
-  getCredential: (options) => requireCredential(get(options)),
+  isSupported: () => !isRunningInExpoGo() && loadLibrary().isSupported(),
+  createCredential: (options) => requireCredential(loadLibrary().create(options)),
+  getCredential: (options) => requireCredential(loadLibrary().get(options)),
 };
