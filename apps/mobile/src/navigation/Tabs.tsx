@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` loads a screen on first use. */
 import {
   BottomTabBar,
   type BottomTabBarProps,
@@ -14,13 +15,10 @@ import { Icon, type IconName } from "@/components/primitives";
 import { useOfflinePapers } from "@/features/papers/useOfflinePapers";
 import { usePendingPurchaseRetry } from "@/features/premium/usePendingPurchaseRetry";
 import { useTopics } from "@/features/topics/useTopics";
-import { AssistantScreen } from "@/screens/tabs/AssistantScreen";
 import { FeedScreen } from "@/screens/tabs/FeedScreen";
-import { LibraryScreen } from "@/screens/tabs/LibraryScreen";
-import { MatrixScreen } from "@/screens/tabs/MatrixScreen";
-import { YouScreen } from "@/screens/tabs/YouScreen";
 import { useTheme } from "@/theme";
 
+import { DeferredTabScreen } from "./DeferredScreen";
 import type { TabParamList } from "./types";
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -72,10 +70,28 @@ export function Tabs(): ReactElement {
     <>
       <Tab.Navigator tabBar={renderTabBar} screenOptions={({ route }) => optionsOf(route.name)}>
         <Tab.Screen name="Feed" component={FeedScreen} />
-        <Tab.Screen name="Matrix" component={MatrixScreen} />
-        <Tab.Screen name="Library" component={LibraryScreen} />
-        <Tab.Screen name="Assistant" component={AssistantScreen} />
-        <Tab.Screen name="You" component={YouScreen} />
+        <Tab.Group
+          screenLayout={({ route, children }) => (
+            <DeferredTabScreen name={route.name}>{children}</DeferredTabScreen>
+          )}
+        >
+          <Tab.Screen
+            name="Matrix"
+            getComponent={() => require("@/screens/tabs/MatrixScreen").MatrixScreen}
+          />
+          <Tab.Screen
+            name="Library"
+            getComponent={() => require("@/screens/tabs/LibraryScreen").LibraryScreen}
+          />
+          <Tab.Screen
+            name="Assistant"
+            getComponent={() => require("@/screens/tabs/AssistantScreen").AssistantScreen}
+          />
+          <Tab.Screen
+            name="You"
+            getComponent={() => require("@/screens/tabs/YouScreen").YouScreen}
+          />
+        </Tab.Group>
       </Tab.Navigator>
       <NotificationController />
     </>
