@@ -126,14 +126,20 @@ const ENTRIES_BY_KEY = new Map<string, Entry[]>([
   ...[...ENTRIES].map(([key, entry]): [string, Entry[]] => [key, [entry]]),
   ...EXPANSIONS.map(({ term, parts }): [string, Entry[]] => [toKey(term), parts]),
 ]);
-const MAX_TERM_LENGTH = Math.max(...[...ENTRIES_BY_KEY.keys()].map((key) => key.split(" ").length));
+const MAX_TERM_LENGTH_BY_FIRST_STEM = new Map(
+  [...ENTRIES_BY_KEY.keys()]
+    .map((key) => key.split(" "))
+    .sort((a, b) => a.length - b.length)
+    .map((stems) => [stems[0], stems.length]),
+);
 
 /** The longest vocabulary term that starts at `stems[start]`, or null if none does. */
 export function matchTerm(
   stems: string[],
   start: number,
 ): { concepts: Concept[]; length: number } | null {
-  for (let length = Math.min(MAX_TERM_LENGTH, stems.length - start); length > 0; length--) {
+  const maxLength = MAX_TERM_LENGTH_BY_FIRST_STEM.get(stems[start]) ?? 0;
+  for (let length = Math.min(maxLength, stems.length - start); length > 0; length--) {
     const entries = ENTRIES_BY_KEY.get(stems.slice(start, start + length).join(" "));
     if (entries) return { concepts: entries.map((entry) => CONCEPTS.get(entry)!), length };
   }

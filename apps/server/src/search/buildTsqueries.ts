@@ -11,10 +11,10 @@ function expandClause({ phrases, isNegated, prefix = "" }: Clause): Required<Cla
 }
 
 /**
- * Builds a `tsquery` that requires all `clauses`, omitting those that contain only stop words.
+ * Builds a `tsquery` for each of `clauses`, omitting those that contain only stop words.
  * `phraseto_tsquery` and `plainto_tsquery` build each term, so input can't inject an operator.
  */
-export async function buildTsquery(db: Database, clauses: Clause[]): Promise<string> {
+export async function buildTsqueries(db: Database, clauses: Clause[]): Promise<string[]> {
   const rows = await queryRows<{ terms: string[]; isNegated: boolean }>(
     db,
     sql`select "isNegated", array(
@@ -29,6 +29,5 @@ export async function buildTsquery(db: Database, clauses: Clause[]): Promise<str
   );
   return rows
     .filter(({ terms }) => terms.length > 0)
-    .map(({ terms, isNegated }) => `${isNegated ? "!" : ""}(${terms.join(" | ")})`)
-    .join(" & ");
+    .map(({ terms, isNegated }) => `${isNegated ? "!" : ""}(${terms.join(" | ")})`);
 }
