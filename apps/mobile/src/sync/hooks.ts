@@ -29,3 +29,9 @@ export function useSyncStatus(): SyncStatus {
   const engine = useSyncEngine();
   return useSyncExternalStore(engine.subscribe, engine.getStatus);
 }
+
+/** Unlike `useSyncStatus`, does not re-render its caller when an edit is queued or confirmed. */
+export function useHasSynced(): boolean {
+  const engine = useSyncEngine();
+  return useSyncExternalStore(engine.subscribe, () => engine.getStatus().hasSynced);
+}

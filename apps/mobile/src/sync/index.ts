@@ -1,2 +1,2 @@
 export type { SyncEngine, SyncStatus } from "./engine/types";
-export { useRecord, useRecords, useSyncEngine, useSyncStatus } from "./hooks";
+export { useHasSynced, useRecord, useRecords, useSyncEngine, useSyncStatus } from "./hooks";

@@ -1,5 +1,5 @@
 import { type FeedPage, type IsoDate, weekStartOf } from "@lamella/contract";
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { hashKey } from "@tanstack/react-query";
 import { useState } from "react";
 
@@ -28,6 +28,7 @@ export interface Feed extends SteadyItems, PageFacts, Pick<FeedScope, "subject">
 }
 
 export function useFeed(scope: FeedScope, isAtTop: boolean): Feed {
+  const navigation = useNavigation();
   const query = useFeedPages(scope);
   const { hidden, hide } = useHiddenPapers();
   const [refreshes, setRefreshes] = useState({ asked: 0, finished: 0 });
@@ -39,7 +40,8 @@ export function useFeed(scope: FeedScope, isAtTop: boolean): Feed {
     pages,
     hidden,
     listName: hashKey([scope, refreshes.finished, replacesStored]),
-    isInView: useIsFocused(),
+    // Read only when `pages` changes, so a focus change needs no re-render.
+    isInView: navigation.isFocused(),
     isAtTop,
   });
 

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useRecords, useSyncStatus } from "@/sync";
+import { useHasSynced, useRecords } from "@/sync";
 
 import { type Collection, listCollections, listSavedPmids } from "./libraryRecords";
 
@@ -24,6 +24,6 @@ export function useCollections(): Collection[] {
 /** True during the device's first pull, when a missing record may still arrive. */
 export function useIsLibraryLoading(): boolean {
   const isOnline = useIsOnline();
-  const { hasSynced } = useSyncStatus();
+  const hasSynced = useHasSynced();
   return isOnline && !hasSynced;
 }
