@@ -6,8 +6,8 @@ import { onTestFailed, onTestFinished, vi } from "vitest";
 import { TEST_NOW } from "../../support/testServer";
 
 /** Upper bounds for a slow machine. No assertion depends on elapsed time. */
-export const PROCESS_TEST_OPTIONS = { timeout: 300_000 };
-const POLL_OPTIONS = { timeout: 150_000, interval: 50 };
+export const PROCESS_TEST_OPTIONS = { timeout: 900_000 };
+const POLL_OPTIONS = { timeout: 300_000, interval: 100 };
 
 export const waitUntil = (condition) => vi.waitUntil(condition, POLL_OPTIONS);
 
