@@ -29,7 +29,13 @@ async function startWithEntries() {
 
 test("equals a plain query, however the matches are distributed over PMIDs", async () => {
   const server = await startWithEntries();
-  const term = fc.constantFrom(...Object.keys(LEXEME_CONDITIONS), "!frequent", "!rare", "absent");
+  const term = fc.constantFrom(
+    ...Object.keys(LEXEME_CONDITIONS),
+    "freq:*",
+    "!frequent",
+    "!rare",
+    "absent",
+  );
   const tsquery = fc
     .array(term, { minLength: 1, maxLength: 2 })
     .map((terms) => `(${terms.join(" | ")})`);
@@ -44,7 +50,7 @@ test("equals a plain query, however the matches are distributed over PMIDs", asy
       const pmids = await findNewestMatches(server.services.db, tsqueries, limit);
       expect(pmids).toEqual(expectedRows.map(({ pmid }) => pmid));
     }),
-    { seed: 8, numRuns: 80 },
+    { seed: 8, numRuns: 120 },
   );
 });
 

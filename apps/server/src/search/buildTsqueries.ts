@@ -1,7 +1,6 @@
 import { sql } from "drizzle-orm";
 
-import type { Database } from "../db/database";
-import { queryRows } from "../db/queryRows";
+import type { Queryable } from "../db/database";
 import type { Clause } from "./parseClauses";
 import { listCompletions, listSpellings } from "./wordVariants";
 
@@ -14,9 +13,8 @@ function expandClause({ phrases, isNegated, prefix = "" }: Clause): Required<Cla
  * Builds a `tsquery` for each of `clauses`, omitting those that contain only stop words.
  * `phraseto_tsquery` and `plainto_tsquery` build each term, so input can't inject an operator.
  */
-export async function buildTsqueries(db: Database, clauses: Clause[]): Promise<string[]> {
-  const rows = await queryRows<{ terms: string[]; isNegated: boolean }>(
-    db,
+export async function buildTsqueries(db: Queryable, clauses: Clause[]): Promise<string[]> {
+  const { rows } = await db.execute<{ terms: string[]; isNegated: boolean }>(
     sql`select "isNegated", array(
           select query::text
           from unnest(phrases) phrase, phraseto_tsquery('english', searchable(phrase)) query

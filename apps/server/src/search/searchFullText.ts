@@ -1,8 +1,7 @@
 import { SEARCH_MATCH_LIMIT, type Paper, type SearchPage } from "@lamella/contract";
 import { sql } from "drizzle-orm";
 
-import type { Database } from "../db/database";
-import { queryRows } from "../db/queryRows";
+import type { Database, Queryable } from "../db/database";
 import { paperJson } from "../papers/paperJson";
 import { buildTsqueries } from "./buildTsqueries";
 import { findNewestMatches } from "./findNewestMatches";
@@ -11,13 +10,12 @@ import { type Clause, parseClauses } from "./parseClauses";
 const PAGE_SIZE = 20;
 const SHORT_WORD = /^(?:\p{L}\.?){1,2},?$/u;
 
-async function selectPage(db: Database, clauses: Clause[], offset: number): Promise<SearchPage> {
+async function selectPage(db: Queryable, clauses: Clause[], offset: number): Promise<SearchPage> {
   const tsqueries = await buildTsqueries(db, clauses);
   const matchPmids = await findNewestMatches(db, tsqueries, SEARCH_MATCH_LIMIT + 1);
   const rankedPmids = matchPmids.slice(0, SEARCH_MATCH_LIMIT);
   const query = sql`${tsqueries.join(" & ")}::tsquery`;
-  const rows = await queryRows<{ paper: Paper }>(
-    db,
+  const { rows } = await db.execute<{ paper: Paper }>(
     sql`
     with page as (
       select pmid, row_number() over (
@@ -36,12 +34,11 @@ async function selectPage(db: Database, clauses: Clause[], offset: number): Prom
   return { readAs: "words", items, total, isPartial: matchPmids.length > total, nextOffset };
 }
 
-export async function searchFullText(
-  db: Database,
-  text: string,
+async function searchClauses(
+  db: Queryable,
+  clauses: Clause[],
   offset: number,
 ): Promise<SearchPage> {
-  const clauses = parseClauses(text);
   const page = await selectPage(db, clauses, offset);
   if (page.total > 0) return page;
 
@@ -50,4 +47,9 @@ export async function searchFullText(
     ({ phrases, isNegated }) => isNegated || !phrases.every((phrase) => SHORT_WORD.test(phrase)),
   );
   return longClauses.length < clauses.length ? selectPage(db, longClauses, offset) : page;
+}
+
+/** Runs in one transaction, so that under load it waits for a connection once, not for each statement. */
+export function searchFullText(db: Database, text: string, offset: number): Promise<SearchPage> {
+  return db.transaction((tx) => searchClauses(tx, parseClauses(text), offset));
 }
