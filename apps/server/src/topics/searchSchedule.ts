@@ -1,4 +1,4 @@
-import { and, eq, exists, isNull, lte } from "drizzle-orm";
+import { and, eq, exists, inArray, isNull, lte } from "drizzle-orm";
 
 import type { Queryable } from "../db/database";
 import { onlyRow } from "../db/queryRows";
@@ -11,6 +11,9 @@ export const RUN_INTERVAL_MS = 6 * HOUR_MS;
 
 /** A queued search comes due again unless its run ends well, so no outage or crash can lose it. */
 const RETRY_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** The job runs every minute, in which the call spacing allows at most 461 calls to PubMed. */
+export const MAX_SEARCHES_PER_RUN = 500;
 
 /** Only PubMed's operators are sensitive to case. */
 function foldCase(query: string): string {
@@ -32,6 +35,7 @@ export async function startSearch(tx: Queryable, query: string, now: Date): Prom
   return job.searchId;
 }
 
+/** Queues up to `MAX_SEARCHES_PER_RUN` due searches, the most overdue first. */
 export async function queueDueSearches({ db, now }: Services): Promise<void> {
   const isTracked = exists(
     db
@@ -39,10 +43,17 @@ export async function queueDueSearches({ db, now }: Services): Promise<void> {
       .from(topics)
       .where(and(eq(topics.searchId, searches.id), isNull(topics.pausedAt))),
   );
+  const isDue = lte(searches.dueAt, now());
+  const mostOverdueIds = db
+    .select({ id: searches.id })
+    .from(searches)
+    .where(and(isDue, isTracked))
+    .orderBy(searches.dueAt)
+    .limit(MAX_SEARCHES_PER_RUN);
   const jobs = await db
     .update(searches)
     .set({ dueAt: shiftMoment(now(), RETRY_INTERVAL_MS) })
-    .where(and(lte(searches.dueAt, now()), isTracked))
+    .where(and(isDue, inArray(searches.id, mostOverdueIds)))
     .returning({ searchId: searches.id });
   await queueJobs(db, "runSearch", jobs);
 }
