@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { createQueryClient } from "@/api/queryClient";
-import { ToastsAbovePlayer } from "@/components/briefing/ToastsAbovePlayer";
+import { AppToasts } from "@/navigation/AppToasts";
 import { i18n } from "@/i18n";
 import { AppNavigation } from "@/navigation/AppNavigation";
 import type { AppServices } from "@/services/appServices";
@@ -37,7 +37,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
             <ThemeProvider>
               <GestureHandlerRootView>
                 <AppNavigation />
-                <ToastsAbovePlayer />
+                <AppToasts />
               </GestureHandlerRootView>
             </ThemeProvider>
           </SafeAreaProvider>

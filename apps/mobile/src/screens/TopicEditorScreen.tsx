@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/primitives";
 import { EmptyState, Header, PendingList, Screen, ScrollBody } from "@/components/shared";
 import { TopicForm } from "@/components/topic/TopicForm";
-import { TopicsOfflineBanner } from "@/components/topic/TopicsOfflineBanner";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { useTopics } from "@/features/topics/useTopics";
 import type { RootScreenProps } from "@/navigation/types";
 import { useBack } from "@/navigation/useBack";
@@ -22,7 +22,7 @@ export function TopicEditorScreen({
   return (
     <Screen>
       <Header {...back} />
-      <TopicsOfflineBanner />
+      <OfflineBanner message={t("offline")} />
       {topic || !topicId ? (
         <TopicForm key={topicId} topic={topic} />
       ) : (

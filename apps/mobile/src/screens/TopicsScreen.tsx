@@ -12,7 +12,7 @@ import {
 } from "@/components/shared";
 import { AddTopicButton } from "@/components/topic/AddTopicButton";
 import { TopicList } from "@/components/topic/TopicList";
-import { TopicsOfflineBanner } from "@/components/topic/TopicsOfflineBanner";
+import { OfflineBanner } from "@/components/connection/OfflineBanner";
 import { useTopics } from "@/features/topics/useTopics";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useBack } from "@/navigation/useBack";
@@ -25,7 +25,7 @@ export function TopicsScreen(): ReactElement {
   return (
     <Screen>
       <Header {...back} />
-      <TopicsOfflineBanner />
+      <OfflineBanner message={t("offline")} />
       <ScrollBody>
         <LargeTitle title={t("title")} subtitle={t("subtitle")} />
         {topics.data ? <TopicList topics={topics.data} /> : placeholder}

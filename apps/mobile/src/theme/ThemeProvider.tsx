@@ -1,5 +1,5 @@
-import { createContext, type PropsWithChildren, type ReactElement, use } from "react";
-import { useColorScheme } from "react-native";
+import { createContext, type PropsWithChildren, type ReactElement, use, useEffect } from "react";
+import { Appearance, Platform, useColorScheme } from "react-native";
 
 import { useAppearanceStore } from "@/stores/appearanceStore";
 
@@ -11,6 +11,13 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const systemScheme = useColorScheme();
   const appearance = useAppearanceStore((state) => state.appearance);
   const scheme = appearance === "system" ? systemScheme : appearance;
+
+  useEffect(() => {
+    // The keyboard and the system's sheets follow this value. Browsers have no such override.
+    if (Platform.OS === "web") return;
+    Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
+
   return <ThemeContext value={scheme === "dark" ? darkTheme : lightTheme}>{children}</ThemeContext>;
 }
 

@@ -8,7 +8,7 @@ import { Text } from "@/components/primitives";
 import { PullToRefresh, VirtualList } from "@/components/shared";
 import { type ConferenceSection, groupByDeadline } from "@/features/conferences/deadlines";
 import { useToday } from "@/features/conferences/useToday";
-import { usePull } from "@/features/matrix/usePull";
+import { usePull } from "@/hooks/usePull";
 import { themedStyles } from "@/theme";
 
 import { ConferenceRow } from "./ConferenceRow";

@@ -11,7 +11,7 @@ import { BrandMark, PullToRefresh, VirtualList } from "@/components/shared";
 import { buildDigestRows, type DigestRow } from "@/features/digest/buildDigestRows";
 import { useMarkDigestOpened } from "@/features/digest/openedDigest";
 import { useHiddenPapers } from "@/features/feed/useHiddenPapers";
-import { usePull } from "@/features/matrix/usePull";
+import { usePull } from "@/hooks/usePull";
 import { usePaperList } from "@/features/papers/paperLists";
 import { themedStyles } from "@/theme";
 

@@ -11,7 +11,7 @@ import { SearchField } from "@/components/shared/SearchField";
 import { favoriteIdsOf, type JournalLine, linesOf } from "@/features/journals/journalLines";
 import { createJournalSearch } from "@/features/journals/searchJournals";
 import { useFavorites } from "@/features/journals/useFavorites";
-import { usePull } from "@/features/matrix/usePull";
+import { usePull } from "@/hooks/usePull";
 import { useSyncStatus } from "@/sync";
 import { themedStyles } from "@/theme";
 

@@ -7,7 +7,7 @@ import { listUniquePapers } from "@/components/paper/listUniquePapers";
 import { PaperRow } from "@/components/paper/PaperRow";
 import { PullToRefresh, VirtualList } from "@/components/shared";
 import { PaginationFooter } from "@/components/shared/PaginationFooter";
-import { usePull } from "@/features/matrix/usePull";
+import { usePull } from "@/hooks/usePull";
 import { usePaperList } from "@/features/papers/paperLists";
 
 import { ListPlaceholder } from "./ListPlaceholder";

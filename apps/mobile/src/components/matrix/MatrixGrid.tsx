@@ -9,7 +9,7 @@ import { PullToRefresh } from "@/components/shared";
 import { columnsOf } from "@/features/matrix/columns";
 import { layOutGrid } from "@/features/matrix/gridLayout";
 import { sectionsOf } from "@/features/matrix/sections";
-import { usePull } from "@/features/matrix/usePull";
+import { usePull } from "@/hooks/usePull";
 import { themedStyles, useTheme } from "@/theme";
 
 import { ColumnHeads } from "./ColumnHeads";

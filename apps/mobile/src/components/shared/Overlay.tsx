@@ -61,6 +61,7 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       aria-label={title}
       onRequestClose={onClose}
     >

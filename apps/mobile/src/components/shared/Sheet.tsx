@@ -75,5 +75,12 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   },
   title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingBottom: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingTop: space.md,
+    paddingBottom: space.lg,
+    borderTopWidth: size.hairline,
+    borderColor: colors.hairline,
+  },
 }));

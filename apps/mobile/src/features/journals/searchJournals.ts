@@ -1,14 +1,13 @@
 import type { ListedJournal } from "@lamella/contract";
 
+import { foldText } from "@/utils/text";
+
 const FILLER_WORDS = new Set(["the", "of", "and", "issn"]);
 const COLLATOR = new Intl.Collator("en");
 
-function wordsOf(text: string): string[] {
+function splitWords(text: string): string[] {
   return (
-    text
-      .normalize("NFKD")
-      .replace(/\p{M}/gu, "")
-      .toLowerCase()
+    foldText(text)
       // "Orthopedic" must find "Orthopaedic".
       .replace(/pae|(?<=ortho)pa/g, "pe")
       .replace(/(\d{4})\p{Pd}(?=\d)/gu, "$1")
@@ -26,7 +25,7 @@ interface SearchEntry {
 
 /** Some acronyms keep the "of" of "Journal of" (JOA), and others drop it (JBJS). */
 function listAcronyms(name: string): string[] {
-  const initials = wordsOf(name)
+  const initials = splitWords(name)
     .map((word) => word[0])
     .join("");
   return /^(?:the )?journal of /i.test(name) ? [initials, `jo${initials.slice(1)}`] : [initials];
@@ -37,8 +36,8 @@ function createSearchEntry(journal: ListedJournal): SearchEntry {
   const acronyms = listAcronyms(name);
   return {
     journal,
-    exactNames: [wordsOf(name).join(""), wordsOf(abbreviation).join(""), ...acronyms],
-    terms: [...[name, abbreviation, ...issns].flatMap(wordsOf), ...acronyms],
+    exactNames: [splitWords(name).join(""), splitWords(abbreviation).join(""), ...acronyms],
+    terms: [...[name, abbreviation, ...issns].flatMap(splitWords), ...acronyms],
   };
 }
 
@@ -49,7 +48,7 @@ function createSearchEntry(journal: ListedJournal): SearchEntry {
 export function createJournalSearch(journals: ListedJournal[]): (text: string) => ListedJournal[] {
   const entries = journals.map(createSearchEntry);
   return (text) => {
-    const words = wordsOf(text);
+    const words = splitWords(text);
     const isExactMatch = (entry: SearchEntry): boolean => entry.exactNames.includes(words.join(""));
     return entries
       .filter(({ terms }) => words.every((word) => terms.some((term) => term.startsWith(word))))

@@ -8,7 +8,7 @@ import { ProfileCard } from "@/components/profile/ProfileCard";
 import { ProfileLinks } from "@/components/profile/ProfileLinks";
 import { Header, LargeTitle, PullToRefresh, Screen, ScrollBody } from "@/components/shared";
 import { useMe } from "@/features/account/useMe";
-import { usePull } from "@/features/matrix/usePull";
+import { usePull } from "@/hooks/usePull";
 import { useProfile } from "@/features/profile/useProfile";
 
 export function YouScreen(): ReactElement {
