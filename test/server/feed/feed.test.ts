@@ -20,7 +20,9 @@ test("the feed and a paper come as the contract describes them", async () => {
   expect(feed).toMatchObject({ total: 1, weekStart: "2031-03-10", backfillProgress: null });
   expect(feed.items[0].reasons).toEqual([{ type: "subspecialty", refId: "knee", label: "Knee" }]);
   const paper = paperDetailSchema.parse((await user.get("/papers/1")).body);
-  expect(paper.abstractSections).toEqual([{ label: "RESULTS", text: abstract.RESULTS }]);
+  expect(paper.abstractSections).toEqual([
+    { label: "RESULTS", category: null, text: abstract.RESULTS },
+  ]);
 });
 
 test("a user with no subspecialties gets those that the operator marks", async () => {
