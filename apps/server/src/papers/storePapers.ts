@@ -7,7 +7,7 @@ import { unwrapError } from "../log";
 import { iterateCooperatively } from "../pubmed/iterateCooperatively";
 import type { PubmedRecord } from "../pubmed/record";
 import type { Services } from "../services";
-import { indexAuthors } from "./indexAuthors";
+import { deleteAuthorLinks, indexAuthors } from "./indexAuthors";
 import type { PaperRows, RowMaker } from "./paperRows";
 
 /** PostgreSQL's classes for a bad value, a broken constraint and a value past a limit. */
@@ -29,12 +29,13 @@ async function writeRows(db: Database, rows: PaperRows[]): Promise<void> {
   await db.transaction(async (tx) => {
     // A paper keeps its week, so a revision never brings it back into a feed.
     const paperRows = rows.map(({ paper }) => paper);
-    await upsertRows(tx, papers, paperRows, ["weekStart", "createdOn"]);
+    const updatedPmids = await upsertRows(tx, papers, paperRows, ["weekStart", "createdOn"]);
     await tx.execute(sql`
       insert into paper_index select pmid, paper_words(papers) from papers
       where pmid = any(${sql.param(pmids)})
       on conflict (pmid) do update set words = excluded.words
       where paper_index.words <> excluded.words`);
+    if (updatedPmids.length > 0) await deleteAuthorLinks(tx, updatedPmids);
     await indexAuthors(tx, pmids);
   });
 }
