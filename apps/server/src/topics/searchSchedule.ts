@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, isNull, lte } from "drizzle-orm";
+import { and, eq, exists, isNull, lte, sql } from "drizzle-orm";
 
 import type { Queryable } from "../db/database";
 import { onlyRow } from "../db/queryRows";
@@ -50,10 +50,12 @@ export async function queueDueSearches({ db, now }: Services): Promise<void> {
     .where(and(isDue, isTracked))
     .orderBy(searches.dueAt)
     .limit(MAX_SEARCHES_PER_RUN);
+  // `array` runs the subquery once. With `in`, the planner may run it again for each due row.
+  const isSelected = sql`${searches.id} = any(array${mostOverdueIds})`;
   const jobs = await db
     .update(searches)
     .set({ dueAt: shiftMoment(now(), RETRY_INTERVAL_MS) })
-    .where(and(isDue, inArray(searches.id, mostOverdueIds)))
+    .where(and(isDue, isSelected))
     .returning({ searchId: searches.id });
   await queueJobs(db, "runSearch", jobs);
 }
