@@ -24,17 +24,20 @@ function buildJobKey(name: keyof Jobs): SQL {
   return sql`${name}::text || payload::text`;
 }
 
-/** Queues one job a payload, inside the caller's transaction. The same job never waits twice. */
+/** Queues `payloads`, which must be distinct, in the caller's transaction. No job waits twice. */
 export async function queueJobs<Name extends keyof Jobs>(
   db: Queryable,
   name: Name,
   payloads: Jobs[Name][],
   priority = PRIORITY.routine,
 ): Promise<void> {
+  if (payloads.length === 0) return;
+  // job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
   await db.execute(sql`
-    select count(graphile_worker.add_job(
-      ${name}, payload, job_key => ${buildJobKey(name)}, priority => ${priority}))
-    from json_array_elements(${JSON.stringify(payloads)}) payload`);
+    select count(*) from graphile_worker.add_jobs(array(
+      select (${name}, payload, null, null, null, ${buildJobKey(name)}, ${priority}, null)
+        ::graphile_worker.job_spec
+      from json_array_elements(${JSON.stringify(payloads)}) payload))`);
 }
 
 /** A job that is already running finishes and is not retried. */

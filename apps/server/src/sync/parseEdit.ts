@@ -1,5 +1,6 @@
 import { isRecordKind, RECORD_SCHEMAS, type Edit, type RecordChange } from "@lamella/contract";
 
+import { describeIssue } from "../http/describeIssue";
 import { Refusal } from "../http/refusal";
 
 /** A validated edit, with `editedAt` on the server's clock. */
@@ -18,10 +19,12 @@ export function parseEdit(edit: Edit, sentAt: number, receivedAt: Date): ParsedE
     });
   }
   const schemas = RECORD_SCHEMAS[edit.kind];
-  const keyIssue = schemas.key.safeParse(edit.key).error?.issues[0];
+  const keyIssue = schemas.key.safeParse(edit.key, { error: describeIssue }).error?.issues[0];
   if (keyIssue) return new Refusal("invalid_input", keyIssue.message, { field: "key" });
 
-  const { data: value, error } = schemas.value.nullable().safeParse(edit.value);
+  const { data: value, error } = schemas.value
+    .nullable()
+    .safeParse(edit.value, { error: describeIssue });
   const valueIssue = error?.issues[0];
   if (valueIssue) return new Refusal("invalid_input", valueIssue.message, { field: "value" });
 
