@@ -1,11 +1,11 @@
 import { findNewestMatches } from "@lamella/server/search/findNewestMatches";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { articleXml } from "../../support/articles";
 import { startTestServer } from "../../support/testServer";
 
-const ENTRY_COUNT = 12_000;
+const ENTRY_COUNT = 20_000;
 /** For each lexeme, the condition on `pmid` under which an entry contains it. */
 const LEXEME_CONDITIONS = {
   frequent: "pmid % 2 = 0",
@@ -52,6 +52,16 @@ test("equals a plain query, however the matches are distributed over PMIDs", asy
     }),
     { seed: 8, numRuns: 120 },
   );
+});
+
+test("a frequent term that the sample leaves one match short needs no GIN scan", async () => {
+  const server = await startWithEntries();
+  await server.sql(
+    `update paper_index set words = '' where pmid between ${ENTRY_COUNT - 1020} and ${ENTRY_COUNT - 1000}`,
+  );
+  const ginTransaction = vi.spyOn(server.services.db, "transaction");
+  expect(await findNewestMatches(server.services.db, ["frequent"], 501)).toHaveLength(501);
+  expect(ginTransaction).not.toHaveBeenCalled();
 });
 
 test("omits notices and removed papers, but not retracted ones", async () => {

@@ -66,7 +66,8 @@ export async function findNewestMatches(
   const sample = await getSampleRange(db);
   const pmids = await scanEntries(db, { tsqueries, range: sample, limit });
 
-  const entryCount = estimateEntryCount(pmids.length, limit);
+  // A scan stops at `limit`, so a longer range costs nothing, whereas a short one often falls short.
+  const entryCount = Math.max(estimateEntryCount(pmids.length, limit), MAX_SCAN_SIZE);
   const pmidCount = (entryCount * (sample.endPmid - sample.minPmid)) / SAMPLE_SIZE;
   const splitPmid = pmidCount < sample.minPmid ? Math.floor(sample.minPmid - pmidCount) : 0;
   const estimatedRange = { minPmid: splitPmid, endPmid: sample.minPmid };
