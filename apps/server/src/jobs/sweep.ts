@@ -16,14 +16,17 @@ import { removeJobs } from "./queue";
 /** An edit that is replayed even later still loses to every newer edit, by its timestamp. */
 const PROCESSED_EDIT_RETENTION_MS = 180 * DAY_MS;
 
-/** Deletes the searches that no topic references, with their matches and queued jobs. */
-export async function deleteUntrackedSearches(tx: Queryable): Promise<void> {
+/**
+ * Deletes the searches that no topic references, with their matches and queued jobs.
+ * With `searchIds`, only those searches are checked.
+ */
+export async function deleteUntrackedSearches(tx: Queryable, searchIds?: number[]): Promise<void> {
   const isUntracked = notExists(tx.select().from(topics).where(eq(topics.searchId, searches.id)));
   // Locking first makes the delete see a topic that a concurrent transaction is inserting.
   const lockedRows = await tx
     .select({ id: searches.id })
     .from(searches)
-    .where(isUntracked)
+    .where(and(isUntracked, searchIds && inArray(searches.id, searchIds)))
     .orderBy(searches.id)
     .for("update");
   const lockedIds = lockedRows.map(({ id }) => id);
