@@ -3,7 +3,6 @@ import { useFonts } from "expo-font";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactElement, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { createQueryClient } from "@/api/queryClient";
@@ -35,10 +34,8 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
-              <GestureHandlerRootView>
-                <AppNavigation />
-                <AppToasts />
-              </GestureHandlerRootView>
+              <AppNavigation />
+              <AppToasts />
             </ThemeProvider>
           </SafeAreaProvider>
         </I18nextProvider>

@@ -16,7 +16,7 @@ import { useShares } from "@/features/sharing/useShares";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { RootScreenProps } from "@/navigation/types";
 import { useBack } from "@/navigation/useBack";
-import { useRecord, useSyncStatus } from "@/sync";
+import { useRecord, useHasSynced } from "@/sync";
 
 export function ShareCollectionScreen({ route }: RootScreenProps<"ShareCollection">): ReactElement {
   const { collectionId } = route.params;
@@ -24,7 +24,7 @@ export function ShareCollectionScreen({ route }: RootScreenProps<"ShareCollectio
   const back = useBack();
   const isOnline = useIsOnline();
   const collection = useRecord("collection", collectionId);
-  const { hasSynced } = useSyncStatus();
+  const hasSynced = useHasSynced();
   const sharesQuery = useShares();
   const { data: shares, refetch: refetchShares } = sharesQuery;
 

@@ -13,6 +13,7 @@ import { createSessionKeeper, type SessionKeeper } from "@/features/auth/session
 import { type BriefingPlayer, createBriefingPlayer } from "@/features/briefing/briefingPlayer";
 import { createClipCache } from "@/features/briefing/clipCache";
 import type { RootStackParamList } from "@/navigation/types";
+import { watchReducedMotion } from "@/stores/motionStore";
 import { useSessionStore } from "@/stores/sessionStore";
 import { openAccountSync } from "@/sync/accountSync";
 
@@ -65,6 +66,7 @@ export function createRuntime(services: AppServices): Runtime {
     const stops = [
       connection.start(),
       refetchOnForeground(),
+      watchReducedMotion(),
       clearAudioOnSignOut(),
       briefingPlayer.close,
     ];

@@ -12,7 +12,7 @@ import { favoriteIdsOf, type JournalLine, linesOf } from "@/features/journals/jo
 import { createJournalSearch } from "@/features/journals/searchJournals";
 import { useFavorites } from "@/features/journals/useFavorites";
 import { usePull } from "@/hooks/usePull";
-import { useSyncStatus } from "@/sync";
+import { useHasSynced } from "@/sync";
 import { themedStyles } from "@/theme";
 
 import { JournalRow } from "./JournalRow";
@@ -31,7 +31,7 @@ export function JournalList({ journals, week, onRefresh }: JournalListProps): Re
   const navigation = useNavigation();
   const list = useRef<FlashListRef<JournalLine>>(null);
   const { favoriteIds, setFavorite } = useFavorites();
-  const { hasSynced } = useSyncStatus();
+  const hasSynced = useHasSynced();
   const [leading, setLeading] = useState(() => (hasSynced ? favoriteIds : favoriteIdsOf(journals)));
   const [text, setText] = useState("");
   const find = useMemo(() => createJournalSearch(journals), [journals]);

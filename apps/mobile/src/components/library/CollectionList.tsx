@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, type FlatList } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
 
 import { SkeletonRows } from "@/components/shared";
@@ -31,37 +32,40 @@ export function CollectionList({ onCreate }: { onCreate: () => void }): ReactEle
     );
   }
 
+  // The gesture root is here, its only user, so that launch loads neither it nor Reanimated.
   return (
-    <ReorderableList
-      ref={listRef}
-      data={collections}
-      keyExtractor={({ id }) => id}
-      onReorder={({ from, to }) => moveCollection(from, to)}
-      // Touches in a row's rename sheet bubble through this list.
-      keyboardShouldPersistTaps="handled"
-      renderItem={({ item, index }) => (
-        <CollectionRow
-          collection={item}
-          isFirst={index === 0}
-          isLast={index === collections.length - 1}
-          onOpen={() => navigation.navigate("Collection", { collectionId: item.id })}
-          onMove={(indexOffset) => moveCollection(index, index + indexOffset)}
-        />
-      )}
-      ListHeaderComponent={LibraryListHeader}
-      ListEmptyComponent={
-        isLoading ? (
-          <SkeletonRows />
-        ) : (
-          <LibraryRow
-            icon="add"
-            title={t("firstCollection.title")}
-            subtitle={t("firstCollection.hint")}
-            onPress={onCreate}
+    <GestureHandlerRootView>
+      <ReorderableList
+        ref={listRef}
+        data={collections}
+        keyExtractor={({ id }) => id}
+        onReorder={({ from, to }) => moveCollection(from, to)}
+        // Touches in a row's rename sheet bubble through this list.
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item, index }) => (
+          <CollectionRow
+            collection={item}
+            isFirst={index === 0}
+            isLast={index === collections.length - 1}
+            onOpen={() => navigation.navigate("Collection", { collectionId: item.id })}
+            onMove={(indexOffset) => moveCollection(index, index + indexOffset)}
           />
-        )
-      }
-      ListFooterComponent={TopicSection}
-    />
+        )}
+        ListHeaderComponent={LibraryListHeader}
+        ListEmptyComponent={
+          isLoading ? (
+            <SkeletonRows />
+          ) : (
+            <LibraryRow
+              icon="add"
+              title={t("firstCollection.title")}
+              subtitle={t("firstCollection.hint")}
+              onPress={onCreate}
+            />
+          )
+        }
+        ListFooterComponent={TopicSection}
+      />
+    </GestureHandlerRootView>
   );
 }

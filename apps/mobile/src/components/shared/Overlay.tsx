@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { Animated, Easing, Modal, Platform, Pressable, StyleSheet } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
+import { useReducedMotion } from "@/stores/motionStore";
 import { themedStyles } from "@/theme";
 
 const OPEN_MS = 240;

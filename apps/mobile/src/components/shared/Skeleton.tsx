@@ -1,8 +1,8 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, type DimensionValue, Platform, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
+import { useReducedMotion } from "@/stores/motionStore";
 import { themedStyles } from "@/theme";
 
 const PULSE = { duration: 800, useNativeDriver: Platform.OS !== "web" };

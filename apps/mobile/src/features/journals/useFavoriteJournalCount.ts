@@ -1,7 +1,7 @@
-import { useRecords, useSyncStatus } from "@/sync";
+import { useRecords, useHasSynced } from "@/sync";
 
 /** Undefined until the device has pulled the account's favorites. */
 export function useFavoriteJournalCount(): number | undefined {
   const favorites = useRecords("favoriteJournal");
-  return useSyncStatus().hasSynced ? favorites.size : undefined;
+  return useHasSynced() ? favorites.size : undefined;
 }

@@ -3,7 +3,7 @@ import { useCallback, useEffect } from "react";
 
 import { useConferences } from "@/features/conferences/useConferences";
 import { useServices } from "@/hooks/useServices";
-import { useRecord, useRecords, useSyncStatus } from "@/sync";
+import { useRecord, useRecords, useHasSynced } from "@/sync";
 
 import { enqueueScheduleUpdate } from "./notificationStore";
 import { reconcileNotifications } from "./reconcileNotifications";
@@ -14,7 +14,7 @@ import { useNotificationPermission } from "./useNotificationPermission";
 export function useNotificationSchedule(): void {
   const services = useServices();
   const { status, requestPermission } = useNotificationPermission();
-  const { hasSynced } = useSyncStatus();
+  const hasSynced = useHasSynced();
   const conferences = useConferences().data;
   const reminders = useRecords("reminder");
   const settings = useRecords("notificationSetting");
